@@ -1,0 +1,54 @@
+"""The error catalogue. Codes are part of the public API and never change meaning."""
+
+from enum import Enum, unique
+
+
+@unique
+class ErrorCode(Enum):
+    """An HTTP status and a sentence for the engineer. The lower-case member name is the wire code."""
+
+    INVALID_CODE = 400, "That code is wrong or has expired. Check it, or ask for a new one."
+    UNAUTHENTICATED = 401, "Your session has expired. Sign in again."
+    AIRPORT_NOT_FOUND = 404, "This airport isn't registered for your organisation."
+    LIGHT_NOT_FOUND = 404, "This light isn't in your organisation's register."
+    ROUTE_NOT_FOUND = 404, "The server doesn't support this request. It may need updating."
+    METHOD_NOT_ALLOWED = 405, "The server doesn't support this request. It may need updating."
+    RECORD_CONFLICT = 409, "This record was already uploaded with different values, and can't be changed."
+    BODY_TOO_LARGE = 413, "This is too large to upload."
+    INVALID_REQUEST = 422, "The server couldn't read this request."
+    TOO_MANY_CODE_REQUESTS = 429, "Too many codes were requested for this address. Try again later."
+    TOO_MANY_ATTEMPTS = 429, "Too many wrong codes were entered for this address. Try again later."
+    INTERNAL_ERROR = 500, "Something went wrong on the server. Try again shortly."
+    DATABASE_UNAVAILABLE = 503, "The server is busy or can't reach its database. Try again shortly."
+    MAIL_UNAVAILABLE = 503, "The server can't send e-mail at the moment. Try again shortly."
+
+    def __init__(self, status: int, message: str) -> None:
+        self.status = status
+        self.message = message
+
+
+class ApiError(Exception):
+    """A refused request. `detail` states the technical cause; `message` overrides the catalogue's."""
+
+    def __init__(
+        self,
+        code: ErrorCode,
+        detail: str,
+        *,
+        message: str | None = None,
+        retry_after_seconds: int | None = None,
+        extra_fields: dict[str, object] | None = None,
+    ) -> None:
+        super().__init__(detail)
+        self.status = code.status
+        self.retry_after_seconds = retry_after_seconds
+        self.body = {
+            "code": code.name.lower(),
+            "message": message or code.message,
+            "detail": detail,
+            **(extra_fields or {}),
+        }
+
+
+class CommandError(Exception):
+    """A failure that the `flarepath` command prints without a traceback, with exit status 1."""

@@ -1,0 +1,65 @@
+"""Fixtures for a temporary database on the PostgreSQL server at DATABASE_URL."""
+
+import os
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import make_url, text
+
+from flarepath.database import create_database_engine, create_session_factory
+from flarepath.migrator import upgrade_database
+from tests.support.factory import Factory
+
+SERVER_URL = os.environ.get("DATABASE_URL") or "postgresql://flarepath:flarepath@127.0.0.1:5432/flarepath"
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    name = f"flarepath_test_{uuid4().hex}"
+    maintenance_engine = create_database_engine(build_database_url("postgres"))
+    with maintenance_engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
+        yield build_database_url(name)
+        connection.execute(text(f"DROP DATABASE {name}"))
+    maintenance_engine.dispose()
+
+
+@pytest.fixture
+def empty_engine(database_url, monkeypatch):
+    """An engine on a database without tables, which DATABASE_URL names for the duration of the test."""
+    monkeypatch.setenv("DATABASE_URL", database_url)
+    engine = create_database_engine(database_url)
+    with engine.begin() as connection:
+        connection.execute(text("DROP SCHEMA public CASCADE; CREATE SCHEMA public"))
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def engine(empty_engine):
+    upgrade_database(empty_engine)
+    return empty_engine
+
+
+@pytest.fixture
+def session_factory(engine):
+    return create_session_factory(engine)
+
+
+@pytest.fixture
+def factory(session_factory):
+    return Factory(session_factory)
+
+
+@pytest.fixture
+def organization(factory):
+    return factory.create_organization()
+
+
+@pytest.fixture
+def airport(factory, organization):
+    return factory.create_airport(organization)
+
+
+def build_database_url(name):
+    return make_url(SERVER_URL).set(database=name).render_as_string(hide_password=False)
