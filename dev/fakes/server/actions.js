@@ -1,0 +1,43 @@
+import { array, number, object, string } from 'yup';
+
+import { ACTION_TYPES, MAX_BOLT_COUNT, isActionComplete } from '@domain/actions';
+import { MAX_NOTE_LENGTH } from '@domain/notes';
+import { isValidTorque } from '@domain/torque';
+
+import { catchRequestError, parseBody } from './errors';
+import { requireLight } from './lights';
+import { findRepeatedUpload, storeRecord } from './records';
+
+const MAX_BATCH_SIZE = 500;
+
+const MESSAGES_BY_FIELD = { torqueNm: 'The torque must be greater than 0 and no more than 500 N·m.' };
+
+const actionSchema = object({
+  id: string().required(),
+  lightId: string().required(),
+  type: string().required().oneOf(ACTION_TYPES),
+  createdAt: string().required().datetime(),
+  torqueNm: number().required().test(isValidTorque),
+  boltsChecked: number().required().integer().min(1).max(MAX_BOLT_COUNT),
+  note: string().max(MAX_NOTE_LENGTH).default(''),
+});
+
+const batchSchema = object({ items: array().required().max(MAX_BATCH_SIZE) });
+
+export function createAction(context) {
+  const request = parseBody(actionSchema, context.body, MESSAGES_BY_FIELD);
+  const repeatedResponse = findRepeatedUpload(context, request);
+  if (repeatedResponse) return repeatedResponse;
+  const light = requireLight(context, request.lightId);
+  const computedFields = { complete: isActionComplete(request, light) };
+  return storeRecord(context, { kind: 'action', request, light, computedFields });
+}
+
+export function createActionBatch(context) {
+  const items = parseBody(batchSchema, context.body).items.map((item) => {
+    const { status, body } = catchRequestError(() => createAction({ ...context, body: item }));
+    const isAccepted = status < 400;
+    return { id: item.id, status, record: isAccepted ? body : null, error: isAccepted ? null : body };
+  });
+  return { status: 200, body: { items } };
+}

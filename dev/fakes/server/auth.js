@@ -1,0 +1,59 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { object, string } from 'yup';
+
+import { RequestError, parseBody } from './errors';
+
+const CODE_LIFETIME_MS = 10 * 60_000;
+const MAX_WRONG_ATTEMPTS = 5;
+
+const startSchema = object({ email: string().trim().lowercase().required().email() });
+const verifySchema = startSchema.shape({ code: string().trim().required() });
+
+/** Returns the user whose session is `token`. */
+export function authenticateToken(database, token) {
+  const user = database.usersByToken.get(token);
+  if (!user) throw new RequestError('unauthenticated', 'The bearer token is missing, unknown or revoked.');
+  return user;
+}
+
+export function startSignIn({ database, body }) {
+  const { email } = parseBody(startSchema, body);
+  if (database.usersByEmail.has(email)) {
+    database.signInCodesByEmail.set(email, {
+      code: String(randomInt(1_000_000)).padStart(6, '0'),
+      expiryTime: Date.now() + CODE_LIFETIME_MS,
+      attemptCount: 0,
+    });
+  }
+  return { status: 202, body: {} };
+}
+
+function consumeSignInCode(database, { email, code }) {
+  const issued = database.signInCodesByEmail.get(email);
+  if (!issued || issued.expiryTime <= Date.now()) return false;
+  issued.attemptCount += 1;
+  const isCorrect = issued.code === code;
+  if (isCorrect || issued.attemptCount === MAX_WRONG_ATTEMPTS) database.signInCodesByEmail.delete(email);
+  return isCorrect;
+}
+
+export function verifySignIn({ database, body }) {
+  const credentials = parseBody(verifySchema, body);
+  if (!consumeSignInCode(database, credentials)) {
+    throw new RequestError('invalid_code', 'No active sign-in code matches `email` and `code`.');
+  }
+  const user = database.usersByEmail.get(credentials.email);
+  const token = randomUUID();
+  database.usersByToken.set(token, user);
+  return { status: 200, body: { token, user } };
+}
+
+export function getCurrentUser({ user }) {
+  return { status: 200, body: user };
+}
+
+export function revokeSession({ database, token }) {
+  database.usersByToken.delete(token);
+  return { status: 204 };
+}

@@ -1,0 +1,40 @@
+/** The real server's catalogue, as `code: [status, message]`. The contract suite keeps the two equal. */
+const ERRORS = {
+  invalid_code: [400, 'That code is wrong or has expired. Check it, or ask for a new one.'],
+  unauthenticated: [401, 'Your session has expired. Sign in again.'],
+  airport_not_found: [404, "This airport isn't registered for your organisation."],
+  light_not_found: [404, "This light isn't in your organisation's register."],
+  route_not_found: [404, "The server doesn't support this request. It may need updating."],
+  record_conflict: [409, "This record was already uploaded with different values, and can't be changed."],
+  invalid_request: [422, "The server couldn't read this request."],
+};
+
+export class RequestError extends Error {
+  /** @param {object} [fields] Added to the response body; `message` overrides the catalogue's. */
+  constructor(code, detail, fields = {}) {
+    super(detail);
+    const [status, message] = ERRORS[code];
+    this.status = status;
+    this.body = { code, message, detail, ...fields };
+  }
+}
+
+/** Returns the `{status, body}` of `handle`, or of the RequestError that it throws. */
+export function catchRequestError(handle) {
+  try {
+    return handle();
+  } catch (error) {
+    if (!(error instanceof RequestError)) throw error;
+    return { status: error.status, body: error.body };
+  }
+}
+
+/** Returns `body` cast by the yup `schema`. `messagesByField` overrides the message of a refusal. */
+export function parseBody(schema, body, messagesByField = {}) {
+  try {
+    return schema.validateSync(body, { stripUnknown: true });
+  } catch (error) {
+    const message = messagesByField[error.path];
+    throw new RequestError('invalid_request', error.message, message && { message });
+  }
+}
