@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { Icon } from '@components/atoms/Icon';
+import { Row } from '@components/atoms/Row';
+import { Text } from '@components/atoms/Text';
+import { useTheme } from '@context/ThemeContext';
+import { useStyles } from '@hooks/useStyles';
+
+import { FieldError } from './FieldError';
+import { createStyles } from './TextField.styles';
+
+/**
+ * An outlined input with its `error` underneath. Other props go to the `TextInput`.
+ *
+ * @param {object} props
+ * @param {string} props.label The accessibility label. The caller shows the visible one, usually in a FormCard.
+ * @param {string} [props.suffix] A unit shown after the value.
+ * @param {import('react').ReactNode} [props.trailingButton]
+ */
+export function TextField({
+  label,
+  icon,
+  suffix,
+  trailingButton,
+  error,
+  onFocus,
+  onBlur,
+  style,
+  boxStyle,
+  inputStyle,
+  InputComponent = TextInput,
+  ...inputProps
+}) {
+  const styles = useStyles(createStyles);
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, style]}>
+      <Row style={[styles.box, boxStyle, isFocused && styles.focused, error && styles.invalid]}>
+        {icon && <Icon name={icon} color={isFocused ? 'primary' : 'textSecondary'} />}
+        <InputComponent
+          aria-label={label}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+          {...inputProps}
+        />
+        {suffix && (
+          <Text variant="subtitle" color="textSecondary" style={styles.suffix}>
+            {suffix}
+          </Text>
+        )}
+        {trailingButton}
+      </Row>
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { useAdapters } from '@context/AdaptersContext';
+
+function createNotifier(tone, playHaptic) {
+  return (title, message) => {
+    playHaptic();
+    Toast.show({ type: 'status', text1: title, text2: message, props: { tone } });
+    AccessibilityInfo.announceForAccessibility(title);
+  };
+}
+
+/** Returns functions of `(title, message)` that report an outcome with a toast and a haptic. */
+export function useFeedback() {
+  const { haptics } = useAdapters();
+  return useMemo(
+    () => ({
+      showSuccess: createNotifier('success', haptics.notifySuccess),
+      showWarning: createNotifier('warning', haptics.notifyWarning),
+      showError: createNotifier('danger', haptics.notifyError),
+    }),
+    [haptics],
+  );
+}

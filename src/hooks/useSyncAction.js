@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '@context/RuntimeContext';
+
+import { useSyncStatus } from './useSyncStatus';
+
+const INDICATOR_ICONS = {
+  failed: 'cloud-alert-outline',
+  offline: 'cloud-off-outline',
+  pending: 'cloud-upload-outline',
+  synced: 'cloud-check-outline',
+};
+
+function getIndicatorState({ failedCount, isOffline, pendingCount }) {
+  if (failedCount > 0) return 'failed';
+  if (isOffline) return 'offline';
+  return pendingCount > 0 ? 'pending' : 'synced';
+}
+
+/** Returns the toolbar action whose cloud icon shows the state of the upload queue. */
+export function useSyncAction() {
+  const { t } = useTranslation();
+  const { sync } = useRuntime();
+  const state = getIndicatorState(useSyncStatus());
+  return { icon: INDICATOR_ICONS[state], label: t(`syncIndicator.${state}`), onPress: () => sync.syncNow() };
+}
