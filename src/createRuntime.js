@@ -1,0 +1,60 @@
+import { createRepositories } from '@repositories/createRepositories';
+import { createStores } from '@stores/createStores';
+import { createAirportCommands } from '@sync/createAirportCommands';
+import { createAirportRegistry } from '@sync/createAirportRegistry';
+import { createAuthCommands } from '@sync/createAuthCommands';
+import { createCache } from '@sync/createCache';
+import { createConnections } from '@sync/createConnections';
+import { createCorrectedClock } from '@sync/createCorrectedClock';
+import { createDownloader } from '@sync/createDownloader';
+import { createLifecycle } from '@sync/createLifecycle';
+import { createLightHistory } from '@sync/createLightHistory';
+import { createLiveUpdates } from '@sync/createLiveUpdates';
+import { createPreferences } from '@sync/createPreferences';
+import { createQueue } from '@sync/createQueue';
+import { createRecordCommands } from '@sync/createRecordCommands';
+import { createScheduler } from '@sync/createScheduler';
+import { createSessions } from '@sync/createSessions';
+import { createSynchronizer } from '@sync/createSynchronizer';
+import { createUploader } from '@sync/createUploader';
+
+/** Builds the data layer's modules in dependency order. Each factory destructures the ones it needs. */
+function createModules({ adapters, config }) {
+  const modules = { adapters, config, deviceClock: adapters.clock };
+  modules.stores = createStores();
+  modules.repositories = createRepositories(adapters);
+  modules.clock = createCorrectedClock(modules);
+  modules.scheduler = createScheduler(modules);
+  modules.preferences = createPreferences(modules);
+  modules.sessions = createSessions(modules);
+  modules.connections = createConnections(modules);
+  modules.airportRegistry = createAirportRegistry(modules);
+  modules.cache = createCache(modules);
+  modules.queue = createQueue(modules);
+  modules.uploader = createUploader(modules);
+  modules.downloader = createDownloader(modules);
+  modules.synchronizer = createSynchronizer(modules);
+  return modules;
+}
+
+/**
+ * Creates the app's data layer, which needs no React: stores for hooks to read, and commands for screens.
+ * @param {{adapters: object, config: {apiUrl: string, resolveServerUrl: (serverUrl: string) => string}}} options
+ */
+export function createRuntime({ adapters, config }) {
+  const modules = createModules({ adapters, config });
+  const { stores, clock, preferences, synchronizer } = modules;
+  return {
+    ...createLifecycle(modules),
+    stores,
+    clock: { getTime: clock.getTime },
+    auth: createAuthCommands(modules),
+    airports: createAirportCommands(modules),
+    records: createRecordCommands(modules),
+    preferences: { updatePreferences: preferences.updatePreferences },
+    sync: { syncNow: synchronizer.syncNow, ...createLiveUpdates(modules) },
+    history: {
+      createLightHistory: (lightReference) => createLightHistory({ ...modules, ...lightReference }),
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { deriveSyncStatus } from '@stores/deriveSyncStatus';
+
+import { useRuntimeStore } from './useRuntimeStore';
+import { useVisibleAirports } from './useVisibleAirports';
+
+/** @returns {import('@stores/deriveSyncStatus').SyncStatus} */
+export function useSyncStatus() {
+  const sessions = useRuntimeStore('session', (state) => state.sessions);
+  const records = useRuntimeStore('queue', (state) => state.records);
+  const airports = useVisibleAirports();
+  return useRuntimeStore(
+    'sync',
+    useShallow((state) => deriveSyncStatus({ ...state, sessions, airports, records })),
+  );
+}

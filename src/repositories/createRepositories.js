@@ -1,0 +1,32 @@
+import { createEntityRepository } from './createEntityRepository';
+import { createFeedRepository } from './createFeedRepository';
+import { createHistoryRepository } from './createHistoryRepository';
+import { createJsonStorage } from './createJsonStorage';
+import { createPlanRepository } from './createPlanRepository';
+import { createSessionRepository } from './createSessionRepository';
+import { ensureStorageFormat, getCachePrefix } from './storageFormat';
+
+function createValueRepository({ storage, key }) {
+  return {
+    readValue: () => storage.readValue(key),
+    writeValue: (value) => storage.writeEssentialValue(key, value),
+  };
+}
+
+/** Every repository function rejects with the code `storage_failed` when its adapter fails. */
+export function createRepositories({ keyValueStorage, secureStorage, files }) {
+  const storage = createJsonStorage({ keyValueStorage });
+  return {
+    sessions: createSessionRepository({ storage, secureStorage }),
+    preferences: createValueRepository({ storage, key: 'preferences' }),
+    clock: createValueRepository({ storage, key: 'clock' }),
+    airports: createEntityRepository({ storage, keyPrefix: 'airports/' }),
+    queue: createEntityRepository({ storage, keyPrefix: 'queue/' }),
+    feeds: createFeedRepository({ storage }),
+    plans: createPlanRepository({ files }),
+    history: createHistoryRepository({ storage }),
+    ensureFormat: () => ensureStorageFormat(storage),
+    reserveSpace: storage.reserveSpace,
+    removeCachedValues: (airportId) => storage.removeByPrefix(getCachePrefix(airportId)),
+  };
+}

@@ -1,0 +1,15 @@
+const FORMAT_VERSION = 1;
+const FORMAT_VERSION_KEY = 'formatVersion';
+const CACHE_PREFIX = 'cache/';
+
+/** Every key under this prefix holds data that can be downloaded again. */
+export function getCachePrefix(airportId) {
+  return `${CACHE_PREFIX}${airportId}/`;
+}
+
+/** Discards caches that were written in another format. The upload queue is never discarded. */
+export async function ensureStorageFormat(storage) {
+  if ((await storage.readValue(FORMAT_VERSION_KEY)) === FORMAT_VERSION) return;
+  await storage.removeByPrefix(CACHE_PREFIX);
+  await storage.writeEssentialValue(FORMAT_VERSION_KEY, FORMAT_VERSION);
+}

@@ -1,0 +1,27 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createAirportStore } from './airportStore';
+import { createQueueStore } from './queueStore';
+import { createSessionStore } from './sessionStore';
+import { createSyncStore } from './syncStore';
+import { createViewStore } from './viewStore';
+
+/** @typedef {{theme: 'system' | 'light' | 'dark', torqueUnit: 'Nm' | 'lbfFt' | 'lbfIn'}} Preferences */
+
+/** @type {Preferences} */
+const DEFAULT_PREFERENCES = { theme: 'system', torqueUnit: 'Nm' };
+
+/** Creates the app's in-memory state. Modules in `sync/` write it, and hooks read it. */
+export function createStores() {
+  const cache = createStore(() => ({ feedsByAirportId: {}, plansByAirportId: {} }));
+  const queue = createQueueStore();
+  return {
+    session: createSessionStore(),
+    preferences: createStore(() => DEFAULT_PREFERENCES),
+    airports: createAirportStore(),
+    sync: createSyncStore(),
+    cache,
+    queue,
+    views: createViewStore({ cacheStore: cache, queueStore: queue }),
+  };
+}

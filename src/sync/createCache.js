@@ -1,0 +1,117 @@
+import { createFeed, upsertFeedItems } from '@stores/feed';
+import { setStoreEntry } from '@stores/setStoreEntry';
+
+import { createMutex } from './createMutex';
+import { FEED_TYPES } from './feedTypes';
+
+/** Returns the feed at the position that follows `page`, or `feed` itself when that is unchanged. */
+function advanceFeed(feed, page) {
+  const cursor = page.cursor ?? feed.cursor;
+  const isComplete = feed.isComplete || !page.hasMore;
+  if (cursor === feed.cursor && isComplete === feed.isComplete) return feed;
+  return { ...feed, cursor, isComplete, datasetId: page.datasetId };
+}
+
+/**
+ * Owns the cache store and its copy on disk: each airport's feeds and plan. Operations run one at a time,
+ * and the store changes only after the write has succeeded.
+ */
+export function createCache({ stores, repositories, airportRegistry }) {
+  const runExclusive = createMutex();
+
+  function getFeeds(airportId) {
+    return stores.cache.getState().feedsByAirportId[airportId] ?? null;
+  }
+
+  function setFeeds(airportId, feeds) {
+    setStoreEntry(stores.cache, 'feedsByAirportId', airportId, feeds);
+  }
+
+  function getPlan(airportId) {
+    return stores.cache.getState().plansByAirportId[airportId] ?? null;
+  }
+
+  function setPlan(airportId, plan) {
+    setStoreEntry(stores.cache, 'plansByAirportId', airportId, plan);
+  }
+
+  async function readAirport(airportId) {
+    // An unreadable plan is downloaded again, and must not hide the lights meanwhile.
+    setPlan(airportId, await repositories.plans.readPlan(airportId).catch(() => null));
+    const feeds = {};
+    for (const feedType of FEED_TYPES)
+      feeds[feedType.name] = await repositories.feeds.readFeed(airportId, feedType);
+    setFeeds(airportId, feeds);
+  }
+
+  /** Runs `operation` once the airport's cache is in memory. Skips it if the airport has been removed. */
+  function runWithAirport(airportId, operation) {
+    return runExclusive(async () => {
+      if (airportRegistry.getAirport(airportId) === null) return;
+      if (getFeeds(airportId) === null) await readAirport(airportId);
+      await operation?.();
+    });
+  }
+
+  async function commitFeed(airportId, feedType, update) {
+    if (update.feed === getFeeds(airportId)[feedType.name]) return;
+    await repositories.feeds.writeFeed(airportId, feedType, update);
+    setFeeds(airportId, { ...getFeeds(airportId), [feedType.name]: update.feed });
+  }
+
+  /** Stores the page that was requested with `since`, unless the feed has been reset in the meantime. */
+  function storePage(airportId, feedType, { page, since }) {
+    return runWithAirport(airportId, async () => {
+      const currentFeed = getFeeds(airportId)[feedType.name];
+      if (currentFeed.cursor !== since) return;
+      const { feed, changedIndexes } = upsertFeedItems(currentFeed, page.items);
+      if (feed.items.length > currentFeed.items.length) await repositories.reserveSpace();
+      await commitFeed(airportId, feedType, { feed: advanceFeed(feed, page), changedIndexes });
+    });
+  }
+
+  /** Stores the items that came with upload replies. No cursor moves: other changes may precede them. */
+  function storeReplies(airportId, replies) {
+    return runWithAirport(airportId, async () => {
+      for (const feedType of FEED_TYPES) {
+        // Replies of one batch can share an `updatedAt`; the last of them is the most recent.
+        const items = replies.flatMap((reply) => reply[feedType.replyField] ?? []).reverse();
+        await commitFeed(airportId, feedType, upsertFeedItems(getFeeds(airportId)[feedType.name], items));
+      }
+    });
+  }
+
+  function storePlan(airportId, plan) {
+    return runWithAirport(airportId, async () => {
+      await repositories.plans.writePlan(airportId, plan);
+      setPlan(airportId, plan);
+    });
+  }
+
+  function resetFeeds(airportId) {
+    return runWithAirport(airportId, async () => {
+      await repositories.removeCachedValues(airportId);
+      setFeeds(airportId, Object.fromEntries(FEED_TYPES.map(({ name }) => [name, createFeed()])));
+    });
+  }
+
+  function removeAirport(airportId) {
+    return runExclusive(async () => {
+      setFeeds(airportId, undefined);
+      setPlan(airportId, undefined);
+      await repositories.removeCachedValues(airportId);
+      await repositories.plans.removePlan(airportId);
+    });
+  }
+
+  return {
+    getFeeds,
+    getPlan,
+    loadAirport: (airportId) => runWithAirport(airportId),
+    storePage,
+    storeReplies,
+    storePlan,
+    resetFeeds,
+    removeAirport,
+  };
+}

@@ -1,0 +1,56 @@
+import { openChangeSocket } from '@services/api/airports';
+
+import { subscribeToSyncHints } from './subscribeToSyncHints';
+
+const POLL_INTERVAL_MS = 10_000;
+
+/** Keeps an open airport current. The WebSocket only says when to pull, so the poll alone is sufficient. */
+export function createLiveUpdates({ adapters, sessions, connections, airportRegistry, downloader }) {
+  function createChangeListener(airportId) {
+    let socket = null;
+
+    function connect() {
+      const airport = airportRegistry.getVisibleAirport(airportId);
+      const session = airport && sessions.getSession(airport.systemUrl);
+      if (socket !== null || !session?.token) return;
+      socket = openChangeSocket(connections.createClient(session), airportId);
+      socket.onmessage = () => downloader.downloadChanges(airportId);
+      socket.onclose = () => {
+        socket = null;
+      };
+    }
+
+    function disconnect() {
+      if (socket === null) return;
+      Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
+      socket = null;
+    }
+
+    return { connect, disconnect };
+  }
+
+  /** @returns {() => void} Stops watching. */
+  function watchAirport(airportId) {
+    const changeListener = createChangeListener(airportId);
+    const pollTimer = setInterval(() => {
+      downloader.downloadChanges(airportId);
+      changeListener.connect();
+    }, POLL_INTERVAL_MS);
+    // A change of network or a suspension can break a socket without a close event.
+    const unsubscribeFromHints = subscribeToSyncHints(adapters, () => {
+      changeListener.disconnect();
+      changeListener.connect();
+    });
+
+    downloader.refreshAirport(airportId);
+    changeListener.connect();
+
+    return () => {
+      clearInterval(pollTimer);
+      unsubscribeFromHints();
+      changeListener.disconnect();
+    };
+  }
+
+  return { watchAirport };
+}
