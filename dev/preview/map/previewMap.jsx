@@ -1,0 +1,141 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import * as maplibre from 'maplibre-gl';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { createPortal } from 'react-dom';
+import { View } from 'react-native';
+
+import { useFeatureStates } from '@adapters/map/useFeatureStates';
+import { MAX_ZOOM, MIN_ZOOM } from '@domain/map/camera';
+
+import { attachMapProbe } from './mapProbe';
+
+const CONTAINER_STYLE = { position: 'absolute', inset: 0 };
+
+const MapContext = createContext(null);
+
+function createMap(container, mapStyle, camera) {
+  maplibre.setWorkerUrl('/maplibre-gl-worker.mjs');
+  return new maplibre.Map({
+    container,
+    style: mapStyle,
+    ...camera,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    maxPitch: 0,
+    attributionControl: false,
+    fadeDuration: 0,
+    // The probe reads pixels back from the canvas.
+    canvasContextAttributes: { preserveDrawingBuffer: true },
+  });
+}
+
+function readCamera(map) {
+  return { center: map.getCenter().toArray(), zoom: map.getZoom(), bearing: map.getBearing() };
+}
+
+function MapView({
+  ref,
+  mapStyle,
+  initialCamera,
+  onCameraChange,
+  onCameraIdle,
+  onPress,
+  children,
+  ...viewProps
+}) {
+  const containerRef = useRef(null);
+  const [context, setContext] = useState(null);
+  const hasCamera = initialCamera !== null;
+
+  const createInitialMap = useEffectEvent(() => createMap(containerRef.current, mapStyle, initialCamera));
+  const handleMove = useEffectEvent((event) => onCameraChange(readCamera(event.target)));
+  const handleMoveEnd = useEffectEvent((event) => onCameraIdle(readCamera(event.target)));
+  const handleClick = useEffectEvent((event) => onPress(event.lngLat.toArray()));
+
+  useEffect(() => {
+    if (!hasCamera) return undefined;
+    const map = createInitialMap();
+    const callCounts = { setFeatureState: 0, sourceLoad: 0 };
+    const detachProbe = attachMapProbe(map, callCounts);
+    map.on('move', (event) => handleMove(event));
+    map.on('moveend', (event) => handleMoveEnd(event));
+    map.on('click', (event) => handleClick(event));
+    map.once('style.load', () => setContext({ map, countCall: (name) => (callCounts[name] += 1) }));
+    return () => {
+      detachProbe();
+      map.remove();
+    };
+  }, [hasCamera]);
+
+  useImperativeHandle(ref, () => ({ moveCamera: (camera) => context?.map.easeTo(camera) }), [context]);
+
+  return (
+    <View {...viewProps}>
+      <div ref={containerRef} style={CONTAINER_STYLE} />
+      {context && <MapContext value={context}>{children}</MapContext>}
+    </View>
+  );
+}
+
+/** A source stays mounted for as long as its map, which disposes of it. */
+function GeoJsonSource({ id, data, layers, featureStates }) {
+  const { map, countCall } = use(MapContext);
+
+  useEffect(() => {
+    countCall('sourceLoad');
+    const source = map.getSource(id);
+    if (source) source.setData(JSON.parse(data));
+    else map.addSource(id, { type: 'geojson', data: JSON.parse(data) });
+  }, [map, countCall, id, data]);
+
+  useEffect(() => {
+    layers.forEach((layer) => applyLayer(map, { ...layer, source: id }));
+  }, [map, id, layers]);
+
+  const writeState = useCallback(
+    (featureId, state) => {
+      countCall('setFeatureState');
+      map.setFeatureState({ source: id, id: featureId }, state);
+    },
+    [map, countCall, id],
+  );
+  useFeatureStates(featureStates, writeState);
+
+  return null;
+}
+
+function applyLayer(map, layer) {
+  if (!map.getLayer(layer.id)) {
+    map.addLayer(layer);
+    return;
+  }
+  map.setFilter(layer.id, layer.filter);
+  Object.entries(layer.paint).forEach(([name, value]) => map.setPaintProperty(layer.id, name, value));
+}
+
+function Marker({ position: [lon, lat], children }) {
+  const { map } = use(MapContext);
+  const [element] = useState(() => document.createElement('div'));
+
+  useEffect(() => {
+    const marker = new maplibre.Marker({ element }).setLngLat([lon, lat]).addTo(map);
+    return () => {
+      marker.remove();
+    };
+  }, [map, element, lon, lat]);
+
+  return createPortal(children, element);
+}
+
+/** The components of `nativeMap`, drawn by maplibre-gl. */
+export const previewMap = { MapView, GeoJsonSource, Marker };

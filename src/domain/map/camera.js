@@ -1,0 +1,110 @@
+import { createProjection, getMetresPerPoint } from './projection';
+
+/** @typedef {{center: import('./projection').Position, zoom: number, bearing: number}} Camera */
+/** @typedef {{top: number, right: number, bottom: number, left: number}} Padding */
+
+export const MIN_ZOOM = 8;
+export const MAX_ZOOM = 21;
+
+const MAX_FIT_ZOOM = 18;
+// Sorted by distance from its centre, the lights of one airfield have no larger gap than this.
+const MAX_RADIAL_GAP_METRES = 1500;
+const BEARING_SAMPLE_SIZE = 300;
+const ROW_WIDTH_METRES = 25;
+
+function getMedian(values) {
+  return Float64Array.from(values).sort()[Math.floor(values.length / 2)];
+}
+
+function sampleLights(lights) {
+  const step = Math.ceil(lights.length / BEARING_SAMPLE_SIZE);
+  return lights.filter((light, index) => index % step === 0);
+}
+
+/** Drops the lights beyond the first large gap in the outer half of the distances from `origin`. */
+function excludeOutliers(lights, origin) {
+  const { getDistanceMetres } = createProjection(origin);
+  const distances = lights.map((light) => getDistanceMetres(light.lon, light.lat));
+  const sorted = Float64Array.from(distances).sort();
+  let lastIndex = Math.floor(sorted.length / 2);
+  while (
+    lastIndex + 1 < sorted.length &&
+    sorted[lastIndex + 1] - sorted[lastIndex] <= MAX_RADIAL_GAP_METRES
+  ) {
+    lastIndex += 1;
+  }
+  return lights.filter((light, index) => distances[index] <= sorted[lastIndex]);
+}
+
+/** Counts the pairs of lights that share a narrow strip along `bearing`. */
+function countAlignedPairs(lights, origin, bearing) {
+  const { project } = createProjection(origin, bearing);
+  const countsByRow = new Map();
+  let pairCount = 0;
+  for (const light of lights) {
+    const row = Math.round(project(light.lon, light.lat).x / ROW_WIDTH_METRES);
+    const count = countsByRow.get(row) ?? 0;
+    pairCount += count;
+    countsByRow.set(row, count + 1);
+  }
+  return pairCount;
+}
+
+/** Returns the direction in which the most lights line up, which is that of the main runways. */
+function findRunwayBearing(lights, origin) {
+  function findBestBearing(middle, step, stepCount) {
+    const bearings = Array.from({ length: 2 * stepCount }, (_, index) => middle + (index - stepCount) * step);
+    const pairCounts = bearings.map((bearing) => countAlignedPairs(lights, origin, bearing));
+    const maxPairCount = Math.max(...pairCounts);
+    return getMedian(bearings.filter((bearing, index) => pairCounts[index] === maxPairCount));
+  }
+  return findBestBearing(findBestBearing(0, 1, 90), 0.1, 10);
+}
+
+/** Returns the equivalent axis that keeps north in the upper half of the screen, or to the left. */
+function normalizeAxis(bearing) {
+  return ((bearing + 265) % 180) - 85;
+}
+
+function fitAtBearing(lights, origin, bearing, { width, height, padding }) {
+  const { project, unproject } = createProjection(origin, bearing);
+  let [minX, maxX, minY, maxY] = [Infinity, -Infinity, Infinity, -Infinity];
+  for (const light of lights) {
+    const { x, y } = project(light.lon, light.lat);
+    if (x < minX) minX = x;
+    if (x > maxX) maxX = x;
+    if (y < minY) minY = y;
+    if (y > maxY) maxY = y;
+  }
+  const requiredScale = Math.max(
+    (maxX - minX) / Math.max(width - padding.left - padding.right, 1),
+    (maxY - minY) / Math.max(height - padding.top - padding.bottom, 1),
+  );
+  const requiredZoom = Math.log2(getMetresPerPoint({ center: origin, zoom: 0 }) / requiredScale);
+  const zoom = Math.max(MIN_ZOOM, Math.min(requiredZoom, MAX_FIT_ZOOM));
+  const scale = getMetresPerPoint({ center: origin, zoom });
+  const center = unproject(
+    (minX + maxX + (padding.right - padding.left) * scale) / 2,
+    (minY + maxY + (padding.top - padding.bottom) * scale) / 2,
+  );
+  return { center, zoom, bearing };
+}
+
+/**
+ * Returns the camera that shows the airfield as large as possible with its runways upright or level.
+ * Lights far from the rest, such as those with a mistyped position, are ignored.
+ *
+ * @param {{lon: number, lat: number}[]} lights At least one.
+ * @param {{width: number, height: number, padding: Padding}} viewport In screen points.
+ * @returns {Camera}
+ */
+export function fitCamera(lights, viewport) {
+  const sample = sampleLights(lights);
+  const origin = [getMedian(sample.map((light) => light.lon)), getMedian(sample.map((light) => light.lat))];
+  const airfieldLights = excludeOutliers(lights, origin);
+  const runwayBearing = findRunwayBearing(sample, origin);
+  const [upright, level] = [runwayBearing, runwayBearing + 90].map((bearing) =>
+    fitAtBearing(airfieldLights, origin, normalizeAxis(bearing), viewport),
+  );
+  return level.zoom > upright.zoom ? level : upright;
+}

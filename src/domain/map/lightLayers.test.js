@@ -1,0 +1,66 @@
+import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+
+import { evaluatePaint } from '@dev/fakes/map/evaluatePaint';
+import { createLight } from '@dev/fakes/server/createLight';
+import { mapColors } from '@themes/map';
+
+import { buildLightLayers } from './lightLayers';
+import { createLightSource } from './lightSource';
+import { buildBaseStyle, buildPlanLayers, serializePlan } from './planStyle';
+import { createFaultsView, createTorqueView } from './views';
+
+const FAULTS_VIEW = createFaultsView();
+const TORQUE_VIEW = createTorqueView('2026-10-11T00:00:00.000Z');
+
+function getDotPaint(view, lightFields, state) {
+  const [feature] = JSON.parse(createLightSource([createLight(lightFields)]).data).features;
+  const [dotLayer, highlightLayer] = buildLightLayers(view, mapColors);
+  const evaluate = (layer, name) => evaluatePaint(layer, name, { feature, state });
+  const hasRing = evaluate(highlightLayer, 'circle-stroke-width') > 0;
+  return {
+    color: evaluate(dotLayer, 'circle-color'),
+    ring: hasRing ? evaluate(highlightLayer, 'circle-stroke-color') : null,
+  };
+}
+
+test.each([FAULTS_VIEW, TORQUE_VIEW])('the style with the $name view is valid', (view) => {
+  const style = buildBaseStyle(mapColors);
+  const sources = {
+    plan: { type: 'geojson', data: JSON.parse(serializePlan(null)) },
+    lights: { type: 'geojson', data: JSON.parse(createLightSource([createLight()]).data) },
+  };
+  const layers = [
+    ...style.layers,
+    ...buildPlanLayers(mapColors).map((layer) => ({ ...layer, source: 'plan' })),
+    ...buildLightLayers(view, mapColors).map((layer) => ({ ...layer, source: 'lights' })),
+  ];
+
+  expect(validateStyleMin({ ...style, sources, layers })).toEqual([]);
+});
+
+test.each([
+  ['none', { color: '#34D17B', ring: null }],
+  ['open', { color: '#FF4D4F', ring: '#FFFFFF' }],
+  ['in_progress', { color: '#FFA940', ring: '#FFFFFF' }],
+])('Faults paints faultState %s as %j', (faultState, expected) => {
+  expect(getDotPaint(FAULTS_VIEW, { faultState })).toEqual(expected);
+});
+
+test.each([
+  ['a torque at midnight on the date yellow', { lastTorqueAt: '2026-10-11T00:00:00.000Z' }, '#FFE14D', null],
+  ['a torque just before the date cyan', { lastTorqueAt: '2026-10-10T23:59:59.999Z' }, '#22D3EE', '#FFFFFF'],
+  ['a light without a torque cyan', { lastTorqueAt: null }, '#22D3EE', '#FFFFFF'],
+  ['an exempt light grey', { torqueNever: true, lastTorqueAt: '2027-01-01T00:00:00.000Z' }, '#8B95A1', null],
+  ['a warning as a red ring', { torqueWarning: 'out_of_range' }, '#22D3EE', '#FF4D4F'],
+])('Torque Status paints %s', (name, lightFields, color, ring) => {
+  expect(getDotPaint(TORQUE_VIEW, lightFields)).toEqual({ color, ring });
+});
+
+test('feature state overrides the initial properties, also when it clears a value', () => {
+  const state = { lastTorqueAt: '2027-01-09T02:00:00.000Z', torqueWarning: '' };
+
+  expect(getDotPaint(TORQUE_VIEW, { torqueWarning: 'out_of_range' }, state)).toEqual({
+    color: '#FFE14D',
+    ring: null,
+  });
+});

@@ -1,0 +1,46 @@
+/** @typedef {typeof import('@themes/map').mapColors} MapColors */
+
+/** Builds the style that sources are added to. It names no URL, so it loads offline. */
+export function buildBaseStyle(colors) {
+  return {
+    version: 8,
+    sources: {},
+    layers: [{ id: 'ground', type: 'background', paint: { 'background-color': colors.ground } }],
+  };
+}
+
+function buildPlanFilter(planLayer) {
+  return ['==', ['get', 'layer'], planLayer];
+}
+
+function buildFillLayer(planLayer, color) {
+  return { id: planLayer, type: 'fill', filter: buildPlanFilter(planLayer), paint: { 'fill-color': color } };
+}
+
+/**
+ * Builds the layers of the plan source, lowest first.
+ *
+ * @param {MapColors} colors
+ */
+export function buildPlanLayers(colors) {
+  return [
+    buildFillLayer('apron', colors.apron),
+    buildFillLayer('taxiway', colors.taxiway),
+    buildFillLayer('runway', colors.runway),
+    buildFillLayer('runway_marking', colors.runwayMarking),
+    {
+      id: 'runway_edge',
+      type: 'line',
+      filter: buildPlanFilter('runway'),
+      paint: {
+        'line-color': colors.runwayEdge,
+        'line-width': ['interpolate', ['linear'], ['zoom'], 12, 0.5, 17, 1.5],
+      },
+    },
+  ];
+}
+
+/** Serialises `plan` for its source. An airport without a plan gets an empty source. */
+export function serializePlan(plan) {
+  return JSON.stringify(plan ?? { type: 'FeatureCollection', features: [] });
+}

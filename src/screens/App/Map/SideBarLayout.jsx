@@ -1,0 +1,115 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@components/atoms/IconButton';
+import { Row } from '@components/atoms/Row';
+import { useBottomInset } from '@hooks/useBottomInset';
+import { useStyles } from '@hooks/useStyles';
+import { radius, spacing } from '@themes/tokens';
+
+const HANDLE_HEIGHT = 20;
+// The height of the map that the open sheet always leaves visible.
+const MIN_MAP_HEIGHT = 140;
+// Replaced by measurements on the first layout.
+const ESTIMATED_HEIGHTS = { container: 700, summary: 126, options: 62 };
+
+function createStyles({ colors }) {
+  return {
+    fill: { flex: 1 },
+    sheet: {
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.page,
+    },
+    handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+    handleIndicator: { width: 36, height: 4, borderRadius: radius.full, backgroundColor: colors.outline },
+    section: { gap: spacing.xs, paddingHorizontal: spacing.md },
+  };
+}
+
+/** Unlike the library's handle, it is hidden from screen readers, which use the arrow. */
+function Handle() {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+/**
+ * Places a map above its side bar: a bottom sheet that always shows `header` and `legend`, and whose
+ * arrow reveals `options`.
+ *
+ * @param {object} props
+ * @param {(bottomInset: number) => import('react').ReactNode} props.renderMap Receives the height of
+ *   the map that the sheet covers.
+ */
+export function SideBarLayout({ renderMap, header, legend, options }) {
+  const { t } = useTranslation('map');
+  const styles = useStyles(createStyles);
+  const sectionStyle = [styles.section, { paddingBottom: Math.max(spacing.sm, useBottomInset()) }];
+  const [isOpen, setIsOpen] = useState(false);
+  const [heights, setHeights] = useState(ESTIMATED_HEIGHTS);
+
+  const closedHeight = HANDLE_HEIGHT + heights.summary;
+  const maxOptionsHeight = Math.max(
+    heights.container - MIN_MAP_HEIGHT - closedHeight,
+    ESTIMATED_HEIGHTS.options,
+  );
+  const optionsHeight = Math.min(heights.options, maxOptionsHeight);
+  const snapPoints = useMemo(
+    () => [closedHeight, closedHeight + optionsHeight],
+    [closedHeight, optionsHeight],
+  );
+
+  function createLayoutHandler(name) {
+    return ({ nativeEvent: { layout } }) => {
+      // A hidden screen reports an empty layout.
+      if (layout.height > 0) setHeights((previous) => ({ ...previous, [name]: layout.height }));
+    };
+  }
+
+  return (
+    <View onLayout={createLayoutHandler('container')} style={styles.fill}>
+      <View style={[styles.fill, { marginBottom: closedHeight - radius.sheet }]}>
+        {renderMap(radius.sheet + (isOpen ? optionsHeight : 0))}
+      </View>
+      <BottomSheet
+        // An accessible sheet would hide its controls from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        index={isOpen ? 1 : 0}
+        onChange={(index) => setIsOpen(index === 1)}
+        snapPoints={snapPoints}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        backgroundComponent={null}
+        handleComponent={Handle}
+        style={styles.sheet}
+      >
+        <BottomSheetScrollView showsVerticalScrollIndicator={isOpen}>
+          <View onLayout={createLayoutHandler('summary')} style={sectionStyle}>
+            <Row>
+              <View style={styles.fill}>{header}</View>
+              <IconButton
+                variant="primary"
+                icon={isOpen ? 'chevron-down' : 'chevron-up'}
+                label={t(isOpen ? 'hideOptions' : 'showOptions')}
+                aria-expanded={isOpen}
+                onPress={() => setIsOpen(!isOpen)}
+              />
+            </Row>
+            {legend}
+          </View>
+          <View aria-hidden={!isOpen} onLayout={createLayoutHandler('options')} style={sectionStyle}>
+            {options}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
