@@ -4,7 +4,7 @@ import sys
 
 import typer
 
-from flarepath.cli import database, serve
+from flarepath.cli import airport, database, lights, organization, plan, serve, user
 from flarepath.errors import CommandError
 
 app = typer.Typer(
@@ -15,6 +15,11 @@ app = typer.Typer(
 )
 app.command("serve")(serve.serve_api)
 app.add_typer(database.app, name="db")
+app.add_typer(organization.app, name="organization")
+app.add_typer(user.app, name="user")
+app.add_typer(airport.app, name="airport")
+app.add_typer(lights.app, name="lights")
+app.add_typer(plan.app, name="plan")
 
 
 def main(arguments: list[str] | None = None) -> None:

@@ -1,0 +1,1 @@
+"""Fictitious airfields and the seed that imports them."""

@@ -1,0 +1,62 @@
+"""Creates the demo organisation at DATABASE_URL unless it exists. Run: python -m dev.demo.seed"""
+
+import json
+from datetime import UTC, datetime
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from flarepath.airports.administration import create_airport
+from flarepath.airports.models import Airport
+from flarepath.cli.transaction import open_transaction
+from flarepath.imports.options import ImportOptions
+from flarepath.imports.register.service import import_register
+from flarepath.maps.plan_import import import_plan
+from flarepath.organizations.administration import create_organization, create_user
+from flarepath.organizations.models import Organization
+
+from .layouts import create_airfields
+from .plan import write_plan
+from .register import write_register
+
+
+def seed_demo(session: Session) -> None:
+    demo = json.loads(Path(__file__).with_name("demo.json").read_bytes())
+    tenant_id = demo["organization"]["tenantId"]
+    if session.scalar(select(Organization).filter_by(tenant_id=tenant_id)):
+        return
+    organization = create_organization(session, name=demo["organization"]["name"], tenant_id=tenant_id)
+    for user in demo["users"]:
+        create_user(
+            session,
+            organization=organization,
+            email=user["email"],
+            display_name=user["name"],
+            is_supervisor=user["isSupervisor"],
+        )
+    for entry in demo["airports"]:
+        airport = create_airport(
+            session,
+            organization=organization,
+            icao=entry["icao"],
+            name=entry["name"],
+            time_zone=entry["timeZone"],
+        )
+        _import_airfield(session, airport)
+
+
+def _import_airfield(session: Session, airport: Airport) -> None:
+    airfield = create_airfields()[airport.icao]
+    with TemporaryDirectory() as directory:
+        register_path, plan_path = Path(directory, "register.csv"), Path(directory, "plan.geojson")
+        write_register(airfield, register_path, today=datetime.now(UTC).date())
+        write_plan(airfield, plan_path)
+        import_register(session, airport=airport, path=register_path, options=ImportOptions())
+        import_plan(session, airport=airport, paths=[plan_path])
+
+
+if __name__ == "__main__":
+    with open_transaction() as transaction_session:
+        seed_demo(transaction_session)

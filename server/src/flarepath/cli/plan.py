@@ -1,0 +1,33 @@
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from flarepath.airports.administration import get_airport
+from flarepath.cli.parameters import EncodingOption, IcaoOption, TenantIdOption
+from flarepath.cli.transaction import open_transaction
+from flarepath.organizations.administration import get_organization
+
+app = typer.Typer(help="Manage the plan that is drawn under an airport's lights.", no_args_is_help=True)
+
+
+@app.command("import")
+def import_plan(
+    paths: Annotated[
+        list[Path], typer.Argument(metavar="FILE...", exists=True, dir_okay=False, help="GeoJSON files.")
+    ],
+    icao: IcaoOption,
+    encoding: EncodingOption = None,
+    tenant_id: TenantIdOption = None,
+) -> None:
+    """Replace the plan with the runways, taxiways and aprons in the files."""
+    # Deferred, so that other commands start without loading the geometry libraries.
+    from flarepath.maps import plan_import
+
+    with open_transaction() as session:
+        airport = get_airport(session, organization=get_organization(session, tenant_id=tenant_id), icao=icao)
+        summary = plan_import.import_plan(session, airport=airport, paths=paths, encoding=encoding)
+    counts = ", ".join(f"{layer} {count:,}" for layer, count in summary.feature_counts.items())
+    typer.echo(f"Plan features: {counts}")
+    if summary.skipped_count:
+        typer.echo(f"Features skipped because they are not pavement: {summary.skipped_count:,}")

@@ -1,0 +1,1 @@
+"""File imports. The pipeline is: reader -> column mapping -> value parsers -> set-based writer."""

@@ -1,0 +1,25 @@
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from enum import StrEnum, auto
+
+
+class DateOrder(StrEnum):
+    DMY = auto()
+    MDY = auto()
+    YMD = auto()
+
+
+class DecimalSeparator(StrEnum):
+    POINT = auto()
+    COMMA = auto()
+
+
+@dataclass(frozen=True)
+class ImportOptions:
+    """Settles what a file leaves ambiguous. None means that the value is inferred from the file."""
+
+    encoding: str | None = None
+    date_order: DateOrder | None = None
+    decimal_separator: DecimalSeparator | None = None
+    # Header by field name. An empty header leaves the field unmapped.
+    column_overrides: Mapping[str, str] = field(default_factory=dict)

@@ -1,0 +1,117 @@
+"""Dates in any common spelling. A date that is incomplete or has two readings is refused."""
+
+import re
+from collections.abc import Callable, Iterable
+from contextlib import suppress
+from datetime import UTC, date, datetime
+
+from dateutil import parser as dateutil_parser
+
+from flarepath.imports.options import DateOrder
+from flarepath.imports.parsers.column import ColumnContext
+
+MIN_YEAR = 1950
+
+_NUMERIC_DATE = re.compile(r"(\d{1,4})([-/. ]) ?(\d{1,2})\2 ?(\d{1,4})(?![\d:])")
+_COMPACT_DATE = re.compile(r"\d{5,7}(?!\d)")
+# dateutil reads "UTC+1" by the POSIX convention, as one hour behind UTC.
+_OFFSET_PREFIX = re.compile(r"(?:UTC|GMT)(?=[+-])")
+# A component that a text lacks is taken from the default, so the two results then differ.
+_DEFAULTS = datetime(2000, 1, 1), datetime(2004, 3, 3)  # noqa: DTZ001 (the time zone is applied later)
+_INVALID_DATE = "is not a complete date, such as 2024-03-31"
+
+
+def create_date_parser(context: ColumnContext) -> Callable[[str], date]:
+    """Return a parser for past dates. A time of day is ignored."""
+    parse_past_datetime = _create_datetime_parser(context)
+    return lambda text: parse_past_datetime(text).date()
+
+
+def create_timestamp_parser(context: ColumnContext) -> Callable[[str], datetime]:
+    """Return a parser for past instants. A text without a UTC offset is in the airport's time zone."""
+    parse_past_datetime = _create_datetime_parser(context)
+    return lambda text: parse_past_datetime(text).astimezone(UTC)
+
+
+def _create_datetime_parser(context: ColumnContext) -> Callable[[str], datetime]:
+    date_order = context.options.date_order or _infer_date_order(context.texts)
+    now = datetime.now(UTC)
+
+    def parse_past_datetime(text: str) -> datetime:
+        value = _parse_datetime(_rewrite_numeric_date(text, date_order))
+        if value.tzinfo is None:
+            value = value.replace(tzinfo=context.time_zone)
+        if value.year < MIN_YEAR:
+            raise ValueError(f"is before {MIN_YEAR}")
+        if value > now:
+            raise ValueError("is in the future")
+        return value
+
+    return parse_past_datetime
+
+
+def _parse_datetime(text: str) -> datetime:
+    with suppress(ValueError):
+        return datetime.fromisoformat(text)
+    if _COMPACT_DATE.match(text):
+        raise ValueError("is a number, not a date: format the column as dates, such as 2024-03-31")
+    try:
+        values: list[datetime] = [
+            dateutil_parser.parse(
+                _OFFSET_PREFIX.sub("", " ".join(text.split())), default=default, tzinfos=_get_utc_offset
+            )
+            for default in _DEFAULTS
+        ]
+        is_complete = values[0].isoformat() == values[1].isoformat()
+    except LookupError as error:
+        raise ValueError(f"has the time zone abbreviation {error}: write an offset, such as +01:00") from None
+    except (ValueError, ArithmeticError):
+        raise ValueError(_INVALID_DATE) from None
+    if not is_complete:
+        raise ValueError(_INVALID_DATE)
+    return values[0]
+
+
+def _get_utc_offset(abbreviation: str | None, offset_seconds: int | None) -> int | None:
+    if abbreviation and offset_seconds is None:
+        raise LookupError(abbreviation)
+    return offset_seconds
+
+
+def _rewrite_numeric_date(text: str, date_order: DateOrder | None) -> str:
+    """Replace an all-numeric date in `text` with its ISO 8601 form."""
+    match = _NUMERIC_DATE.search(text)
+    if not match:
+        return text
+    candidates = _get_candidates(match)
+    if date_order and len(match[1]) < 4:
+        if date_order not in candidates:
+            raise ValueError(f"is not a date in {date_order} order")
+        candidates = {date_order: candidates[date_order]}
+    values = sorted({value.isoformat() for value in candidates.values()})
+    if not values:
+        raise ValueError(_INVALID_DATE)
+    if len(values) > 1:
+        raise ValueError(f"could be {' or '.join(values)}: pass --date-order {' or '.join(candidates)}")
+    return text[: match.start()] + values[0] + text[match.end() :]
+
+
+def _get_candidates(match: re.Match[str]) -> dict[DateOrder, date]:
+    """Return the date under each order in which the three numbers of `match` are valid."""
+    candidates = {}
+    for date_order in DateOrder:
+        parts = dict(zip(date_order.value, match.group(1, 3, 4), strict=True))
+        if len(parts["y"]) in (2, 4) and len(parts["d"]) <= 2:
+            year = dateutil_parser.DEFAULTPARSER.info.convertyear(int(parts["y"]), len(parts["y"]) == 4)
+            with suppress(ValueError):
+                candidates[date_order] = date(year, int(parts["m"]), int(parts["d"]))
+    return candidates
+
+
+def _infer_date_order(texts: Iterable[str]) -> DateOrder | None:
+    """Return the only order in which all numeric dates are valid, ignoring those that start with a year."""
+    date_orders = set(DateOrder)
+    for match in filter(None, map(_NUMERIC_DATE.search, texts)):
+        if len(match[1]) < 4 and (candidates := _get_candidates(match)):
+            date_orders &= candidates.keys()
+    return date_orders.pop() if len(date_orders) == 1 else None

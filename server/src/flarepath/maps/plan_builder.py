@@ -1,0 +1,80 @@
+"""Turns pavements into the polygons and label points that the app draws."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from dataclasses import replace
+from typing import NamedTuple
+
+import shapely
+from shapely.geometry import mapping
+
+from flarepath.maps.pavements import Pavement
+from flarepath.maps.projection import LocalProjection
+from flarepath.maps.runways import create_runway_markings, fit_runway_frame, locate_runway_labels
+from flarepath.maps.schemas import Plan, PlanFeature, PlanGeometry, PlanLayer, PlanProperties
+
+SIMPLIFY_TOLERANCE_M = 0.15
+COORDINATE_DECIMALS = 7
+
+
+class _Shape(NamedTuple):
+    layer: PlanLayer
+    designator: str | None
+    geometry: shapely.Geometry
+
+
+def build_plan(pavements: list[Pavement]) -> Plan:
+    projection = LocalProjection(*shapely.get_coordinates([item.geometry for item in pavements]).T.tolist())
+    projected = [replace(item, geometry=projection.project_geometry(item.geometry)) for item in pavements]
+    outlines = [shape for shape in map(_create_outline, projected) if not shape.geometry.is_empty]
+    shapes = [*outlines, *_generate_runway_details(outlines), *_generate_taxiway_labels(projected)]
+    shapes.sort(key=lambda shape: list(PlanLayer).index(shape.layer))
+    return Plan(type="FeatureCollection", features=[_create_feature(shape, projection) for shape in shapes])
+
+
+def _create_outline(pavement: Pavement) -> _Shape:
+    if pavement.width_m is None:
+        # A zero buffer keeps only the polygonal parts of the repaired geometry.
+        outline = shapely.make_valid(pavement.geometry).buffer(0)
+    else:
+        cap_style = "flat" if pavement.layer is PlanLayer.RUNWAY else "round"
+        outline = pavement.geometry.buffer(pavement.width_m / 2, quad_segs=4, cap_style=cap_style)
+    return _Shape(pavement.layer, pavement.designator, outline.simplify(SIMPLIFY_TOLERANCE_M))
+
+
+def _generate_runway_details(outlines: list[_Shape]) -> Iterator[_Shape]:
+    """Yield markings and labels. Outlines that share a designator are sections of one runway."""
+    sections_by_runway: defaultdict[str | int, list[_Shape]] = defaultdict(list)
+    for index, outline in enumerate(outlines):
+        if outline.layer is PlanLayer.RUNWAY:
+            sections_by_runway[outline.designator or index].append(outline)
+    for sections in sections_by_runway.values():
+        designator = sections[0].designator
+        if frame := fit_runway_frame(shapely.union_all([section.geometry for section in sections])):
+            yield _Shape(PlanLayer.RUNWAY_MARKING, designator, create_runway_markings(frame))
+            for direction, point in locate_runway_labels(frame, designator or "").items():
+                yield _Shape(PlanLayer.RUNWAY_LABEL, direction, point)
+
+
+def _generate_taxiway_labels(pavements: list[Pavement]) -> Iterator[_Shape]:
+    """Yield one label per designator, on its longest section. Longer taxiways come first."""
+    longest_sections: dict[str, Pavement] = {}
+    for pavement in sorted(pavements, key=lambda pavement: -pavement.geometry.length):
+        if pavement.layer is PlanLayer.TAXIWAY and pavement.designator:
+            longest_sections.setdefault(pavement.designator, pavement)
+    for designator, section in longest_sections.items():
+        if isinstance(section.geometry, shapely.LineString | shapely.MultiLineString):
+            point = section.geometry.interpolate(0.5, normalized=True)
+        else:
+            point = section.geometry.point_on_surface()
+        yield _Shape(PlanLayer.TAXIWAY_LABEL, designator, point)
+
+
+def _create_feature(shape: _Shape, projection: LocalProjection) -> PlanFeature:
+    geometry = shapely.orient_polygons(projection.unproject_geometry(shape.geometry))
+    rounded = shapely.transform(geometry, lambda coordinates: coordinates.round(COORDINATE_DECIMALS))
+    return PlanFeature(
+        type="Feature",
+        properties=PlanProperties(layer=shape.layer, designator=shape.designator),
+        geometry=PlanGeometry.model_validate(mapping(rounded)),
+    )
