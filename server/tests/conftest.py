@@ -1,1 +1,6 @@
-pytest_plugins = ["tests.support.database", "tests.support.command"]
+pytest_plugins = [
+    "tests.support.database",
+    "tests.support.command",
+    "tests.support.smtp",
+    "tests.support.api",
+]

@@ -6,13 +6,15 @@ deadlocks once all threads are waiting for connections.
 """
 
 import enum
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID
 
+import orjson
 from sqlalchemy import (
     ARRAY,
+    JSON,
     ColumnElement,
     DateTime,
     Double,
@@ -23,10 +25,14 @@ from sqlalchemy import (
     Text,
     Uuid,
     any_,
+    cast,
     create_engine,
     func,
+    insert,
     literal,
+    literal_column,
     make_url,
+    select,
 )
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
@@ -84,3 +90,17 @@ def create_session_factory(engine: Engine) -> SessionFactory:
 def match_any_id(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Build `column = ANY(:ids)`. Unlike IN, it binds one parameter for any number of ids."""
     return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def insert_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, object]]) -> None:
+    """Insert `rows`, which all have the same keys, in order.
+
+    One JSON parameter is several times faster than a parameter for each value.
+    """
+    if not rows:
+        return
+    column_names = list(rows[0])
+    source = func.json_populate_recordset(
+        literal_column(f"NULL::{model.__tablename__}"), cast(literal(orjson.dumps(rows).decode(), Text), JSON)
+    ).table_valued(*column_names)
+    session.connection().execute(insert(model).from_select(column_names, select(source)))

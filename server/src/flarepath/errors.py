@@ -7,7 +7,7 @@ from enum import Enum, unique
 class ErrorCode(Enum):
     """An HTTP status and a sentence for the engineer. The lower-case member name is the wire code."""
 
-    INVALID_CODE = 400, "That code is wrong or has expired. Check it, or ask for a new one."
+    INVALID_CODE = 400, "That code is wrong. Check the newest e-mail and try again."
     UNAUTHENTICATED = 401, "Your session has expired. Sign in again."
     AIRPORT_NOT_FOUND = 404, "This airport isn't registered for your organisation."
     LIGHT_NOT_FOUND = 404, "This light isn't in your organisation's register."
@@ -16,6 +16,7 @@ class ErrorCode(Enum):
     RECORD_CONFLICT = 409, "This record was already uploaded with different values, and can't be changed."
     BODY_TOO_LARGE = 413, "This is too large to upload."
     INVALID_REQUEST = 422, "The server couldn't read this request."
+    INVALID_TORQUE = 422, "The torque must be greater than 0 and no more than 500 N·m."
     TOO_MANY_CODE_REQUESTS = 429, "Too many codes were requested for this address. Try again later."
     TOO_MANY_ATTEMPTS = 429, "Too many wrong codes were entered for this address. Try again later."
     INTERNAL_ERROR = 500, "Something went wrong on the server. Try again shortly."
@@ -37,17 +38,11 @@ class ApiError(Exception):
         *,
         message: str | None = None,
         retry_after_seconds: int | None = None,
-        extra_fields: dict[str, object] | None = None,
     ) -> None:
         super().__init__(detail)
         self.status = code.status
         self.retry_after_seconds = retry_after_seconds
-        self.body = {
-            "code": code.name.lower(),
-            "message": message or code.message,
-            "detail": detail,
-            **(extra_fields or {}),
-        }
+        self.body = {"code": code.name.lower(), "message": message or code.message, "detail": detail}
 
 
 class CommandError(Exception):

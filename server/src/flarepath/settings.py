@@ -1,6 +1,5 @@
 """Settings from environment variables, grouped so that a command requires only those that it uses."""
 
-from pathlib import Path
 from typing import Annotated, TypeVar
 
 from pydantic import AnyUrl, Field, NameEmail, SecretStr, UrlConstraints, ValidationError, field_validator

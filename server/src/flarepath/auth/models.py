@@ -18,8 +18,6 @@ class SignInCode(Base):
     code_hash: Mapped[bytes]
     created_at: Mapped[datetime]
     failed_attempt_count: Mapped[int] = mapped_column(server_default="0")
-    # False once the code was used or a newer one was issued.
-    is_active: Mapped[bool] = mapped_column(server_default="true")
 
 
 class AuthSession(Base):

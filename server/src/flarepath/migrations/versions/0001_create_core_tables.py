@@ -24,7 +24,6 @@ def upgrade() -> None:
         sa.Column("code_hash", sa.LargeBinary(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("failed_attempt_count", sa.Integer(), server_default="0", nullable=False),
-        sa.Column("is_active", sa.Boolean(), server_default="true", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
     )
     op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)

@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.orm import Session
+
+from flarepath.airports import schemas
+from flarepath.airports.models import Airport
+from flarepath.auth.sessions import AuthenticatedUser
+from flarepath.errors import ApiError, ErrorCode
+from flarepath.lights.models import Light
+from flarepath.organizations.models import Organization
+
+_SELECT_ACCESSIBLE_AIRPORT = select(Airport).filter_by(
+    id=bindparam("airport_id"), organization_id=bindparam("organization_id")
+)
+
+
+def get_accessible_airport(session: Session, *, user: AuthenticatedUser, airport_id: UUID) -> Airport:
+    """Return the airport. Raise the same 404 for an unknown id as for another organisation's."""
+    parameters = {"airport_id": airport_id, "organization_id": user.organization_id}
+    airport = session.scalar(_SELECT_ACCESSIBLE_AIRPORT, parameters)
+    if airport is None:
+        raise ApiError(
+            ErrorCode.AIRPORT_NOT_FOUND, f"airportId={airport_id} is not in the caller's organisation"
+        )
+    return airport
+
+
+def find_airports(
+    session: Session, *, user: AuthenticatedUser, icao: str | None, tenant_id: str | None
+) -> list[Airport]:
+    statement = select(Airport).filter_by(organization_id=user.organization_id).order_by(Airport.icao)
+    if icao:
+        statement = statement.where(Airport.icao == icao.upper())
+    if tenant_id:
+        statement = statement.join(Organization).where(Organization.tenant_id == tenant_id)
+    return list(session.scalars(statement))
+
+
+def describe_airport(session: Session, *, airport: Airport) -> schemas.Airport:
+    count_lights = select(func.count()).where(
+        Light.airport_id == airport.id, Light.decommissioned_at.is_(None)
+    )
+    return schemas.Airport(
+        id=airport.id,
+        icao=airport.icao,
+        name=airport.name,
+        tenant_id=session.get_one(Organization, airport.organization_id).tenant_id,
+        time_zone=airport.time_zone,
+        light_count=session.execute(count_lights).scalar_one(),
+        inspection_interval_days=airport.inspection_interval_days,
+        plan_updated_at=airport.plan_updated_at,
+    )

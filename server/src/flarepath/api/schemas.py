@@ -1,0 +1,78 @@
+"""The base model and field types of all request and response bodies."""
+
+from datetime import datetime
+from typing import Annotated, Generic, TypeVar
+from uuid import UUID
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    WithJsonSchema,
+)
+from pydantic.alias_generators import to_camel
+
+from flarepath.timestamps import format_timestamp, normalize_timestamp
+
+# Wide enough for any misconfigured device clock, narrow enough that date arithmetic cannot overflow.
+MIN_YEAR = 1900
+MAX_YEAR = 2999
+MAX_SHORT_TEXT_LENGTH = 254
+MAX_NOTE_LENGTH = 2000
+
+
+def _check_timestamp(timestamp: datetime) -> datetime:
+    if not MIN_YEAR <= timestamp.year <= MAX_YEAR:
+        raise ValueError(f"The year should be between {MIN_YEAR} and {MAX_YEAR}")
+    return normalize_timestamp(timestamp)
+
+
+def _check_text(text: str) -> str:
+    """Refuse NUL, which PostgreSQL cannot store. Pydantic's length check refuses lone surrogates."""
+    if "\0" in text:
+        raise ValueError("Text should not contain a NUL character")
+    return text
+
+
+def _replace_null_text(text: object) -> object:
+    return "" if text is None else text
+
+
+Timestamp = Annotated[
+    AwareDatetime,
+    AfterValidator(_check_timestamp),
+    PlainSerializer(format_timestamp, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
+ShortText = Annotated[str, Field(max_length=MAX_SHORT_TEXT_LENGTH), AfterValidator(_check_text)]
+Note = Annotated[
+    str, Field(max_length=MAX_NOTE_LENGTH), AfterValidator(_check_text), BeforeValidator(_replace_null_text)
+]
+FiniteNumber = Annotated[float, Field(strict=True, allow_inf_nan=False)]
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True)
+
+
+class Error(ApiModel):
+    code: str = Field(description="Stable identifier of the error.")
+    message: str = Field(description="A sentence to show to the user.")
+    detail: str = Field(description="The technical cause, with parameters and values.")
+
+
+ItemT = TypeVar("ItemT")
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    cursor: str | None = Field(description="Requests what follows. Null until an item has been returned.")
+    has_more: bool
+
+
+class ChangePage(Page[ItemT], Generic[ItemT]):
+    dataset_id: UUID = Field(description="When it changes, discard the cache and its cursor.")

@@ -1,0 +1,22 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from flarepath.api.dependencies import Database, Settings
+from flarepath.auth.sessions import AuthenticatedUser, authenticate_token
+from flarepath.errors import ApiError, ErrorCode
+
+_Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+def authenticate_request(
+    credentials: _Credentials, database: Database, settings: Settings
+) -> AuthenticatedUser:
+    if credentials is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "the Authorization header has no bearer token")
+    with database.begin() as session:
+        return authenticate_token(session, token=credentials.credentials, secret_key=settings.secret_key)
+
+
+CurrentUser = Annotated[AuthenticatedUser, Depends(authenticate_request)]

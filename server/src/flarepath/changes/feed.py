@@ -1,0 +1,66 @@
+"""Paging through the rows of one table that changed after a cursor."""
+
+from datetime import datetime
+from typing import Annotated, Any
+from uuid import UUID
+
+from pydantic import BeforeValidator, Field
+from sqlalchemy import ColumnElement, Integer, bindparam, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from flarepath.airports.models import Airport
+from flarepath.api.schemas import ApiModel, Timestamp
+from flarepath.api.sql_json import cast_to_fragment
+from flarepath.timestamps import EARLIEST_TIMESTAMP, format_timestamp
+
+DEFAULT_PAGE_SIZE = 2000
+MAX_PAGE_SIZE = 10_000
+
+
+class FeedQuery(ApiModel):
+    since: Annotated[Timestamp | None, BeforeValidator(lambda text: text or None)] = Field(
+        default=None, description="The previous page's `cursor`. Omit it for a first download."
+    )
+    limit: int = Field(
+        default=DEFAULT_PAGE_SIZE,
+        ge=1,
+        le=MAX_PAGE_SIZE,
+        description="A page exceeds this size rather than split the rows of one `updatedAt`.",
+    )
+
+
+class ChangeFeed:
+    """Builds its statements once, because building them costs more than an empty poll."""
+
+    def __init__(
+        self,
+        *,
+        airport_id: InstrumentedAttribute[UUID],
+        updated_at: InstrumentedAttribute[datetime],
+        item_json: ColumnElement[Any],
+    ) -> None:
+        changes = (
+            select(updated_at)
+            .where(airport_id == bindparam("airport_id"), updated_at > bindparam("since"))
+            .order_by(updated_at)
+        )
+        self._select_next_change = changes.limit(1)
+        self._select_page = changes.add_columns(cast_to_fragment(item_json)).fetch(
+            bindparam("limit", type_=Integer), with_ties=True
+        )
+
+    def read_page(self, session: Session, *, airport: Airport, query: FeedQuery) -> dict[str, object]:
+        """Return the body of a `ChangePage`."""
+        connection = session.connection()
+        parameters = {"airport_id": airport.id, "since": query.since or EARLIEST_TIMESTAMP}
+        rows = connection.execute(self._select_page, {**parameters, "limit": query.limit}).all()
+        cursor = rows[-1].updated_at if rows else query.since
+        has_more = len(rows) >= query.limit and (
+            connection.scalar(self._select_next_change, {**parameters, "since": cursor}) is not None
+        )
+        return {
+            "items": [item for _, item in rows],
+            "cursor": cursor and format_timestamp(cursor),
+            "hasMore": has_more,
+            "datasetId": airport.dataset_id,
+        }

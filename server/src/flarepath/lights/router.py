@@ -1,0 +1,24 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from flarepath.airports.service import get_accessible_airport
+from flarepath.api.dependencies import Database
+from flarepath.api.responses import JsonResponse
+from flarepath.auth.dependencies import CurrentUser
+from flarepath.changes.feed import FeedQuery
+from flarepath.lights.schemas import LightPage
+from flarepath.lights.service import LIGHT_FEED
+
+router = APIRouter(tags=["lights"])
+
+
+@router.get("/airports/{airport_id}/lights", response_model=LightPage)
+def list_changed_lights(
+    airport_id: UUID, query: Annotated[FeedQuery, Query()], user: CurrentUser, database: Database
+) -> JsonResponse:
+    """List the lights that changed after `since`, oldest change first, decommissioned ones included."""
+    with database.begin() as session:
+        airport = get_accessible_airport(session, user=user, airport_id=airport_id)
+        return JsonResponse(LIGHT_FEED.read_page(session, airport=airport, query=query))

@@ -1,0 +1,85 @@
+"""SMTP delivery. It runs in asyncio's executor, so a stalled mail server occupies no request thread."""
+
+import asyncio
+import logging
+import smtplib
+import ssl
+from collections.abc import Iterator
+from contextlib import contextmanager
+from email.headerregistry import Address
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
+from urllib.parse import unquote, urlsplit
+
+from flarepath.errors import ApiError, ErrorCode
+from flarepath.settings import ServerSettings
+
+logger = logging.getLogger(__name__)
+
+SMTP_TIMEOUT_SECONDS = 8
+SUBMISSION_PORT = 587
+LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
+
+
+async def check_mail_server(settings: ServerSettings) -> None:
+    """Raise `mail_unavailable` unless the SMTP server accepts a connection, the login and the sender."""
+    try:
+        await asyncio.to_thread(_check_sender, settings)
+    except OSError as error:
+        logger.error("The SMTP server at FLAREPATH_SMTP_URL is unavailable: %r", error)
+        raise ApiError(ErrorCode.MAIL_UNAVAILABLE, f"SMTP error {type(error).__name__}") from error
+
+
+async def send_mail(settings: ServerSettings, *, recipient: str, subject: str, body: str) -> None:
+    """Send a plain-text message from a background task. A failure is logged."""
+    sender = Address(settings.mail_from.name, addr_spec=settings.mail_from.email)
+    message = EmailMessage()
+    message["From"] = sender
+    message["To"] = recipient
+    message["Subject"] = subject
+    message["Date"] = formatdate(usegmt=True)
+    message["Message-ID"] = make_msgid(domain=sender.domain)
+    message["Auto-Submitted"] = "auto-generated"
+    message.set_content(body)
+    try:
+        await asyncio.to_thread(_send_message, settings, message)
+    except OSError as error:
+        logger.error("Sending mail to %s failed: %r", recipient, error)
+
+
+def _check_sender(settings: ServerSettings) -> None:
+    with _open_connection(settings) as connection:
+        status, reply = connection.mail(settings.mail_from.email)
+        if status != 250:
+            raise smtplib.SMTPSenderRefused(status, reply, settings.mail_from.email)
+
+
+def _send_message(settings: ServerSettings, message: EmailMessage) -> None:
+    with _open_connection(settings) as connection:
+        connection.send_message(message)
+
+
+@contextmanager
+def _open_connection(settings: ServerSettings) -> Iterator[smtplib.SMTP]:
+    url = urlsplit(str(settings.smtp_url))
+    host = str(url.hostname)
+    # Without a name, smtplib does a reverse DNS lookup for each connection.
+    local_hostname = urlsplit(settings.public_url).hostname
+    connection: smtplib.SMTP
+    if url.scheme == "smtps":
+        connection = smtplib.SMTP_SSL(
+            host,
+            url.port or smtplib.SMTP_SSL_PORT,
+            local_hostname,
+            timeout=SMTP_TIMEOUT_SECONDS,
+            context=ssl.create_default_context(),
+        )
+    else:
+        connection = smtplib.SMTP(host, url.port or SUBMISSION_PORT, local_hostname, SMTP_TIMEOUT_SECONDS)
+    with connection:
+        if url.scheme == "smtp" and host not in LOOPBACK_HOSTS:
+            connection.starttls(context=ssl.create_default_context())
+        connection.ehlo_or_helo_if_needed()
+        if url.username:
+            connection.login(unquote(url.username), unquote(url.password or ""))
+        yield connection

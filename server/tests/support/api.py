@@ -1,0 +1,75 @@
+"""HTTP clients for the in-process application, one for each kind of caller."""
+
+import copy
+from contextlib import ExitStack
+
+import pytest
+from fastapi.testclient import TestClient
+
+from flarepath.app import create_app
+
+
+@pytest.fixture
+def server_environment(engine, smtp_server, monkeypatch):
+    monkeypatch.setenv("FLAREPATH_SECRET_KEY", "0123456789abcdef0123456789abcdef")
+    monkeypatch.setenv("FLAREPATH_PUBLIC_URL", "https://flarepath.example")
+    monkeypatch.setenv("FLAREPATH_SMTP_URL", f"smtp://{smtp_server.address}")
+    monkeypatch.setenv("FLAREPATH_MAIL_FROM", "Flarepath <sign-in@flarepath.example>")
+    monkeypatch.delenv("FLAREPATH_CORS_ORIGINS", raising=False)
+
+
+@pytest.fixture
+def start_app(server_environment, monkeypatch):
+    """Start an application with additional environment variables, and return a client without a token."""
+    with ExitStack() as stack:
+
+        def start_app(**variables):
+            for name, value in variables.items():
+                monkeypatch.setenv(name, value)
+            return stack.enter_context(TestClient(create_app()))
+
+        yield start_app
+
+
+@pytest.fixture
+def client(start_app):
+    return start_app()
+
+
+@pytest.fixture
+def sign_in(client, smtp_server):
+    """Sign a user in by e-mailed code, and return a client of the same application with their token."""
+
+    def sign_in(user):
+        client.post("/auth/start", json={"email": user.email})
+        response = client.post(
+            "/auth/verify", json={"email": user.email, "code": smtp_server.get_latest_code()}
+        )
+        user_client = copy.copy(client)
+        user_client.user = user
+        user_client.token = response.json()["token"]
+        user_client.headers = {"Authorization": f"Bearer {user_client.token}"}
+        return user_client
+
+    return sign_in
+
+
+@pytest.fixture
+def engineer(sign_in, factory, organization):
+    return sign_in(factory.create_user(organization))
+
+
+@pytest.fixture
+def second_engineer(sign_in, factory, organization):
+    return sign_in(
+        factory.create_user(organization, email="second@airport.example", display_name="Second Engineer")
+    )
+
+
+@pytest.fixture
+def outsider(sign_in, factory):
+    """A supervisor in another organisation."""
+    other_organization = factory.create_organization(name="Other Airports", tenant_id="t_other")
+    return sign_in(
+        factory.create_user(other_organization, email="supervisor@other.example", is_supervisor=True)
+    )
