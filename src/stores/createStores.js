@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createAirportStore } from './airportStore';
+import { createMapViewStore } from './mapViewStore';
 import { createQueueStore } from './queueStore';
 import { createSessionStore } from './sessionStore';
 import { createSyncStore } from './syncStore';
@@ -20,6 +21,7 @@ export function createStores() {
     preferences: createStore(() => DEFAULT_PREFERENCES),
     airports: createAirportStore(),
     sync: createSyncStore(),
+    mapView: createMapViewStore(),
     cache,
     queue,
     views: createViewStore({ cacheStore: cache, queueStore: queue }),

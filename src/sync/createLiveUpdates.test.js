@@ -1,0 +1,64 @@
+import { advanceTime, createSyncedFixture } from '@dev/testing/createSyncFixture';
+
+let device, otherDevice, stopWatching, createWebSocket;
+
+beforeEach(async () => {
+  const fixture = await createSyncedFixture();
+  device = fixture.device;
+  otherDevice = await fixture.createSyncedDevice();
+  createWebSocket = jest.spyOn(device.transport, 'createWebSocket');
+  stopWatching = device.runtime.sync.watchAirport(fixture.airport.id);
+  await advanceTime();
+});
+
+test("another device's torque arrives through the WebSocket, before any poll", async () => {
+  await otherDevice.saveTorque({ torqueNm: 41 });
+  expect(device.getLight().lastTorqueNm).toBe(41);
+});
+
+test('the WebSocket URL is secure and holds no token', () => {
+  const [{ id }] = device.getAirports();
+  expect(createWebSocket.mock.calls).toEqual([[`wss://flarepath.example/airports/${id}/changes`]]);
+});
+
+test('the poll delivers a torque within 10 s when the WebSocket is blocked', async () => {
+  device.transport.setWebSocketBlocked(true);
+  await otherDevice.saveTorque({ torqueNm: 41 });
+  expect(device.getLight().lastTorqueNm).toBeNull();
+  await advanceTime(10_000);
+  expect(device.getLight().lastTorqueNm).toBe(41);
+});
+
+test('a dropped WebSocket reconnects at the next poll', async () => {
+  device.transport.setWebSocketBlocked(true);
+  device.transport.setWebSocketBlocked(false);
+  await advanceTime(10_000);
+  await otherDevice.saveTorque({ torqueNm: 41 });
+  expect(device.getLight().lastTorqueNm).toBe(41);
+});
+
+test('an open WebSocket is kept across polls', async () => {
+  await advanceTime(30_000);
+  expect(createWebSocket).toHaveBeenCalledTimes(1);
+});
+
+test('a return to the foreground replaces the WebSocket', () => {
+  device.adapters.foreground.emit();
+  expect(createWebSocket).toHaveBeenCalledTimes(2);
+});
+
+test('nothing is pulled once watching has stopped', async () => {
+  stopWatching();
+  await otherDevice.saveTorque();
+  await advanceTime(60_000);
+  expect(device.getLight().lastTorqueNm).toBeNull();
+});
+
+test("the offline state follows the server's answers, with no connectivity event", async () => {
+  device.transport.setOffline(true);
+  await advanceTime(10_000);
+  expect(device.getSyncStatus().isOffline).toBe(true);
+  device.transport.setOffline(false);
+  await advanceTime(5_000);
+  expect(device.getSyncStatus()).toMatchObject({ isOffline: false, lastError: null, nextRetryAt: null });
+});
