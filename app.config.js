@@ -1,0 +1,65 @@
+const { version } = require('./package.json');
+
+const APPLICATION_ID = process.env.FLAREPATH_APPLICATION_ID ?? 'app.flarepath';
+const BRAND_COLOR = '#003F75';
+const CAMERA_PERMISSION_TEXT = 'Flarepath uses the camera to read your airport’s QR code.';
+
+// Declared by Expo's template or by a library, for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Flarepath',
+  slug: 'flarepath',
+  scheme: 'flarepath',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy maintenance records to a personal cloud account.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    '@maplibre/maplibre-react-native',
+    '@react-native-community/datetimepicker',
+    '@react-native-vector-icons/material-design-icons',
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PERMISSION_TEXT, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      { cameraPermission: CAMERA_PERMISSION_TEXT, photosPermission: false, microphonePermission: false },
+    ],
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+    './plugins/withAsyncStorageSize',
+  ],
+};

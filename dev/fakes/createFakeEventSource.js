@@ -1,0 +1,16 @@
+/** A subscribable adapter whose events the test emits. */
+export function createFakeEventSource() {
+  const listeners = new Set();
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(...args) {
+      [...listeners].forEach((listener) => listener(...args));
+    },
+  };
+}

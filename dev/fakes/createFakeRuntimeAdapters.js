@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+import { createFakeClock } from './createFakeClock';
+import { createFakeEventSource } from './createFakeEventSource';
+import { createFakeFiles } from './createFakeFiles';
+import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
+import { createFakeSecureStorage } from './createFakeSecureStorage';
+
+/**
+ * The adapters that `createRuntime` needs. Nothing here imports React Native, so it loads in plain Node.
+ * One result is one device: pass it to a second runtime to simulate a restart.
+ *
+ * @param {{server: {createTransport: () => object}}} options
+ */
+export function createFakeRuntimeAdapters({ server }) {
+  return {
+    keyValueStorage: createFakeKeyValueStorage(),
+    secureStorage: createFakeSecureStorage(),
+    files: createFakeFiles(),
+    connectivity: createFakeEventSource(),
+    foreground: createFakeEventSource(),
+    transport: server.createTransport(),
+    clock: createFakeClock(),
+    createUuid: () => randomUUID(),
+  };
+}

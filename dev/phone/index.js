@@ -1,0 +1,6 @@
+import { createNativeAdapters } from '@adapters/createNativeAdapters';
+
+import { registerApp } from '../../src/registerApp';
+import { createDevConfig } from '../createDevConfig';
+
+registerApp({ adapters: createNativeAdapters(), config: createDevConfig() });

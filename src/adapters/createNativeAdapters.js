@@ -1,0 +1,38 @@
+import { getStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { createNativeConnectivity } from './createNativeConnectivity';
+import { IosDatePicker } from './IosDatePicker';
+import { nativeMap } from './map/nativeMap';
+import { nativeCamera } from './nativeCamera';
+import { nativeFiles } from './nativeFiles';
+import { nativeForeground } from './nativeForeground';
+import { nativeHaptics } from './nativeHaptics';
+import { nativeKeyValueStorage } from './nativeKeyValueStorage';
+import { nativeSecureStorage } from './nativeSecureStorage';
+import { networkTransport } from './networkTransport';
+
+/** Everything that the app needs from a phone. */
+export function createNativeAdapters() {
+  return {
+    keyValueStorage: nativeKeyValueStorage,
+    secureStorage: nativeSecureStorage,
+    files: nativeFiles,
+    connectivity: createNativeConnectivity(),
+    foreground: nativeForeground,
+    transport: networkTransport,
+    clock: { getTime: () => Date.now() },
+    createUuid: randomUUID,
+    getLanguageTag: () => getLocales()[0].languageTag,
+    haptics: nativeHaptics,
+    openSystemSettings: openSettings,
+    clipboard: { readText: () => getStringAsync() },
+    camera: nativeCamera,
+    DatePicker: Platform.select({ ios: IosDatePicker, android: AndroidDatePicker }),
+    map: nativeMap,
+  };
+}

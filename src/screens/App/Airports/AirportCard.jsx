@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@components/atoms/Button';
+import { Card } from '@components/atoms/Card';
+import { Icon } from '@components/atoms/Icon';
+import { Row } from '@components/atoms/Row';
+import { StatusPill } from '@components/atoms/StatusPill';
+import { Text } from '@components/atoms/Text';
+import { Touchable } from '@components/atoms/Touchable';
+import { Notice } from '@components/molecules/Notice';
+import { useRuntime } from '@context/RuntimeContext';
+import { useCommand } from '@hooks/useCommand';
+import { useErrorMessage } from '@hooks/useErrorMessage';
+import { useStyles } from '@hooks/useStyles';
+import { joinParts } from '@i18n/joinParts';
+import { isUnreachableError } from '@services/AppError';
+
+import { AirportPicture } from './AirportPicture';
+import { DownloadProgress } from './DownloadProgress';
+import { SyncSummary } from './SyncSummary';
+
+function createStyles({ spacing }) {
+  return {
+    card: { gap: 0, padding: 0 },
+    body: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+    titles: { flex: 1 },
+    error: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  };
+}
+
+function AirportHeading({ airport }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation('airports');
+  const { name, icao, lightCount, download, error } = airport;
+  return (
+    <Row>
+      <View style={styles.titles}>
+        <Row isSpread>
+          <Text variant="subtitle" weight="bold">
+            {name}
+          </Text>
+          {download && (
+            <StatusPill
+              tone={error ? 'neutral' : 'warning'}
+              label={t(error ? 'download.stopped' : 'download.running')}
+            />
+          )}
+        </Row>
+        <Text color="textSecondary">
+          {joinParts(icao, download ? t('download.first') : t('lightCount', { count: lightCount }))}
+        </Text>
+      </View>
+      {!download && <Icon name="chevron-right" color="textSecondary" />}
+    </Row>
+  );
+}
+
+function SyncError({ airport }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation('airports');
+  const runtime = useRuntime();
+  const getErrorMessage = useErrorMessage();
+  const refresh = useCommand(() => runtime.airports.refreshAirport(airport.id));
+  return (
+    <View style={styles.error}>
+      <Notice tone="danger" message={getErrorMessage(airport.error)} />
+      <Button
+        variant="outline"
+        size="compact"
+        icon="refresh"
+        label={t('common:retry')}
+        aria-label={t('download.retryLabel', { name: airport.name })}
+        isBusy={refresh.isRunning}
+        onPress={refresh.run}
+      />
+    </View>
+  );
+}
+
+export function AirportCard({ airport, onPress }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation('airports');
+  // A downloaded airport works offline, and the banner already reports the missing connection.
+  const isErrorShown = airport.error && (airport.download || !isUnreachableError(airport.error));
+  return (
+    <Card style={styles.card}>
+      <Touchable accessibilityHint={t('openHint')} onPress={onPress}>
+        <AirportPicture points={airport.samplePoints} />
+        <View style={styles.body}>
+          <AirportHeading airport={airport} />
+          {airport.download ? <DownloadProgress {...airport.download} /> : <SyncSummary airport={airport} />}
+        </View>
+      </Touchable>
+      {isErrorShown && <SyncError airport={airport} />}
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton } from '@dev/testing/pressButton';
+import { createScenario, renderSignedIn, renderWithAirport, restartApp } from '@dev/testing/renderApp';
+
+const SECOND_LIGHT_PAGE = { path: '/lights', skipCount: 1 };
+
+function renderWithTwoPageAirport() {
+  return renderSignedIn(createScenario({ server: { feedPageSize: 900 }, lights: 1200 }));
+}
+
+async function addAirport({ server, airport }) {
+  await pressButton('Scan');
+  await fireEvent.changeText(await screen.findByLabelText('QR code text'), server.getQrPayload(airport.id));
+  await pressButton('Add airport');
+}
+
+test('a fresh install shows the empty message and the Scan button', async () => {
+  await renderSignedIn();
+  expect(screen.getByText('Scan an airport QR code')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Scan' })).toBeOnTheScreen();
+});
+
+test('a card shows the ICAO code, light count, last sync time and open fault count', async () => {
+  await renderWithAirport();
+  expect(await screen.findByText('No open faults')).toBeOnTheScreen();
+  expect(screen.getByText('EGXX · 3 lights')).toBeOnTheScreen();
+  expect(screen.getByText('Synced just now')).toBeOnTheScreen();
+});
+
+test('tapping a card opens its map', async () => {
+  await renderWithAirport();
+  await pressButton(/Northmoor International/);
+  expect(await screen.findByTestId('map')).toBeOnTheScreen();
+});
+
+test('the first download shows its progress in lights', async () => {
+  const scenario = await renderWithTwoPageAirport();
+  const resumeReplies = scenario.adapters.transport.pauseReplies(SECOND_LIGHT_PAGE);
+  await addAirport(scenario);
+  expect(await screen.findByText('900 of 1,200 lights')).toBeOnTheScreen();
+  expect(screen.getByText('75 %')).toBeOnTheScreen();
+
+  await act(resumeReplies);
+  expect(await screen.findByText('EGXX · 1,200 lights')).toBeOnTheScreen();
+});
+
+test('an interrupted first download shows the cause, and completes on retry', async () => {
+  const scenario = await renderWithTwoPageAirport();
+  scenario.adapters.transport.dropRequests(SECOND_LIGHT_PAGE);
+  await addAirport(scenario);
+  expect(await screen.findByText("Can't reach server")).toBeOnTheScreen();
+
+  scenario.adapters.transport.clearFailures();
+  await pressButton('Retry syncing Northmoor International');
+  expect(await screen.findByText('EGXX · 1,200 lights')).toBeOnTheScreen();
+});
+
+test('a downloaded airport shows no error after an offline restart', async () => {
+  const scenario = await renderWithAirport();
+  scenario.adapters.transport.setOffline(true);
+  await restartApp(scenario);
+  await screen.findByText('Offline – 0 changes waiting');
+  expect(screen.getByText('EGXX · 3 lights')).toBeOnTheScreen();
+  expect(screen.queryByText("Can't reach server")).toBeNull();
+});
+
+test("a downloaded airport shows the server's reason for refusing a sync", async () => {
+  const scenario = await renderWithAirport();
+  scenario.adapters.transport.failRequests({
+    path: '/airports/',
+    status: 404,
+    code: 'airport_not_found',
+    message: 'This airport was not found.',
+  });
+  await restartApp(scenario);
+  expect(await screen.findByText('This airport was not found.')).toBeOnTheScreen();
+});

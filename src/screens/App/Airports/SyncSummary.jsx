@@ -1,0 +1,58 @@
+import { useEffect, useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@components/atoms/Icon';
+import { Row } from '@components/atoms/Row';
+import { StatusPill } from '@components/atoms/StatusPill';
+import { Text } from '@components/atoms/Text';
+import { useFormat } from '@hooks/useFormat';
+import { useStyles } from '@hooks/useStyles';
+
+const ELAPSED_TIME_REFRESH_INTERVAL_MS = 60_000;
+
+function createStyles({ colors, spacing }) {
+  return {
+    summary: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+    shrinkable: { flexShrink: 1 },
+  };
+}
+
+function usePeriodicRender(intervalMs) {
+  const [, requestRender] = useReducer((renderCount) => renderCount + 1, 0);
+  useEffect(() => {
+    const intervalId = setInterval(requestRender, intervalMs);
+    return () => clearInterval(intervalId);
+  }, [intervalMs]);
+}
+
+/** The airport's last sync time and its open fault count. */
+export function SyncSummary({ airport: { lastSyncAt, openFaultCount, error } }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation('airports');
+  const { formatElapsed } = useFormat();
+  usePeriodicRender(ELAPSED_TIME_REFRESH_INTERVAL_MS);
+  const isSynced = lastSyncAt !== null && !error;
+  const hasOpenFaults = openFaultCount > 0;
+
+  return (
+    <Row isSpread style={styles.summary}>
+      <Row style={styles.shrinkable}>
+        <Icon
+          name={isSynced ? 'cloud-check-outline' : 'cloud-off-outline'}
+          size={20}
+          color={isSynced ? 'success' : 'textSecondary'}
+        />
+        <Text color="textSecondary" style={styles.shrinkable}>
+          {lastSyncAt ? t('synced', { elapsed: formatElapsed(lastSyncAt) }) : t('neverSynced')}
+        </Text>
+      </Row>
+      {openFaultCount !== null && (
+        <StatusPill
+          tone={hasOpenFaults ? 'danger' : 'success'}
+          icon={hasOpenFaults ? 'alert' : 'check'}
+          label={t('openFaultCount', { count: openFaultCount })}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,80 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '@components/atoms/Button';
+import { Row } from '@components/atoms/Row';
+import { Text } from '@components/atoms/Text';
+import { Notice } from '@components/molecules/Notice';
+import { useStyles } from '@hooks/useStyles';
+import { Screen } from '@screens/Screen';
+
+import { CameraPermissionGate } from './CameraPermissionGate';
+import { ManualEntry } from './ManualEntry';
+import { useAddAirport } from './useAddAirport';
+import { Viewfinder } from './Viewfinder';
+
+function createStyles({ colors }) {
+  return { dividerLine: { flex: 1, height: 1, backgroundColor: colors.divider } };
+}
+
+function ScanFailure({ failure, onRetry }) {
+  const { t } = useTranslation('scanQr');
+  if (!failure.isRetryable)
+    return <Notice tone="danger" title={failure.message} message={t('invalidHint')} />;
+  return (
+    <>
+      <Notice tone="danger" message={failure.message} />
+      <Button variant="outline" size="compact" icon="refresh" label={t('common:retry')} onPress={onRetry} />
+    </>
+  );
+}
+
+export function ScanQrScreen() {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation('scanQr');
+  const { addAirport, isAdding, failure, clearFailure } = useAddAirport();
+  const [manualText, setManualText] = useState('');
+  const scrollRef = useRef(null);
+  const manualFailure = failure?.source === 'manual' ? failure : null;
+
+  // The manual entry is last on the page: keep it in view above the keyboard, and when it has an error.
+  useEffect(() => {
+    const scrollToManualEntry = () => scrollRef.current?.scrollToEnd();
+    if (manualFailure) scrollToManualEntry();
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToManualEntry);
+    return () => subscription.remove();
+  }, [manualFailure]);
+
+  function handleChangeText(text) {
+    clearFailure();
+    setManualText(text);
+  }
+
+  const submitButton = (
+    <Button
+      icon="plus"
+      label={t('manual.submit')}
+      isBusy={isAdding}
+      onPress={() => addAirport({ source: 'manual', text: manualText })}
+    />
+  );
+
+  return (
+    <Screen title={t('title')} subtitle={t('subtitle')} scrollRef={scrollRef} footer={submitButton}>
+      <CameraPermissionGate>
+        <Viewfinder
+          caption={t(isAdding ? 'adding' : 'aim')}
+          onScan={(text) => addAirport({ source: 'camera', text })}
+        />
+      </CameraPermissionGate>
+      {failure?.source === 'camera' && <ScanFailure failure={failure} onRetry={() => addAirport(failure)} />}
+      <Row>
+        <View style={styles.dividerLine} />
+        <Text color="textSecondary">{t('or')}</Text>
+        <View style={styles.dividerLine} />
+      </Row>
+      <ManualEntry value={manualText} error={manualFailure?.message} onChangeText={handleChangeText} />
+    </Screen>
+  );
+}
