@@ -13,7 +13,7 @@ const UNRESOLVED_FAULT_STATUSES = ['open', 'in_progress'];
  * @property {boolean} isComplete Whether the first download of every feed has finished.
  * @property {{items: object[], indexById: Map<string, number>}} allLights Includes decommissioned lights.
  * @property {import('@services/api/types').Light[]} lights The lights in service.
- * @property {import('@services/api/types').Fault[]} faults
+ * @property {object[]} faults
  * @property {number} openFaultCount Faults that are open or in progress, on lights in service.
  * @property {[number, number][]} samplePoints Longitude and latitude of an even sample of the lights.
  */
@@ -28,11 +28,9 @@ function groupByLightId(items) {
 }
 
 /** Applies the records of each light, reusing the previous result wherever its inputs are unchanged. */
-function mergeRecords(feeds, records, previousMerges) {
+function mergeRecords({ feeds, cachedFaults, records }, previousMerges) {
   const recordsByLightId = groupByLightId(records);
-  const faultsByLightId = groupByLightId(
-    feeds.faults.items.filter(({ lightId }) => recordsByLightId.has(lightId)),
-  );
+  const faultsByLightId = groupByLightId(cachedFaults.filter(({ lightId }) => recordsByLightId.has(lightId)));
   const merges = new Map();
 
   for (const [lightId, lightRecords] of recordsByLightId) {
@@ -58,9 +56,9 @@ function getMergedLights({ items, indexById }, merges) {
   return { items: mergedItems, indexById };
 }
 
-function getMergedFaults({ items }, merges) {
+function getMergedFaults(cachedFaults, merges) {
   const mergedFaults = [...merges.values()].flatMap(({ faults }) => faults);
-  return items.filter(({ lightId }) => !merges.has(lightId)).concat(mergedFaults);
+  return cachedFaults.filter(({ lightId }) => !merges.has(lightId)).concat(mergedFaults);
 }
 
 function countOpenFaults(faults, allLights) {
@@ -87,10 +85,11 @@ function getSamplePoints(lights) {
 export function deriveAirportView({ feeds, records }, previousView) {
   if (previousView?.feeds === feeds && shallow(previousView.records, records)) return previousView;
 
-  const merges = mergeRecords(feeds, records, previousView?.merges);
+  const cachedFaults = feeds.faults?.items ?? [];
+  const merges = mergeRecords({ feeds, cachedFaults, records }, previousView?.merges);
   const allLights = getMergedLights(feeds.lights, merges);
   const lights = allLights.items.filter((light) => !light.decommissionedAt);
-  const faults = getMergedFaults(feeds.faults, merges);
+  const faults = getMergedFaults(cachedFaults, merges);
   const hasSameLightCount = previousView?.lights.length === lights.length;
   return {
     feeds,
