@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { TabBar } from '@components/organisms/TabBar';
+import { AirportContext } from '@context/AirportContext';
+import { useAirport } from '@hooks/useAirport';
+import { useLiveUpdates } from '@hooks/useLiveUpdates';
+import { MapScreen } from '@screens/App/Map/MapScreen';
+
+const Tab = createBottomTabNavigator();
+
+function AirportTabNavigator({ airportId }) {
+  const { t } = useTranslation('navigation');
+  useLiveUpdates(airportId);
+  return (
+    <AirportContext value={airportId}>
+      <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Map" component={MapScreen} options={{ title: t('map'), iconName: 'map-outline' }} />
+      </Tab.Navigator>
+    </AirportContext>
+  );
+}
+
+/** The drawer keeps this route mounted, so the `key` discards one airport's screen state for the next. */
+export function AirportTabs({ route }) {
+  const { airportId } = route.params;
+  const airport = useAirport(airportId);
+  return airport ? <AirportTabNavigator key={airportId} airportId={airportId} /> : null;
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { DetailSection } from '@components/molecules/DetailSection';
+import { ScrollContent } from '@components/molecules/ScrollContent';
+import { useFormat } from '@hooks/useFormat';
+import { getFaultStatePill } from '@i18n/describeLight';
+
+export function AssetTab({ light }) {
+  const { t } = useTranslation('lightDetail');
+  const { formatDate } = useFormat();
+  const formatCoordinate = (degrees, positiveKey, negativeKey) =>
+    t(`asset.${degrees < 0 ? negativeKey : positiveKey}`, { degrees: Math.abs(degrees).toFixed(6) });
+
+  const assetRows = [
+    { icon: 'list-status', label: t('asset.status'), pill: getFaultStatePill(t, light.faultState) },
+    { icon: 'lightbulb-on-outline', label: t('asset.type'), value: light.type },
+    { icon: 'factory', label: t('asset.manufacturer'), value: light.manufacturer },
+    { icon: 'tag-outline', label: t('asset.model'), value: light.model },
+    { icon: 'barcode', label: t('asset.serial'), value: light.serial },
+    {
+      icon: 'calendar-outline',
+      label: t('asset.installDate'),
+      value: light.installDate && formatDate(light.installDate),
+    },
+  ];
+  const positionRows = [
+    {
+      icon: 'dots-grid',
+      label: t('asset.system'),
+      value: light.lightingSystem && t(`lights:system.${light.lightingSystem}`),
+    },
+    { icon: 'road-variant', label: t('asset.surface'), value: light.surfaceDesignator },
+    { icon: 'latitude', label: t('asset.latitude'), value: formatCoordinate(light.lat, 'north', 'south') },
+    { icon: 'longitude', label: t('asset.longitude'), value: formatCoordinate(light.lon, 'east', 'west') },
+  ];
+  return (
+    <ScrollContent>
+      <DetailSection icon="information-outline" title={t('asset.title')} rows={assetRows} />
+      <DetailSection icon="map-marker-outline" title={t('asset.position')} rows={positionRows} />
+    </ScrollContent>
+  );
+}

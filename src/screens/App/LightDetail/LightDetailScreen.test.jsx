@@ -1,0 +1,85 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton } from '@dev/testing/pressButton';
+import { createScenario } from '@dev/testing/renderApp';
+import { renderLightDetail, selectTab } from '@dev/testing/renderLightDetail';
+
+async function renderTab(tabName, lightOverrides = {}) {
+  const scenario = createScenario({ user: { displayName: 'Demo Engineer' }, lights: [lightOverrides] });
+  await renderLightDetail(scenario);
+  await selectTab(tabName);
+  return scenario;
+}
+
+async function saveTorque(value, buttonName = 'Save action') {
+  await pressButton('Action');
+  await fireEvent.changeText(screen.getByLabelText('Torque value'), value);
+  await pressButton(buttonName);
+}
+
+describe('the Asset tab', () => {
+  it('shows a western longitude without a minus sign', async () => {
+    await renderTab('Asset', { lon: -1.5 });
+    expect(screen.getByLabelText('Longitude: 1.500000° W')).toBeOnTheScreen();
+  });
+
+  it('shows "Not recorded" for a missing value', async () => {
+    await renderTab('Asset', { manufacturer: null });
+    expect(screen.getByLabelText('Manufacturer: Not recorded')).toBeOnTheScreen();
+  });
+});
+
+describe('the Circuit tab', () => {
+  it('shows a series position of 0', async () => {
+    await renderTab('Circuit', { seriesPos: 0 });
+    expect(screen.getByLabelText('Series position: 0')).toBeOnTheScreen();
+  });
+});
+
+describe('the Photometric tab', () => {
+  it('shows "No data" without a reading', async () => {
+    await renderTab('Photometric', { lastIntensityCd: null });
+    expect(screen.getByLabelText('Result: No data')).toBeOnTheScreen();
+  });
+
+  it('fails a reading below the minimum', async () => {
+    await renderTab('Photometric', { lastIntensityCd: 2499, photometricMinCd: 2500 });
+    expect(screen.getByLabelText('Result: Fail')).toBeOnTheScreen();
+  });
+});
+
+describe('the Torque tab', () => {
+  it('says when the register has no required torque', async () => {
+    await renderTab('Torque', { requiredTorqueNm: null });
+    expect(screen.getByText('No required torque set')).toBeOnTheScreen();
+  });
+
+  it('names the author of the last torque', async () => {
+    await renderTab('Torque');
+    await saveTorque('41');
+    expect(await screen.findByLabelText('Recorded by: Demo Engineer')).toBeOnTheScreen();
+  });
+
+  it('warns after a torque that was out of range', async () => {
+    await renderTab('Torque');
+    await saveTorque('50', 'Save as incomplete');
+    expect(await screen.findByText('The latest torque was out of range')).toBeOnTheScreen();
+  });
+});
+
+describe('the History tab', () => {
+  it('has an empty state', async () => {
+    await renderTab('History');
+    expect(await screen.findByText('Nothing recorded yet')).toBeOnTheScreen();
+  });
+
+  it('lists a queued record as pending', async () => {
+    const { adapters } = await renderTab('History');
+    adapters.transport.setOffline(true);
+
+    await saveTorque('41');
+
+    expect(await screen.findByText('41 N·m · 6 bolts')).toBeOnTheScreen();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+});
