@@ -6,6 +6,7 @@ from zoneinfo import available_timezones
 
 import typer
 
+from flarepath.errors import CommandError
 from flarepath.imports.parsers.text import parse_text
 from flarepath.organizations.email_address import normalize_email
 
@@ -14,9 +15,9 @@ def parse_name(text: str) -> str:
     try:
         name = parse_text(text)
     except ValueError as error:
-        raise typer.BadParameter(f"the name {error}") from error
+        raise CommandError(f"the name {error}") from error
     if name is None:
-        raise typer.BadParameter("the name is empty")
+        raise CommandError("the name is empty")
     return name
 
 
@@ -24,18 +25,18 @@ def parse_email(text: str) -> str:
     try:
         return normalize_email(text)
     except ValueError as error:
-        raise typer.BadParameter(f"{text!r} is not an e-mail address. {error}") from error
+        raise CommandError(f"{text!r} is not an e-mail address. {error}") from error
 
 
 def parse_icao(text: str) -> str:
     if not re.fullmatch(r"[A-Za-z]{4}", text.strip()):
-        raise typer.BadParameter(f"{text!r} is not an ICAO code of 4 letters")
+        raise CommandError(f"{text!r} is not an ICAO code of 4 letters")
     return text.strip().upper()
 
 
 def parse_tenant_id(text: str) -> str:
     if not re.fullmatch(r"[A-Za-z0-9_.-]{1,64}", text):
-        raise typer.BadParameter(f"{text!r} is not 1 to 64 letters, digits, '_', '.' or '-'")
+        raise CommandError(f"{text!r} is not 1 to 64 letters, digits, '_', '.' or '-'")
     return text
 
 
@@ -43,7 +44,7 @@ def parse_time_zone(text: str) -> str:
     for name in available_timezones():
         if name.casefold() == text.strip().casefold():
             return name
-    raise typer.BadParameter(f"{text!r} is not an IANA time zone, such as Europe/London")
+    raise CommandError(f"{text!r} is not an IANA time zone, such as Europe/London")
 
 
 IcaoArgument = Annotated[str, typer.Argument(callback=parse_icao, help="The airport's ICAO code.")]

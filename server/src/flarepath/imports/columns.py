@@ -9,6 +9,7 @@ from flarepath.imports.parsers.text import normalize_key
 from flarepath.imports.readers.table import HeaderCounter
 
 MAX_LISTED_HEADERS_LENGTH = 500
+EMPTY_MARKERS = frozenset({"", "-", "--", "–", "—", "n/a", "#n/a", "na", "nan", "null", "none"})
 
 
 @dataclass(frozen=True)
@@ -21,6 +22,7 @@ class Field:
     aliases: tuple[str, ...] = ()
     is_required: bool = False
     default: object = None
+    empty_markers: frozenset[str] = EMPTY_MARKERS
 
     @property
     def header_keys(self) -> set[str]:

@@ -12,7 +12,6 @@ from flarepath.imports.readers.table import Table
 
 SAMPLE_ROW_COUNT = 1000
 MAX_QUOTED_LENGTH = 60
-EMPTY_MARKERS = {"", "-", "--", "\N{EN DASH}", "\N{EM DASH}", "n/a", "#n/a", "na", "nan", "null", "none"}
 
 
 class ParsedRow(NamedTuple):
@@ -46,9 +45,14 @@ def parse_rows(
 
 
 def _check_cell_counts(table: Table) -> None:
+    """Refuse rows whose cells are shifted. A trailing separator is accepted if every row has one."""
     header_count = len(table.headers)
+    min_cell_count = min(len(row.cells) for row in table.rows)
+    shifted_rows = [
+        row for row in table.rows if len(row.cells) > min_cell_count or any(row.cells[header_count:])
+    ]
     cause = f"has more cells than the header's {header_count}: quote values that contain the separator"
-    raise_on_problems([Problem(row.number, cause) for row in table.rows if any(row.cells[header_count:])])
+    raise_on_problems([Problem(row.number, cause) for row in shifted_rows])
 
 
 def _parse_distinct_texts(field: Field, context: ColumnContext) -> tuple[dict[str, object], dict[str, str]]:
@@ -56,7 +60,7 @@ def _parse_distinct_texts(field: Field, context: ColumnContext) -> tuple[dict[st
     parse_cell = field.create_parser(context)
     values, causes = {}, {}
     for text in context.texts:
-        if text.casefold() not in EMPTY_MARKERS:
+        if text.casefold() not in field.empty_markers:
             try:
                 values[text] = parse_cell(text)
             except ValueError as error:

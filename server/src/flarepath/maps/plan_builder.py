@@ -43,16 +43,15 @@ def _create_outline(pavement: Pavement) -> _Shape:
 
 
 def _generate_runway_details(outlines: list[_Shape]) -> Iterator[_Shape]:
-    """Yield markings and labels. Outlines that share a designator are sections of one runway."""
-    sections_by_runway: defaultdict[str | int, list[_Shape]] = defaultdict(list)
-    for index, outline in enumerate(outlines):
-        if outline.layer is PlanLayer.RUNWAY:
-            sections_by_runway[outline.designator or index].append(outline)
-    for sections in sections_by_runway.values():
-        designator = sections[0].designator
-        if frame := fit_runway_frame(shapely.union_all([section.geometry for section in sections])):
+    """Yield markings and labels per designator. A section without one may be a displaced threshold."""
+    sections_by_designator: defaultdict[str, list[shapely.Geometry]] = defaultdict(list)
+    for outline in outlines:
+        if outline.layer is PlanLayer.RUNWAY and outline.designator:
+            sections_by_designator[outline.designator].append(outline.geometry)
+    for designator, sections in sections_by_designator.items():
+        if frame := fit_runway_frame(shapely.union_all(sections)):
             yield _Shape(PlanLayer.RUNWAY_MARKING, designator, create_runway_markings(frame))
-            for direction, point in locate_runway_labels(frame, designator or "").items():
+            for direction, point in locate_runway_labels(frame, designator).items():
                 yield _Shape(PlanLayer.RUNWAY_LABEL, direction, point)
 
 

@@ -49,5 +49,5 @@ def _parse_feature(number: int, member: object) -> Feature:
     try:
         geometry = shapely.from_geojson(orjson.dumps(member["geometry"]))
     except GEOSException as error:
-        raise ValueError(f"invalid geometry: {error}") from error
+        raise ValueError(f"the geometry has an invalid type or coordinates ({error})") from error
     return Feature(number, properties, shapely.force_2d(geometry))

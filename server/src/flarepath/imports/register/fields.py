@@ -1,6 +1,6 @@
 """The columns of a light register. Each `Field.key` is a column of the lights table."""
 
-from flarepath.imports.columns import Field
+from flarepath.imports.columns import EMPTY_MARKERS, Field
 from flarepath.imports.parsers.dates import create_date_parser, create_timestamp_parser
 from flarepath.imports.parsers.numbers import NumberFormat
 from flarepath.imports.parsers.text import parse_boolean, parse_text
@@ -14,7 +14,8 @@ _BOLT_COUNT = NumberFormat(1, 99, is_integer=True)
 
 
 def _create_text_field(name: str, key: str, *aliases: str) -> Field:
-    return Field(name, key, lambda _context: parse_text, aliases)
+    # NA is a valid name for a taxiway or a circuit.
+    return Field(name, key, lambda _context: parse_text, aliases, empty_markers=EMPTY_MARKERS - {"na"})
 
 
 REGISTER_FIELDS = (
