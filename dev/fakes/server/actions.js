@@ -1,34 +1,34 @@
 import { array, number, object, string } from 'yup';
 
 import { ACTION_TYPES, MAX_BOLT_COUNT, isActionComplete } from '@domain/actions';
-import { MAX_NOTE_LENGTH } from '@domain/notes';
+import { noteSchema } from '@domain/notes';
 import { isValidTorque } from '@domain/torque';
 
-import { catchRequestError, parseBody } from './errors';
+import { RequestError, catchRequestError, parseBody } from './errors';
 import { requireLight } from './lights';
 import { findRepeatedUpload, storeRecord } from './records';
 
 const MAX_BATCH_SIZE = 500;
-
-const MESSAGES_BY_FIELD = { torqueNm: 'The torque must be greater than 0 and no more than 500 N·m.' };
 
 const actionSchema = object({
   id: string().required(),
   lightId: string().required(),
   type: string().required().oneOf(ACTION_TYPES),
   createdAt: string().required().datetime(),
-  torqueNm: number().required().test(isValidTorque),
-  boltsChecked: number().required().integer().min(1).max(MAX_BOLT_COUNT),
-  note: string().max(MAX_NOTE_LENGTH).default(''),
+  torqueNm: number().nullable().default(null),
+  boltsChecked: number().integer().min(1).max(MAX_BOLT_COUNT).nullable().default(null),
+  note: noteSchema.default(''),
 });
 
 const batchSchema = object({ items: array().required().max(MAX_BATCH_SIZE) });
 
 export function createAction(context) {
-  const request = parseBody(actionSchema, context.body, MESSAGES_BY_FIELD);
+  const request = parseBody(actionSchema, context.body);
   const repeatedResponse = findRepeatedUpload(context, request);
   if (repeatedResponse) return repeatedResponse;
   const light = requireLight(context, request.lightId);
+  if (!isValidTorque(request.torqueNm))
+    throw new RequestError('invalid_torque', `torqueNm=${request.torqueNm} is outside (0, 500].`);
   const computedFields = { complete: isActionComplete(request, light) };
   return storeRecord(context, { kind: 'action', request, light, computedFields });
 }

@@ -26,23 +26,29 @@ export function startSignIn({ database, body }) {
       attemptCount: 0,
     });
   }
-  return { status: 202, body: {} };
+  return { status: 202, body: { expiresInSeconds: CODE_LIFETIME_MS / 1000 } };
 }
 
 function consumeSignInCode(database, { email, code }) {
   const issued = database.signInCodesByEmail.get(email);
-  if (!issued || issued.expiryTime <= Date.now()) return false;
+  if (!issued || issued.expiryTime <= Date.now()) {
+    throw new RequestError('invalid_code', '`email` has no unused, unexpired code.', {
+      message: 'That code has expired or was already used. Ask for a new one.',
+    });
+  }
+  if (issued.attemptCount >= MAX_WRONG_ATTEMPTS) {
+    throw new RequestError('invalid_code', `The code had ${MAX_WRONG_ATTEMPTS} wrong attempts.`, {
+      message: 'That code no longer works after too many wrong tries. Ask for a new one.',
+    });
+  }
   issued.attemptCount += 1;
-  const isCorrect = issued.code === code;
-  if (isCorrect || issued.attemptCount === MAX_WRONG_ATTEMPTS) database.signInCodesByEmail.delete(email);
-  return isCorrect;
+  if (issued.code !== code) throw new RequestError('invalid_code', '`code` does not match the issued code.');
+  database.signInCodesByEmail.delete(email);
 }
 
 export function verifySignIn({ database, body }) {
   const credentials = parseBody(verifySchema, body);
-  if (!consumeSignInCode(database, credentials)) {
-    throw new RequestError('invalid_code', 'No active sign-in code matches `email` and `code`.');
-  }
+  consumeSignInCode(database, credentials);
   const user = database.usersByEmail.get(credentials.email);
   const token = randomUUID();
   database.usersByToken.set(token, user);

@@ -1,4 +1,4 @@
-import axios, { AxiosError, AxiosHeaders } from 'axios';
+import axios, { AxiosError } from 'axios';
 
 /**
  * @typedef {object} Request
@@ -26,31 +26,23 @@ function parseRequest(config) {
   };
 }
 
-function createAxiosResponse({ status, body, headers }, config) {
-  const isHtml = typeof body === 'string';
+function serializeResponse({ status, body, headers }) {
+  if (typeof body === 'string') return { status, data: body, headers: { 'content-type': 'text/html' } };
   return {
     status,
-    config,
-    data: isHtml ? body : (JSON.stringify(body) ?? ''),
-    headers: new AxiosHeaders({
-      'content-type': isHtml ? 'text/html' : 'application/json',
-      date: new Date().toUTCString(),
-      ...headers,
-    }),
+    data: JSON.stringify(body) ?? '',
+    headers: { 'content-type': 'application/json', 'x-server-time': new Date().toISOString(), ...headers },
   };
 }
 
 /**
- * Returns an axios adapter.
+ * Returns an axios adapter for clients with `validateStatus: null`: it resolves for every status.
  * @param {(request: Request) => Promise<Response | null>} sendRequest Null is a network failure.
  */
 export function createHttpAdapter(sendRequest) {
   return async (config) => {
-    const result = await sendRequest(parseRequest(config));
-    if (result === null) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    const response = createAxiosResponse(result, config);
-    if (!config.validateStatus || config.validateStatus(response.status)) return response;
-    const message = `Request failed with status code ${response.status}`;
-    throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+    const response = await sendRequest(parseRequest(config));
+    if (response === null) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    return { ...serializeResponse(response), config };
   };
 }

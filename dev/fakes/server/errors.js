@@ -1,12 +1,13 @@
 /** The real server's catalogue, as `code: [status, message]`. The contract suite keeps the two equal. */
 const ERRORS = {
-  invalid_code: [400, 'That code is wrong or has expired. Check it, or ask for a new one.'],
+  invalid_code: [400, 'That code is wrong. Check the newest e-mail and try again.'],
   unauthenticated: [401, 'Your session has expired. Sign in again.'],
   airport_not_found: [404, "This airport isn't registered for your organisation."],
   light_not_found: [404, "This light isn't in your organisation's register."],
   route_not_found: [404, "The server doesn't support this request. It may need updating."],
   record_conflict: [409, "This record was already uploaded with different values, and can't be changed."],
   invalid_request: [422, "The server couldn't read this request."],
+  invalid_torque: [422, 'The torque must be greater than 0 and no more than 500 N·m.'],
 };
 
 export class RequestError extends Error {
@@ -29,12 +30,11 @@ export function catchRequestError(handle) {
   }
 }
 
-/** Returns `body` cast by the yup `schema`. `messagesByField` overrides the message of a refusal. */
-export function parseBody(schema, body, messagesByField = {}) {
+/** Returns `body` cast by the yup `schema`. */
+export function parseBody(schema, body) {
   try {
     return schema.validateSync(body, { stripUnknown: true });
   } catch (error) {
-    const message = messagesByField[error.path];
-    throw new RequestError('invalid_request', error.message, message && { message });
+    throw new RequestError('invalid_request', error.message);
   }
 }

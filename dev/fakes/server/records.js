@@ -5,15 +5,17 @@ import { applyRecords } from '@domain/applyRecords';
 import { publishChange } from './changes';
 import { RequestError } from './errors';
 
+const CLOCK_TOLERANCE_MS = 60_000;
+
 function createReply(database, { record, lightId }) {
-  return { ...record, light: database.lights.get(lightId), fault: null };
+  return { ...record, light: database.lights.get(lightId) };
 }
 
 /** A future `createdAt` is corrected by the device's clock skew, to `receivedAt` at the latest. */
 function resolveTimes(createdAt, deviceTime) {
   const receivedTime = Date.now();
   const createdTime = Date.parse(createdAt);
-  const isFutureDated = createdTime > receivedTime;
+  const isFutureDated = createdTime > receivedTime + CLOCK_TOLERANCE_MS;
   const skewMs = isFutureDated && deviceTime ? Date.parse(deviceTime) - receivedTime : 0;
   return {
     receivedAt: new Date(receivedTime).toISOString(),

@@ -1,0 +1,32 @@
+import { startInMemoryBackend, startRealBackend } from './backends';
+import { describeActions } from './cases/actions';
+import { describeAirports } from './cases/airports';
+import { describeAuth } from './cases/auth';
+import { describeChanges } from './cases/changes';
+import { describeErrors } from './cases/errors';
+import { describeHistory } from './cases/history';
+import { describeSchemas } from './cases/schemas';
+import { createFixture } from './createFixture';
+
+describe.each([
+  ['the in-memory server', startInMemoryBackend],
+  ['the real server', startRealBackend],
+])('%s', (_name, startBackend) => {
+  // Filled in before the first case. Every subject shares it, so the real server starts once.
+  const api = {};
+
+  beforeAll(async () => {
+    api.backend = await startBackend();
+    Object.assign(api, await createFixture(api.backend));
+  });
+
+  afterAll(() => api.backend?.stop?.());
+
+  describeAuth(api);
+  describeErrors(api);
+  describeAirports(api);
+  describeActions(api);
+  describeChanges(api);
+  describeHistory(api);
+  describeSchemas(api);
+});

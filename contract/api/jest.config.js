@@ -1,0 +1,9 @@
+const { projects } = require('../../jest.config');
+
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/contract/api'],
+  moduleNameMapper: projects[0].moduleNameMapper,
+  // Covers starting and seeding the real server.
+  testTimeout: 120_000,
+};
