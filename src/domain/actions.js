@@ -15,5 +15,5 @@ export function isActionComplete(action, light) {
 
 /** Returns whether a torque `action` covered fewer bolts than `light` has. */
 export function hasUncheckedBolts(action, light) {
-  return light.boltCount !== null && action.boltsChecked < light.boltCount;
+  return light.boltCount !== null && action.boltsChecked !== null && action.boltsChecked < light.boltCount;
 }

@@ -15,7 +15,7 @@ function getTorqueWarning(action, light) {
 
 function applyTorque(light, action) {
   const updatedLight = { ...light };
-  if (isLatest(action.createdAt, light.lastTorqueAttemptAt ?? light.lastTorqueAt)) {
+  if (isLatest(action.createdAt, light.lastTorqueAttemptAt)) {
     updatedLight.lastTorqueAttemptAt = action.createdAt;
     updatedLight.torqueWarning = getTorqueWarning(action, light);
   }
@@ -34,6 +34,7 @@ const REDUCERS_BY_KIND = { action: applyAction };
 
 /**
  * Derives the state that the server reaches once it has stored `records`. Mutates nothing.
+ * Idempotent, because after a lost reply `state` already reflects a record that is still queued.
  * @param {LightState} state One light and its faults.
  * @param {{kind: string, body: object}[]} records That light's records, in creation order.
  * @returns {LightState} `state` itself when `records` is empty.

@@ -1,5 +1,7 @@
 import { number, object, string } from 'yup';
 
+import { parseJson } from './parseJson';
+
 /** @typedef {{v: 1, icao: string, name: string, systemUrl: string, tenantId: string}} QrPayload */
 
 const TYPOGRAPHIC_QUOTES = /[“”„‟«»]/g;
@@ -16,16 +18,8 @@ const payloadSchema = object({
   .required()
   .strict();
 
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 /** Returns the https base URL without a trailing slash, or null. User info could disguise the host. */
-function parseSystemUrl(text) {
+export function parseSystemUrl(text) {
   try {
     const url = new URL(text);
     if (url.protocol !== 'https:' || url.username || url.password) return null;

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { FormCard } from '@components/molecules/FormCard';
+import { Notice } from '@components/molecules/Notice';
+import { TextField } from '@components/molecules/TextField';
+import { MAX_TORQUE_NM, TORQUE_TOLERANCE_PERCENT, getTorqueRange } from '@domain/torque';
+import { useFormat } from '@hooks/useFormat';
+import { fontWeights, sizes, typography } from '@themes/tokens';
+
+import { useFormField } from './useFormField';
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: sizes.mainButton,
+    fontSize: typography.headline.fontSize,
+    fontWeight: fontWeights.bold,
+  },
+});
+
+function OutOfRangeNotice({ light, torqueNm }) {
+  const { t } = useTranslation('records');
+  const { formatTorque, formatTorqueValue } = useFormat();
+  const { minNm, maxNm } = getTorqueRange(light.requiredTorqueNm);
+  const sentences = [t('torque.willBeIncomplete')];
+  if (light.lastTorqueNm !== null) {
+    sentences.push(t('torque.lastTorqueStays', { torque: formatTorque(light.lastTorqueNm) }));
+  }
+  const title = t('torque.outOfRange', {
+    torque: formatTorque(torqueNm),
+    min: formatTorqueValue(minNm),
+    max: formatTorque(maxNm),
+  });
+  return <Notice title={title} message={sentences.join('\n')} />;
+}
+
+/** The torque in the user's unit. `outOfRangeTorqueNm` is the entered value while it is out of range. */
+export function TorqueField({ light, outOfRangeTorqueNm }) {
+  const { t } = useTranslation('records');
+  const { formatTorque, torqueUnitLabel } = useFormat();
+  const { value, setValue, error } = useFormField('torque', { max: formatTorque(MAX_TORQUE_NM) });
+  const hint =
+    light.requiredTorqueNm === null
+      ? t('lightDetail:torque.noRequiredTorque')
+      : t('torque.required', {
+          torque: formatTorque(light.requiredTorqueNm),
+          tolerance: TORQUE_TOLERANCE_PERCENT,
+        });
+  return (
+    <FormCard title={t('torque.value')} hint={hint}>
+      <TextField
+        label={t('torque.value')}
+        accessibilityHint={hint}
+        inputMode="decimal"
+        returnKeyType="done"
+        suffix={torqueUnitLabel}
+        value={value}
+        error={error}
+        onChangeText={setValue}
+        inputStyle={styles.input}
+      />
+      {outOfRangeTorqueNm !== null && <OutOfRangeNotice light={light} torqueNm={outOfRangeTorqueNm} />}
+      {light.torqueNever && <Notice tone="neutral" message={t('torque.exempt')} />}
+    </FormCard>
+  );
+}
