@@ -1,6 +1,7 @@
 /** The map is dark in both themes, because yellow and cyan dots lack contrast on a light ground. */
 export const mapColors = {
   ground: '#0E1A24',
+  backdrop: 'rgba(14, 26, 36, 0.8)',
   apron: '#1C2A36',
   taxiway: '#263644',
   runway: '#33465A',

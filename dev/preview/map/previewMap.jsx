@@ -123,16 +123,16 @@ function applyLayer(map, layer) {
   Object.entries(layer.paint).forEach(([name, value]) => map.setPaintProperty(layer.id, name, value));
 }
 
-function Marker({ position: [lon, lat], children }) {
+function Marker({ position: [lon, lat], anchor, offset, children }) {
   const { map } = use(MapContext);
   const [element] = useState(() => document.createElement('div'));
 
   useEffect(() => {
-    const marker = new maplibre.Marker({ element }).setLngLat([lon, lat]).addTo(map);
+    const marker = new maplibre.Marker({ element, anchor, offset }).setLngLat([lon, lat]).addTo(map);
     return () => {
       marker.remove();
     };
-  }, [map, element, lon, lat]);
+  }, [map, element, anchor, offset, lon, lat]);
 
   return createPortal(children, element);
 }

@@ -105,9 +105,16 @@ function GeoJsonSource({ id, data, layers, featureStates }) {
   );
 }
 
-/** Pins one view to `position`. Unlike a symbol layer, it needs no glyphs, so it works offline. */
-function Marker({ position, children }) {
-  return <MapLibre.Marker lngLat={position}>{children}</MapLibre.Marker>;
+/**
+ * Pins the `anchor` of one view, such as 'bottom-left', to `position`, moved by `offset` in screen points.
+ * Unlike a symbol layer, it needs no glyphs, so it works offline.
+ */
+function Marker({ position, anchor, offset, children }) {
+  return (
+    <MapLibre.Marker lngLat={position} anchor={anchor} offset={offset}>
+      {children}
+    </MapLibre.Marker>
+  );
 }
 
 export const nativeMap = { MapView, GeoJsonSource, Marker };

@@ -1,5 +1,8 @@
 /** @typedef {typeof import('@themes/map').mapColors} MapColors */
 
+// Below this zoom, runway markings and edges would compete with the dots.
+const MIN_DETAIL_ZOOM = 13.5;
+
 /** Builds the style that sources are added to. It names no URL, so it loads offline. */
 export function buildBaseStyle(colors) {
   return {
@@ -27,14 +30,15 @@ export function buildPlanLayers(colors) {
     buildFillLayer('apron', colors.apron),
     buildFillLayer('taxiway', colors.taxiway),
     buildFillLayer('runway', colors.runway),
-    buildFillLayer('runway_marking', colors.runwayMarking),
+    { ...buildFillLayer('runway_marking', colors.runwayMarking), minzoom: MIN_DETAIL_ZOOM },
     {
       id: 'runway_edge',
       type: 'line',
+      minzoom: MIN_DETAIL_ZOOM,
       filter: buildPlanFilter('runway'),
       paint: {
         'line-color': colors.runwayEdge,
-        'line-width': ['interpolate', ['linear'], ['zoom'], 12, 0.5, 17, 1.5],
+        'line-width': ['interpolate', ['linear'], ['zoom'], MIN_DETAIL_ZOOM, 0.5, 17, 1.5],
       },
     },
   ];

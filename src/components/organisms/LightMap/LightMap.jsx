@@ -55,7 +55,8 @@ export function LightMap({ lights, plan, view, bottomInset = 0, onPressLight }) 
       </MapView>
       {size && (
         <MapControls
-          height={size.height - bottomInset}
+          mapHeight={size.height}
+          bottomInset={bottomInset}
           cameraStore={cameraStore}
           onMoveCamera={moveCamera}
           onFit={fitLights}

@@ -56,26 +56,29 @@ function MapButton(props) {
   return <IconButton variant="brand" style={styles.button} {...props} />;
 }
 
-/** Lays the controls over the top `height` points of a map. The zoom buttons replace pinching in gloves. */
-export function MapControls({ height, cameraStore, onMoveCamera, onFit }) {
+/** Lays the controls over a map, above its `bottomInset`. The zoom buttons replace pinching in gloves. */
+export function MapControls({ mapHeight, bottomInset, cameraStore, onMoveCamera, onFit }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
-  const heightStyle = useAnimatedStyle(() => ({ height: withTiming(height) }));
+  const insetStyle = useAnimatedStyle(() => ({ height: withTiming(bottomInset) }));
   const zoomBy = (step) => onMoveCamera({ zoom: cameraStore.getState().zoom + step });
   return (
-    <Animated.View style={[styles.overlay, heightStyle]}>
-      <ScaleBar cameraStore={cameraStore} />
-      <View style={styles.column}>
-        <Compass cameraStore={cameraStore} onPress={() => onMoveCamera({ bearing: 0 })} />
-        <View style={styles.spacer} />
-        {height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
-          <>
-            <MapButton icon="plus" label={t('controls.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
-            <MapButton icon="minus" label={t('controls.zoomOut')} onPress={() => zoomBy(-ZOOM_STEP)} />
-          </>
-        )}
-        <MapButton icon="fit-to-screen-outline" label={t('controls.fit')} onPress={onFit} />
+    <View style={styles.overlay}>
+      <View style={styles.visibleArea}>
+        <ScaleBar cameraStore={cameraStore} />
+        <View style={styles.column}>
+          <Compass cameraStore={cameraStore} onPress={() => onMoveCamera({ bearing: 0 })} />
+          <View style={styles.spacer} />
+          {mapHeight - bottomInset >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
+            <>
+              <MapButton icon="plus" label={t('controls.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
+              <MapButton icon="minus" label={t('controls.zoomOut')} onPress={() => zoomBy(-ZOOM_STEP)} />
+            </>
+          )}
+          <MapButton icon="fit-to-screen-outline" label={t('controls.fit')} onPress={onFit} />
+        </View>
       </View>
-    </Animated.View>
+      <Animated.View style={[styles.inset, insetStyle]} />
+    </View>
   );
 }

@@ -2,11 +2,10 @@ import { mapColors } from '@themes/map';
 
 export function createStyles({ colors, radius, spacing }) {
   return {
-    overlay: {
-      position: 'absolute',
-      top: 0,
-      left: 0,
-      right: 0,
+    overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+    inset: { pointerEvents: 'none' },
+    visibleArea: {
+      flex: 1,
       flexDirection: 'row',
       justifyContent: 'space-between',
       padding: spacing.sm,
@@ -22,7 +21,13 @@ export function createStyles({ colors, radius, spacing }) {
       backgroundColor: colors.brand,
     },
     needle: { position: 'absolute' },
-    scale: { alignSelf: 'flex-end', pointerEvents: 'none' },
+    scale: {
+      alignSelf: 'flex-end',
+      padding: spacing.xxs,
+      borderRadius: spacing.xxs,
+      backgroundColor: mapColors.backdrop,
+      pointerEvents: 'none',
+    },
     scaleRule: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: mapColors.secondaryText },
   };
 }

@@ -7,6 +7,10 @@ import { listLabels, selectVisibleLabels } from '@domain/map/labels';
 import { mapColors } from '@themes/map';
 import { spacing } from '@themes/tokens';
 
+// A designator's position is on a centre line, so its label sits diagonally aside to leave the lights visible.
+const RUNWAY_PLACEMENT = { anchor: 'bottom-right', offset: [-8, -4] };
+const TAXIWAY_PLACEMENT = { anchor: 'bottom-left', offset: [3, -3] };
+
 const styles = StyleSheet.create({
   runway: {
     paddingHorizontal: spacing.xs,
@@ -28,7 +32,7 @@ export const PlanLabels = memo(function PlanLabels({ plan, camera, size }) {
   const { Marker } = useAdapters().map;
   const labels = useMemo(() => listLabels(plan), [plan]);
   return selectVisibleLabels(labels, camera, size).map(({ id, text, isRunway, position }) => (
-    <Marker key={id} position={position}>
+    <Marker key={id} position={position} {...(isRunway ? RUNWAY_PLACEMENT : TAXIWAY_PLACEMENT)}>
       <View style={isRunway ? styles.runway : styles.taxiway}>
         <Text variant="caption" weight="bold" color={mapColors.text} allowFontScaling={false}>
           {text}

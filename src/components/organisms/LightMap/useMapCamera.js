@@ -3,8 +3,8 @@ import { createStore } from 'zustand';
 
 import { fitCamera } from '@domain/map/camera';
 
-// Keeps the fitted airfield clear of the buttons on the right and the scale bar at the bottom.
-const FIT_PADDING = { top: 16, right: 64, bottom: 32, left: 24 };
+// Leaves room for the buttons on the right, the scale bar at the bottom and runway designators on the left.
+const FIT_PADDING = { top: 16, right: 64, bottom: 32, left: 48 };
 
 /**
  * Tracks the size and camera of a map view, and opens it on `lights`.

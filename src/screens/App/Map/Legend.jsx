@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@components/atoms/Text';
 import { countLights } from '@domain/map/views';
 import { useFormat } from '@hooks/useFormat';
 import { mapColors } from '@themes/map';
 import { BAR_FONT_SCALE_LIMIT, radius, spacing } from '@themes/tokens';
+
+const MIN_WIDTH_FOR_LARGE_COUNTS = 360;
 
 const styles = StyleSheet.create({
   strip: {
@@ -17,19 +19,19 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: mapColors.ground,
   },
-  entry: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  entry: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  wrappable: { flexShrink: 1 },
   divided: { borderLeftWidth: 1, borderLeftColor: mapColors.outline },
   count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 10, height: 10, borderRadius: radius.full },
   ringed: { width: 14, height: 14, borderWidth: 2, borderColor: mapColors.ring },
   warning: { borderColor: mapColors.warningRing },
-  // Its one-word label cannot wrap.
-  warningEntry: { flexShrink: 0 },
 });
 
 function LegendEntry({ view, category, count, isFirst }) {
   const { t } = useTranslation('map');
   const { formatNumber } = useFormat();
+  const countVariant = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_COUNTS ? 'label' : 'subtitle';
   const label = t(`legend.${view.name}.${category}`);
   const isWarning = category === 'warning';
   const dotStyle = [
@@ -42,11 +44,11 @@ function LegendEntry({ view, category, count, isFirst }) {
       accessible
       role="listitem"
       aria-label={t('legend.entry', { label, count })}
-      style={[styles.entry, !isFirst && styles.divided, isWarning && styles.warningEntry]}
+      style={[styles.entry, !isFirst && styles.divided, label.includes(' ') && styles.wrappable]}
     >
       <View style={styles.count}>
         <View style={dotStyle} />
-        <Text variant="subtitle" weight="bold" color={mapColors.text} allowFontScaling={false}>
+        <Text variant={countVariant} weight="bold" color={mapColors.text} allowFontScaling={false}>
           {formatNumber(count)}
         </Text>
       </View>

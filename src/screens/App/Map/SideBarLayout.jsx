@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,6 +22,7 @@ function createStyles({ colors }) {
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,
       backgroundColor: colors.page,
+      boxShadow: `0 -1px 0 ${colors.divider}`,
     },
     handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
     handleIndicator: { width: 36, height: 4, borderRadius: radius.full, backgroundColor: colors.outline },
@@ -51,6 +52,7 @@ export function SideBarLayout({ renderMap, header, legend, options }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const sectionStyle = [styles.section, { paddingBottom: Math.max(spacing.sm, useBottomInset()) }];
+  const sheetRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
   const [heights, setHeights] = useState(ESTIMATED_HEIGHTS);
 
@@ -64,6 +66,11 @@ export function SideBarLayout({ renderMap, header, legend, options }) {
     () => [closedHeight, closedHeight + optionsHeight],
     [closedHeight, optionsHeight],
   );
+
+  function toggleSheet() {
+    setIsOpen(!isOpen);
+    sheetRef.current.snapToIndex(isOpen ? 0 : 1);
+  }
 
   function createLayoutHandler(name) {
     return ({ nativeEvent: { layout } }) => {
@@ -82,7 +89,7 @@ export function SideBarLayout({ renderMap, header, legend, options }) {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        index={isOpen ? 1 : 0}
+        ref={sheetRef}
         onChange={(index) => setIsOpen(index === 1)}
         snapPoints={snapPoints}
         animateOnMount={false}
@@ -100,7 +107,7 @@ export function SideBarLayout({ renderMap, header, legend, options }) {
                 icon={isOpen ? 'chevron-down' : 'chevron-up'}
                 label={t(isOpen ? 'hideOptions' : 'showOptions')}
                 aria-expanded={isOpen}
-                onPress={() => setIsOpen(!isOpen)}
+                onPress={toggleSheet}
               />
             </Row>
             {legend}
