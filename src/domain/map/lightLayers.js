@@ -1,7 +1,8 @@
 // Sizes in screen points. Between two zoom levels they are interpolated.
 const DOT_SIZES = [
   { zoom: 11, radius: 0.7, workRadius: 1.1, workRing: 0, sparseRadius: 3.5, sparseRing: 1.25 },
-  { zoom: 13.5, radius: 1.1, workRadius: 1.8, workRing: 0, sparseRadius: 4.5, sparseRing: 1.5 },
+  { zoom: 12.5, radius: 0.95, workRadius: 1.5, workRing: 0, sparseRadius: 4, sparseRing: 1.5 },
+  { zoom: 13.5, radius: 1.5, workRadius: 2.2, workRing: 0, sparseRadius: 4.5, sparseRing: 1.5 },
   { zoom: 15.5, radius: 2.2, workRadius: 3.2, workRing: 1.1, sparseRadius: 5.5, sparseRing: 1.75 },
   { zoom: 17, radius: 4, workRadius: 5.5, workRing: 1.75, sparseRadius: 7.5, sparseRing: 2.25 },
   { zoom: 20, radius: 9, workRadius: 11, workRing: 3, sparseRadius: 12, sparseRing: 3.5 },
