@@ -1,16 +1,21 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@components/atoms/IconButton';
 import { Row } from '@components/atoms/Row';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
-import { BAR_FONT_SCALE_LIMIT } from '@themes/tokens';
+import { BAR_FONT_SCALE_LIMIT, sizes, spacing } from '@themes/tokens';
 
-// A longer title takes a smaller size and a second line, because light codes differ at their ends.
-const SINGLE_LINE_TITLE_LENGTH = 24;
+const TITLE_CHARACTER_WIDTH = 11;
+const BUTTONS_WIDTH = 2 * (sizes.touchTarget + spacing.xs);
 
-function createStyles({ colors, sizes, spacing }) {
+/** A long title shrinks and wraps instead of being truncated, because light codes differ at their ends. */
+function getTitleVariant(title, windowWidth) {
+  return title.length * TITLE_CHARACTER_WIDTH > windowWidth - BUTTONS_WIDTH ? 'subtitle' : 'title';
+}
+
+function createStyles({ colors }) {
   return {
     background: { backgroundColor: colors.toolbar },
     bar: { minHeight: sizes.toolbar, columnGap: 0, padding: spacing.xxs },
@@ -22,6 +27,7 @@ function createStyles({ colors, sizes, spacing }) {
 export function Toolbar({ title, subtitle, navigationAction, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
     <View style={[styles.background, { paddingTop: insets.top }]}>
       <Row style={styles.bar}>
@@ -29,7 +35,7 @@ export function Toolbar({ title, subtitle, navigationAction, children }) {
         <View style={styles.titles}>
           <Text
             role="heading"
-            variant={title.length > SINGLE_LINE_TITLE_LENGTH ? 'body' : 'title'}
+            variant={getTitleVariant(title, width)}
             weight="bold"
             color="onBrand"
             numberOfLines={3}
