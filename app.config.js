@@ -26,6 +26,8 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // Read here and not inlined by Metro, whose cache would keep the value of an earlier build.
+  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,

@@ -1,8 +1,10 @@
+import Constants from 'expo-constants';
+
 import { createNativeAdapters } from './src/adapters/createNativeAdapters';
 import { createReleaseConfig } from './src/adapters/createReleaseConfig';
 import { registerApp } from './src/registerApp';
 
 registerApp({
   adapters: createNativeAdapters(),
-  config: createReleaseConfig(process.env.EXPO_PUBLIC_API_URL),
+  config: createReleaseConfig(Constants.expoConfig),
 });

@@ -18,7 +18,7 @@ const DEV_SOURCE_PATTERN = /^\/?dev\/|node_modules\/(react-native-web|maplibre-g
 function runExpo(args) {
   return execFileSync('npx', ['expo', ...args], {
     cwd: path.dirname(__dirname),
-    env: { ...createExpoEnvironment(), EXPO_PUBLIC_API_URL: 'https://flarepath.example' },
+    env: createExpoEnvironment(),
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });

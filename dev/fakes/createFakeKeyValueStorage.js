@@ -73,7 +73,6 @@ export function createFakeKeyValueStorage({
     setItem: (key, value) => multiSet([[key, value]]),
     removeItem: (key) => multiRemove([key]),
     getAllKeys: async () => [...rows.keys()],
-    getTotalBytes: () => totalBytes,
     ...failures.controls,
   };
 }

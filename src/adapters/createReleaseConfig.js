@@ -1,13 +1,11 @@
-import Constants from 'expo-constants';
-
 import { parseSystemUrl } from '@domain/qrPayload';
 
-/** @param {string | undefined} configuredUrl The default server: `EXPO_PUBLIC_API_URL` at build time. */
-export function createReleaseConfig(configuredUrl) {
+/** @param {import('expo/config').ExpoConfig} expoConfig `app.config.js`, as evaluated at build time. */
+export function createReleaseConfig({ version, extra }) {
   // Sessions are keyed by server URL, so it is normalised exactly as a QR code's is.
-  const apiUrl = parseSystemUrl(configuredUrl);
+  const apiUrl = parseSystemUrl(extra.apiUrl);
   if (apiUrl === null) {
-    throw new Error(`EXPO_PUBLIC_API_URL must be an https URL, got ${JSON.stringify(configuredUrl)}`);
+    throw new Error(`EXPO_PUBLIC_API_URL must be an https URL, got ${JSON.stringify(extra.apiUrl)}`);
   }
-  return { apiUrl, appVersion: Constants.expoConfig.version, resolveServerUrl: (origin) => origin };
+  return { apiUrl, appVersion: version, resolveServerUrl: (origin) => origin };
 }

@@ -56,7 +56,6 @@ function ResendButton({ email, onResent }) {
     <Button
       variant="text"
       size="compact"
-      icon="email-sync-outline"
       label={t('code.resend')}
       isBusy={resendCode.isRunning}
       onPress={resendCode.run}
@@ -108,13 +107,7 @@ export function CodeStep({ email, onChangeEmail }) {
         inputStyle={styles.input}
       />
       <Row isSpread>
-        <Button
-          variant="text"
-          size="compact"
-          icon="arrow-left"
-          label={t('code.changeEmail')}
-          onPress={onChangeEmail}
-        />
+        <Button variant="text" size="compact" label={t('code.changeEmail')} onPress={onChangeEmail} />
         <ResendButton email={email} onResent={() => handleChangeText('')} />
       </Row>
     </SignInSheet>

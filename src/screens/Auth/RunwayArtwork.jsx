@@ -4,9 +4,9 @@ import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-na
 import { useTheme } from '@context/ThemeContext';
 
 // The origin is the vanishing point, so perspective is a plain scale of the nearest row.
-const VIEW_BOX = '-195 12 390 200';
+const VIEW_BOX = '-195 12 390 280';
 const HORIZON_Y = 14;
-const RUNWAY_OUTLINE = 'M-18.5 17H18.5L231 212H-231z';
+const RUNWAY_OUTLINE = 'M-18.5 17H18.5L318 292H-318z';
 const NEAREST_ROW_Y = 174;
 const EDGE_LIGHT_X = 172;
 const BARRETTE_LIGHT_XS = [62, 78, 94];

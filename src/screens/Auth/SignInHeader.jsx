@@ -21,7 +21,7 @@ function createStyles({ colors }) {
     brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xs },
     compactBrand: { flexDirection: 'row', gap: spacing.sm },
     nameBelowLogo: { marginTop: spacing.sm },
-    artwork: { flexGrow: 2, flexBasis: 0 },
+    artwork: { flexGrow: 4, flexBasis: 0, maxHeight: 208 },
   };
 }
 

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
 import { useBottomInset } from '@hooks/useBottomInset';
 import { useErrorMessage } from '@hooks/useErrorMessage';
+import { useKeyboardDidShow } from '@hooks/useKeyboardDidShow';
 import { useStyles } from '@hooks/useStyles';
 
 function createStyles({ colors, radius, spacing }) {
@@ -17,7 +19,7 @@ function createStyles({ colors, radius, spacing }) {
       backgroundColor: colors.page,
     },
     content: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.xl },
-    instructions: { marginBottom: spacing.xs },
+    fields: { gap: spacing.xs, paddingTop: spacing.xs },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   };
 }
@@ -33,16 +35,24 @@ export function SignInSheet({ title, instructions, submitLabel, command, onSubmi
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const bottomInset = useBottomInset();
+  const scrollRef = useRef(null);
+  const fieldsOffsetRef = useRef(0);
+  useKeyboardDidShow(() => scrollRef.current.scrollTo({ y: fieldsOffsetRef.current }));
+
+  function recordFieldsOffset(event) {
+    fieldsOffsetRef.current = event.nativeEvent.layout.y;
+  }
+
   return (
     <View style={[styles.sheet, { paddingBottom: bottomInset }]}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Text role="heading" variant="headline" weight="bold">
           {title}
         </Text>
-        <Text color="textSecondary" style={styles.instructions}>
-          {instructions}
-        </Text>
-        {children}
+        <Text color="textSecondary">{instructions}</Text>
+        <View onLayout={recordFieldsOffset} style={styles.fields}>
+          {children}
+        </View>
       </ScrollView>
       <View style={styles.footer}>
         {command.error && <Notice tone="danger" message={getErrorMessage(command.error)} />}

@@ -24,7 +24,8 @@ function createStyles({ spacing }) {
   return {
     card: { gap: 0, padding: 0 },
     body: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-    titles: { flex: 1 },
+    titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+    downloadStatus: { alignSelf: 'flex-start' },
     error: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   };
 }
@@ -34,24 +35,25 @@ function AirportHeading({ airport }) {
   const { t } = useTranslation('airports');
   const { name, icao, lightCount, download, error } = airport;
   return (
-    <Row>
+    <Row isSpread>
       <View style={styles.titles}>
-        <Row isSpread>
-          <Text variant="subtitle" weight="bold">
-            {name}
-          </Text>
-          {download && (
-            <StatusPill
-              tone={error ? 'neutral' : 'warning'}
-              label={t(error ? 'download.stopped' : 'download.running')}
-            />
-          )}
-        </Row>
+        <Text variant="subtitle" weight="bold">
+          {name}
+        </Text>
         <Text color="textSecondary">
           {joinParts(icao, download ? t('download.first') : t('lightCount', { count: lightCount }))}
         </Text>
       </View>
-      {!download && <Icon name="chevron-right" color="textSecondary" />}
+      {download ? (
+        <View style={styles.downloadStatus}>
+          <StatusPill
+            tone={error ? 'neutral' : 'warning'}
+            label={t(error ? 'download.stopped' : 'download.running')}
+          />
+        </View>
+      ) : (
+        <Icon name="chevron-right" color="textSecondary" />
+      )}
     </Row>
   );
 }
@@ -86,7 +88,7 @@ export function AirportCard({ airport, onPress }) {
   return (
     <Card style={styles.card}>
       <Touchable accessibilityHint={t('openHint')} onPress={onPress}>
-        <AirportPicture points={airport.samplePoints} />
+        <AirportPicture airportId={airport.id} points={airport.samplePoints} />
         <View style={styles.body}>
           <AirportHeading airport={airport} />
           {airport.download ? <DownloadProgress {...airport.download} /> : <SyncSummary airport={airport} />}

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { Icon } from '@components/atoms/Icon';
-import { createLightDotsPath } from '@domain/airportPicture';
+import { createAirportPicture } from '@domain/airportPicture';
+import { usePlan } from '@hooks/usePlan';
 import { mapColors } from '@themes/map';
 
-const VIEWPORT = { width: 356, height: 160, margin: 16 };
+const VIEWPORT = { width: 356, height: 172, margin: 14 };
 
 const styles = StyleSheet.create({
   ground: {
@@ -17,23 +18,25 @@ const styles = StyleSheet.create({
   },
 });
 
-function LightDots({ points }) {
-  const path = createLightDotsPath(points, VIEWPORT);
+function Airfield({ airportId, points }) {
+  const plan = usePlan(airportId);
+  const { pavements, lightsPath } = createAirportPicture({ points, plan }, VIEWPORT);
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${VIEWPORT.width} ${VIEWPORT.height}`}>
-      {/* Wide dots merge into the pavement under the lights. */}
-      <Path d={path} stroke={mapColors.taxiway} strokeWidth={7} strokeLinecap="round" />
-      <Path d={path} stroke={mapColors.dots.faults.none} strokeWidth={1.3} strokeLinecap="round" />
+      {pavements.map(({ layer, path }) => (
+        <Path key={layer} d={path} fill={mapColors[layer]} stroke={mapColors[layer]} />
+      ))}
+      <Path d={lightsPath} stroke={mapColors.dots.faults.none} strokeWidth={1.2} strokeLinecap="round" />
     </Svg>
   );
 }
 
-/** The airfield drawn from a sample of its lights, or a placeholder until there are any. */
-export const AirportPicture = memo(function AirportPicture({ points }) {
+/** The airport's plan under a sample of its lights, or an icon until the first lights arrive. */
+export const AirportPicture = memo(function AirportPicture({ airportId, points }) {
   return (
     <View aria-hidden style={styles.ground}>
       {points.length > 0 ? (
-        <LightDots points={points} />
+        <Airfield airportId={airportId} points={points} />
       ) : (
         <Icon name="airport" size={64} color={mapColors.runway} />
       )}

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@components/atoms/Button';
 import { Row } from '@components/atoms/Row';
 import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
+import { useKeyboardDidShow } from '@hooks/useKeyboardDidShow';
 import { useStyles } from '@hooks/useStyles';
 import { Screen } from '@screens/Screen';
 
@@ -39,11 +40,9 @@ export function ScanQrScreen() {
   const manualFailure = failure?.source === 'manual' ? failure : null;
 
   // The manual entry is last on the page: keep it in view above the keyboard, and when it has an error.
+  useKeyboardDidShow(() => scrollRef.current.scrollToEnd());
   useEffect(() => {
-    const scrollToManualEntry = () => scrollRef.current?.scrollToEnd();
-    if (manualFailure) scrollToManualEntry();
-    const subscription = Keyboard.addListener('keyboardDidShow', scrollToManualEntry);
-    return () => subscription.remove();
+    if (manualFailure) scrollRef.current.scrollToEnd();
   }, [manualFailure]);
 
   function handleChangeText(text) {
