@@ -3,8 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '@dev/testing/pressButton';
 import { createScenario, renderMap } from '@dev/testing/renderApp';
 
-async function openActionForm(lightOverrides = {}) {
-  const scenario = await renderMap(createScenario({ lights: [lightOverrides] }));
+import { createRuntime } from '../../../createRuntime';
+
+async function openActionForm(lightOverrides = {}, preferences = {}) {
+  const scenario = createScenario({ lights: [lightOverrides] });
+  await createRuntime({ adapters: scenario.adapters, config: {} }).preferences.updatePreferences(preferences);
+  await renderMap(scenario);
   await fireEvent(screen.getByTestId('map'), 'mapPress', scenario.adapters.map.getLightPosition('L-001'));
   await pressButton('Action');
   return scenario;
@@ -42,6 +46,16 @@ describe('a torque in range', () => {
     expect(await screen.findByText('Torque saved')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Torque value')).not.toBeOnTheScreen();
     expect(adapters.haptics.notifySuccess).toHaveBeenCalledTimes(1);
+  });
+
+  it("is entered in the user's unit and stored in N·m", async () => {
+    const { server } = await openActionForm({}, { torqueUnit: 'lbfFt' });
+    expect(screen.getByText('Required 29.5 lbf·ft ±10 %')).toBeOnTheScreen();
+    await enterTorque('30');
+
+    await pressButton('Save action');
+
+    expect(await waitForActions(server)).toMatchObject([{ torqueNm: 40.675 }]);
   });
 
   it('is queued while offline', async () => {

@@ -37,12 +37,15 @@ export function RecordForm({ form, title, subtitle, saveLabel, saveIcon = 'check
   const getErrorMessage = useErrorMessage();
   const scrollRef = useRef(null);
 
-  async function handleSave() {
-    Keyboard.dismiss();
-    if (await form.submitForm()) return;
+  function revealFailure() {
     haptics.notifyError();
     // Required fields come first, so their errors are at the top.
     scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  function handleSave() {
+    Keyboard.dismiss();
+    form.submitForm({ onFailure: revealFailure });
   }
 
   const footer = (

@@ -31,7 +31,7 @@ function OutOfRangeNotice({ light, torqueNm }) {
     min: formatTorqueValue(minNm),
     max: formatTorque(maxNm),
   });
-  return <Notice title={title} message={sentences.join('\n')} />;
+  return <Notice title={title} message={sentences.join(' ')} />;
 }
 
 /** The torque in the user's unit. `outOfRangeTorqueNm` is the entered value while it is out of range. */

@@ -48,10 +48,10 @@ export function useRecordForm({ kind, airportId, initialValues, validationSchema
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
-  /** Resolves to false when the values are invalid or the write failed. */
-  async function submitForm() {
+  /** Calls `onFailure` when the values are invalid or the write failed. */
+  async function submitForm({ onFailure }) {
     await formik.submitForm();
-    return isSaveStarted.current;
+    if (!isSaveStarted.current) onFailure();
   }
 
   return { formik, submitForm, isSaving, saveError: saveState.error, discardPrompt };
