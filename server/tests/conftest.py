@@ -1,6 +1,7 @@
 pytest_plugins = [
-    "tests.support.database",
-    "tests.support.command",
-    "tests.support.smtp",
     "tests.support.api",
+    "tests.support.command",
+    "tests.support.database",
+    "tests.support.live_server",
+    "tests.support.smtp",
 ]

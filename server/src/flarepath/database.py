@@ -12,21 +12,26 @@ from typing import Annotated, Any
 from uuid import UUID
 
 import orjson
+import psycopg
 from sqlalchemy import (
     ARRAY,
     JSON,
     ColumnElement,
     DateTime,
+    Dialect,
     Double,
     Engine,
     Enum,
     MetaData,
     SQLColumnExpression,
     Text,
+    TypeDecorator,
     Uuid,
     any_,
+    bindparam,
     cast,
     create_engine,
+    event,
     func,
     insert,
     literal,
@@ -35,6 +40,7 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
+from sqlalchemy.types import NullType
 
 POOL_SIZE = 12
 POOL_TIMEOUT_SECONDS = 15
@@ -67,29 +73,48 @@ class Base(DeclarativeBase):
 
 
 def create_database_engine(database_url: str) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "client_encoding": "utf8",
-            # JIT compilation takes longer than any of this server's statements.
-            "options": "-c timezone=UTC -c jit=off",
-        },
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "client_encoding": "utf8"},
     )
+    event.listen(engine, "connect", _configure_connection)
+    return engine
+
+
+def _configure_connection(connection: psycopg.Connection, _pool_entry: object) -> None:
+    # JIT compilation takes longer than any of this server's statements.
+    connection.execute("SET timezone = 'UTC'; SET jit = off")
+    connection.commit()
 
 
 def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
 
 
-def match_any_id(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Build `column = ANY(:ids)`. Unlike IN, it binds one parameter for any number of ids."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+class _IdArrayLiteral(TypeDecorator[list[UUID]]):
+    """Binds ids as the text of an array, which is faster than psycopg's list adapter."""
+
+    # An untyped parameter is parsed once; a text parameter would be cast again for each row.
+    impl = NullType
+    cache_ok = True
+
+    def process_bind_param(self, value: list[UUID] | None, dialect: Dialect) -> str:
+        return "{" + ",".join(uuid.hex for uuid in value or ()) + "}"
+
+
+def match_any_id(
+    column: SQLColumnExpression[Any], ids: Iterable[UUID] = (), *, parameter_name: str | None = None
+) -> ColumnElement[bool]:
+    """Build `column = ANY(:ids)`. Unlike IN, it binds one parameter for any number of ids.
+
+    A statement that is built once passes `parameter_name`, and supplies the ids at execution.
+    """
+    return column == any_(cast(bindparam(parameter_name, list(ids), _IdArrayLiteral), ARRAY(Uuid)))
 
 
 def insert_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, object]]) -> None:

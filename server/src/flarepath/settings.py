@@ -1,9 +1,12 @@
 """Settings from environment variables, grouped so that a command requires only those that it uses."""
 
+from contextlib import suppress
 from typing import Annotated, TypeVar
 
 from pydantic import AnyUrl, Field, NameEmail, SecretStr, UrlConstraints, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 from flarepath.errors import CommandError
 
@@ -21,10 +24,12 @@ class DatabaseSettings(_EnvironmentSettings):
 
     @field_validator("database_url")
     @classmethod
-    def check_database_scheme(cls, url: str) -> str:
-        if not url.startswith(("postgresql://", "postgres://", "postgresql+psycopg://")):
-            raise ValueError("expected a URL that starts with postgresql://")
-        return url
+    def check_database_url(cls, url: str) -> str:
+        # The parser's own message may quote part of the password.
+        with suppress(ArgumentError, ValueError):
+            if make_url(url).get_backend_name() in {"postgresql", "postgres"}:
+                return url
+        raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/NAME")
 
 
 class PublicUrlSettings(_EnvironmentSettings):

@@ -61,5 +61,26 @@ def airport(factory, organization):
     return factory.create_airport(organization)
 
 
+@pytest.fixture
+def light(factory, airport):
+    return factory.create_light(airport, required_torque_nm=40, bolt_count=6)
+
+
+@pytest.fixture
+def terminate_connections(engine):
+    """Close all other connections to the test database, as a restart of PostgreSQL would."""
+
+    def terminate_connections():
+        with engine.begin() as connection:
+            connection.execute(
+                text("""
+                    SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+                    WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()
+                """)
+            )
+
+    return terminate_connections
+
+
 def build_database_url(name):
     return make_url(SERVER_URL).set(database=name).render_as_string(hide_password=False)

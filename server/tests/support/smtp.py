@@ -3,6 +3,7 @@
 import email
 import email.policy
 import re
+from contextlib import suppress
 from socketserver import StreamRequestHandler, ThreadingTCPServer
 from threading import Thread
 
@@ -12,13 +13,17 @@ import pytest
 class SmtpHandler(StreamRequestHandler):
     def handle(self):
         self.send_reply("220 ready")
-        for line in self.rfile:
-            self.server.commands.append(line.decode().strip())
-            verb = line.split()[0].decode().upper()
-            if verb == "DATA":
-                self.send_reply("354 continue")
-                self.receive_message()
-            self.send_reply(self.server.replies_by_verb.get(verb, "250 ok"))
+        with suppress(ConnectionError):
+            for line in self.rfile:
+                self.handle_command(line.decode(errors="replace").strip())
+
+    def handle_command(self, command):
+        self.server.commands.append(command)
+        verb = command.partition(" ")[0].upper()
+        if verb == "DATA":
+            self.send_reply("354 continue")
+            self.receive_message()
+        self.send_reply(self.server.replies_by_verb.get(verb, "250 ok"))
 
     def receive_message(self):
         content = b"".join(iter(self.rfile.readline, b".\r\n"))

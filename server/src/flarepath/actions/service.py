@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -12,7 +12,7 @@ from flarepath.api.sql_json import build_json_object, cast_to_fragment
 from flarepath.database import match_any_id
 from flarepath.errors import ApiError, ErrorCode
 from flarepath.lights.models import Light
-from flarepath.lights.service import LIGHT_JSON, LightNotFoundError, find_airport_ids_by_light
+from flarepath.lights.service import LIGHT_JSON, LightNotFoundError, find_airports_of_lights
 from flarepath.lights.state import derive_light_states
 from flarepath.organizations.models import User
 from flarepath.records.writer import RecordRow, RecordWriter
@@ -28,15 +28,14 @@ class ActionWriter(RecordWriter[ActionRequest]):
         select(Action.id, cast_to_fragment(_REPLY_JSON)).join_from(Action, Light).join_from(Action, User)
     )
 
-    def find_airport_ids(self, requests: Sequence[ActionRequest]) -> Iterable[UUID]:
-        self._airport_ids_by_light = find_airport_ids_by_light(
-            self.session, user=self.upload.user, light_ids={request.light_id for request in requests}
-        )
-        return self._airport_ids_by_light.values()
+    def find_airport_ids(self, requests: Sequence[ActionRequest]) -> set[UUID]:
+        light_ids = [request.light_id for request in requests]
+        return find_airports_of_lights(self.session, user=self.upload.user, light_ids=light_ids)
 
-    def load_state(self) -> None:
+    def load_state(self, requests: Sequence[ActionRequest], airport_ids: set[UUID]) -> None:
         statement = select(Light.id, Light.airport_id, Light.required_torque_nm).where(
-            match_any_id(Light.id, self._airport_ids_by_light)
+            match_any_id(Light.id, (request.light_id for request in requests)),
+            match_any_id(Light.airport_id, airport_ids),
         )
         self._lights_by_id = {light.id: light for light in self.session.execute(statement)}
 

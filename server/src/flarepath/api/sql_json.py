@@ -44,5 +44,7 @@ def cast_to_fragment(json_expression: ColumnElement[Any]) -> ColumnElement[orjso
 
 
 def _format_value(expression: SQLColumnExpression[Any]) -> ColumnElement[Any]:
-    column = expression.label(None)
-    return func.to_char(column, _TIMESTAMP_FORMAT) if isinstance(column.type, DateTime) else column
+    column: ColumnElement[Any] = expression.label(None)
+    if isinstance(column.type, DateTime):
+        return func.to_char(column, _TIMESTAMP_FORMAT)
+    return column

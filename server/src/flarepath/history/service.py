@@ -10,7 +10,7 @@ from flarepath.auth.sessions import AuthenticatedUser
 from flarepath.history.cursor import format_history_cursor, parse_history_cursor
 from flarepath.history.schemas import HistoryItem
 from flarepath.lights.models import Light
-from flarepath.lights.service import LightNotFoundError, find_airport_ids_by_light
+from flarepath.lights.service import LightNotFoundError, find_airports_of_lights
 from flarepath.organizations.models import User
 
 PAGE_SIZE = 50
@@ -36,7 +36,7 @@ def read_light_history(
     session: Session, *, user: AuthenticatedUser, light_id: UUID, cursor: str | None
 ) -> dict[str, object]:
     """Return the body of a `HistoryPage`."""
-    if not find_airport_ids_by_light(session, user=user, light_ids=[light_id]):
+    if not find_airports_of_lights(session, user=user, light_ids=[light_id]):
         raise LightNotFoundError(light_id)
     statement = _SELECT_ITEMS.where(Action.light_id == light_id)
     if cursor:

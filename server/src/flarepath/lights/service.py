@@ -22,13 +22,14 @@ class LightNotFoundError(ApiError):
         super().__init__(ErrorCode.LIGHT_NOT_FOUND, f"lightId={light_id} is not in the caller's organisation")
 
 
-def find_airport_ids_by_light(
+def find_airports_of_lights(
     session: Session, *, user: AuthenticatedUser, light_ids: Iterable[UUID]
-) -> dict[UUID, UUID]:
-    """Map light ids to airport ids, omitting unknown lights and those of other organisations."""
-    rows = session.execute(
-        select(Light.id, Light.airport_id)
+) -> set[UUID]:
+    """Return the ids of the airports in the user's organisation that have any of the lights."""
+    statement = (
+        select(Light.airport_id)
+        .distinct()
         .join(Airport)
         .where(match_any_id(Light.id, light_ids), Airport.organization_id == user.organization_id)
     )
-    return {row.id: row.airport_id for row in rows}
+    return set(session.scalars(statement))

@@ -7,12 +7,9 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Select,
     Update,
-    Uuid,
-    any_,
     bindparam,
     case,
     func,
@@ -24,6 +21,7 @@ from sqlalchemy.orm import Session
 from sqlalchemy.sql.selectable import LateralFromClause
 
 from flarepath.actions.models import Action
+from flarepath.database import match_any_id
 from flarepath.lights.models import Light, TorqueWarning
 
 
@@ -39,7 +37,7 @@ def derive_light_states(session: Session, *, light_ids: Iterable[UUID], changed_
 
 @cache
 def _build_update() -> Update:
-    state = _select_states().where(Light.id == any_(bindparam("light_ids", type_=ARRAY(Uuid)))).subquery()
+    state = _select_states().where(match_any_id(Light.id, parameter_name="light_ids")).subquery()
     derived_columns = {column.name: column for column in state.c if column.name != "id"}
     return (
         update(Light)

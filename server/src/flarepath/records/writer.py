@@ -42,12 +42,12 @@ class RecordWriter(ABC, Generic[RequestT]):
         self._new_rows: list[RecordRow] = []
 
     @abstractmethod
-    def find_airport_ids(self, requests: Sequence[RequestT]) -> Iterable[UUID]:
+    def find_airport_ids(self, requests: Sequence[RequestT]) -> set[UUID]:
         """Return the caller's airports that `requests` refer to. This runs before they are locked."""
 
     @abstractmethod
-    def load_state(self) -> None:
-        """Read what `apply_request` needs. The airports are locked."""
+    def load_state(self, requests: Sequence[RequestT], airport_ids: set[UUID]) -> None:
+        """Read what `apply_request` needs, from `airport_ids` only. Those airports are locked."""
 
     @abstractmethod
     def apply_request(self, request: RequestT) -> RecordRow:
@@ -61,9 +61,10 @@ class RecordWriter(ABC, Generic[RequestT]):
         """Validate and store `items` in order. A rejected item does not affect the others."""
         parsed_items = [self._parse_item(item) for item in items]
         requests = [request for _, request in parsed_items if not isinstance(request, ApiError)]
-        change_timestamps = self._lock_airports(self.find_airport_ids(requests))
+        airport_ids = self.find_airport_ids(requests)
+        change_timestamps = self._lock_airports(airport_ids)
         self._load_stored_rows(record_id for record_id, _ in parsed_items if record_id)
-        self.load_state()
+        self.load_state(requests, airport_ids)
 
         results = [self._process_item(record_id, request) for record_id, request in parsed_items]
 
@@ -80,12 +81,12 @@ class RecordWriter(ABC, Generic[RequestT]):
             return _parse_record_id(item), convert_validation_problems(error.errors())
         return request.id, request
 
-    def _lock_airports(self, airport_ids: Iterable[UUID]) -> dict[UUID, datetime]:
+    def _lock_airports(self, airport_ids: set[UUID]) -> dict[UUID, datetime]:
         self.session.execute(select(func.set_config("lock_timeout", LOCK_TIMEOUT, True)))
         # A fixed order prevents deadlocks between batches that span airports.
         return {
             airport_id: allocate_change_timestamp(self.session, airport_id=airport_id)
-            for airport_id in sorted(set(airport_ids))
+            for airport_id in sorted(airport_ids)
         }
 
     def _load_stored_rows(self, record_ids: Iterable[UUID]) -> None:

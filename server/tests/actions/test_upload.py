@@ -1,0 +1,136 @@
+import json
+from datetime import UTC, datetime
+from uuid import uuid4
+
+import pytest
+
+from flarepath.changes.cursor import allocate_change_timestamp
+from tests.support.live_server import run_simultaneously
+from tests.support.records import build_torque, fetch_history, fetch_light, get_refusal, post_torque
+
+
+def test_reply_is_the_stored_record_with_the_current_light(engineer, light, time_machine):
+    time_machine.move_to(datetime(2024, 3, 1, 4, tzinfo=UTC), tick=False)
+    request = build_torque(
+        light, note='Łódź <b> "=1" \\u0000 🔧', createdAt="2024-03-01T03:00:00.123456+01:00"
+    )
+
+    response = engineer.post("/actions", json=request)
+
+    assert response.status_code == 201
+    assert response.json() == {
+        **request,
+        "userId": str(engineer.user.id),
+        "userName": "Demo Engineer",
+        "createdAt": "2024-03-01T02:00:00.123Z",
+        "occurredAt": "2024-03-01T02:00:00.123Z",
+        "receivedAt": "2024-03-01T04:00:00.000Z",
+        "isFutureDated": False,
+        "complete": True,
+        "light": fetch_light(engineer, light),
+    }
+
+
+def test_ignores_the_author_and_result_that_a_client_sends(engineer, second_engineer, light):
+    reply = post_torque(
+        engineer, light, torqueNm=50, complete=True, userId=str(second_engineer.user.id)
+    ).json()
+
+    assert (reply["userName"], reply["complete"]) == ("Demo Engineer", False)
+
+
+def test_stores_a_null_note_as_empty(engineer, light):
+    assert post_torque(engineer, light, note=None).json()["note"] == ""
+
+
+def test_accepts_a_record_for_a_light_that_was_decommissioned_meanwhile(engineer, factory, airport):
+    light = factory.create_light(airport, decommissioned_at=datetime.now(UTC))
+
+    assert post_torque(engineer, light).status_code == 201
+
+
+def test_repeated_upload_returns_the_stored_record(engineer, light):
+    request = build_torque(light, torqueNm=40.674538, createdAt="2024-03-01T03:00:00.123456+01:00")
+    first_response = engineer.post("/actions", json=request)
+
+    response = engineer.post("/actions", json=request)
+
+    assert (response.status_code, response.json()) == (200, first_response.json())
+
+
+def test_ten_simultaneous_uploads_of_one_id_store_one_record(engineer, light):
+    requests = [build_torque(light)] * 10
+
+    responses = run_simultaneously(lambda request: engineer.post("/actions", json=request), requests)
+
+    assert sorted(response.status_code for response in responses) == [200] * 9 + [201]
+    assert len(fetch_history(engineer, light)) == 1
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [{"torqueNm": 42}, {"note": "Edited"}, {"torqueNm": 501}, {"type": "paint"}, {"lightId": str(uuid4())}],
+)
+def test_same_id_with_other_content_is_a_conflict_before_any_other_rule(engineer, light, changes):
+    request = build_torque(light)
+    stored_reply = engineer.post("/actions", json=request).json()
+
+    response = engineer.post("/actions", json=request | changes)
+
+    assert get_refusal(response) == (409, "record_conflict")
+    assert response.json()["record"] == stored_reply
+
+
+@pytest.mark.parametrize("caller_name", ["second_engineer", "outsider"])
+def test_conflict_shows_the_stored_record_only_to_its_author(engineer, light, request, caller_name):
+    body = build_torque(light)
+    engineer.post("/actions", json=body)
+
+    response = request.getfixturevalue(caller_name).post("/actions", json=body)
+
+    assert get_refusal(response) == (409, "record_conflict")
+    assert list(response.json()) == ["code", "message", "detail"]
+
+
+def test_refuses_another_organizations_light(engineer, outsider, light):
+    assert get_refusal(post_torque(outsider, light)) == (404, "light_not_found")
+    assert fetch_history(engineer, light) == []
+
+
+def test_upload_during_a_long_import_is_retryable(engineer, light, session_factory, monkeypatch):
+    monkeypatch.setattr("flarepath.records.writer.LOCK_TIMEOUT", "10ms")
+    request = build_torque(light)
+
+    with session_factory.begin() as session:
+        allocate_change_timestamp(session, airport_id=light.airport_id)
+        assert get_refusal(engineer.post("/actions", json=request)) == (503, "database_unavailable")
+
+    assert engineer.post("/actions", json=request).status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("field", "value", "expected_message"),
+    [
+        ("note", "a\0b", "Note: Text should not contain a NUL character."),
+        ("note", "\ud800", "Note: Input should be a valid string"),
+        pytest.param("note", "x" * 2001, "Note: String should have at most 2000 characters.", id="long note"),
+        ("torqueNm", float("nan"), "Torque nm: Input should be a finite number."),
+        pytest.param("torqueNm", 10**400, "Torque nm: Input should be a valid number.", id="huge torque"),
+        ("torqueNm", True, "Torque nm: Input should be a valid number."),
+        ("boltsChecked", 2**31, "Bolts checked: Input should be less than or equal to 99."),
+        ("createdAt", "2024-03-01T02:00:00", "Created at: Input should have timezone info."),
+        ("createdAt", "0001-01-01T00:00:00+14:00", "Created at: The year should be between 1900 and 2999."),
+        ("createdAt", "9999-12-31T23:59:59-12:00", "Created at: The year should be between 1900 and 2999."),
+        ("id", "17", "Id: Input should be a valid UUID"),
+        ("id", "\ud800", "Id: Input should be a valid"),
+        ("type", "\ud800", "Type: Input should be"),
+        ("createdAt", "\ud800", "Created at: Input should be a valid"),
+    ],
+)
+def test_invalid_field_is_named_in_the_message(engineer, light, field, value, expected_message):
+    body = json.dumps(build_torque(light, **{field: value}))
+
+    response = engineer.post("/actions", content=body, headers={"Content-Type": "application/json"})
+
+    assert get_refusal(response) == (422, "invalid_request")
+    assert response.json()["message"].startswith(expected_message)

@@ -1,0 +1,65 @@
+import base64
+
+import pytest
+
+from tests.support.records import get_refusal
+
+CODE_REQUEST = {"email": "engineer@airport.example"}
+
+
+@pytest.fixture(autouse=True)
+def user(factory, organization):
+    return factory.create_user(organization, **CODE_REQUEST)
+
+
+@pytest.mark.parametrize("email", ["engineer@airport.example", "unknown@airport.example"])
+def test_reports_a_failing_mail_server_for_any_address(client, smtp_server, email):
+    smtp_server.replies_by_verb["MAIL"] = "451 local error"
+
+    assert get_refusal(client.post("/auth/start", json={"email": email})) == (503, "mail_unavailable")
+
+
+def test_requests_during_a_mail_outage_do_not_count_towards_the_limit(client, smtp_server):
+    smtp_server.replies_by_verb["MAIL"] = "451 local error"
+    for _ in range(10):
+        client.post("/auth/start", json=CODE_REQUEST)
+    del smtp_server.replies_by_verb["MAIL"]
+
+    assert client.post("/auth/start", json=CODE_REQUEST).status_code == 202
+
+
+def test_logs_a_refused_message_without_its_code(client, smtp_server, caplog):
+    smtp_server.replies_by_verb["DATA"] = "554 rejected"
+
+    client.post("/auth/start", json=CODE_REQUEST)
+
+    assert caplog.messages == [
+        "Sending mail to engineer@airport.example failed: SMTPDataError(554, b'rejected')"
+    ]
+
+
+def test_logs_in_with_the_percent_decoded_credentials(start_app, smtp_server):
+    client = start_app(FLAREPATH_SMTP_URL=f"smtp://relay%40airport.example:p%2Fss@{smtp_server.address}")
+
+    client.post("/auth/start", json=CODE_REQUEST)
+
+    assert (
+        base64.b64decode(smtp_server.commands[1].removeprefix("AUTH PLAIN "))
+        == b"\0relay@airport.example\0p/ss"
+    )
+
+
+def test_sends_nothing_to_a_remote_server_that_lacks_starttls(start_app, smtp_server, monkeypatch):
+    monkeypatch.setattr("flarepath.mail.LOOPBACK_HOSTS", set())
+    client = start_app(FLAREPATH_SMTP_URL=f"smtp://relay:password@{smtp_server.address}")
+
+    response = client.post("/auth/start", json=CODE_REQUEST)
+
+    assert get_refusal(response) == (503, "mail_unavailable")
+    assert [command.lower() for command in smtp_server.commands] == ["ehlo flarepath.example", "quit"]
+
+
+def test_smtps_refuses_a_plain_text_server(start_app, smtp_server):
+    client = start_app(FLAREPATH_SMTP_URL=f"smtps://{smtp_server.address}")
+
+    assert client.post("/auth/start", json=CODE_REQUEST).json()["detail"] == "SMTP error SSLError"
