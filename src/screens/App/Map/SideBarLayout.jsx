@@ -13,7 +13,7 @@ const HANDLE_HEIGHT = 20;
 // The height of the map that the open sheet always leaves visible.
 const MIN_MAP_HEIGHT = 140;
 // Replaced by measurements on the first layout.
-const ESTIMATED_HEIGHTS = { container: 700, summary: 126, options: 62 };
+const ESTIMATED_HEIGHTS = { container: 700, summary: 126, options: 66 };
 
 function createStyles({ colors }) {
   return {
@@ -26,6 +26,7 @@ function createStyles({ colors }) {
     },
     handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
     handleIndicator: { width: 36, height: 4, borderRadius: radius.full, backgroundColor: colors.outline },
+    options: { paddingTop: spacing.xxs },
     section: { gap: spacing.xs, paddingHorizontal: spacing.md },
   };
 }
@@ -98,21 +99,25 @@ export function SideBarLayout({ renderMap, header, legend, options }) {
         handleComponent={Handle}
         style={styles.sheet}
       >
-        <BottomSheetScrollView showsVerticalScrollIndicator={isOpen}>
-          <View onLayout={createLayoutHandler('summary')} style={sectionStyle}>
-            <Row>
-              <View style={styles.fill}>{header}</View>
-              <IconButton
-                variant="primary"
-                icon={isOpen ? 'chevron-down' : 'chevron-up'}
-                label={t(isOpen ? 'hideOptions' : 'showOptions')}
-                aria-expanded={isOpen}
-                onPress={toggleSheet}
-              />
-            </Row>
-            {legend}
-          </View>
-          <View aria-hidden={!isOpen} onLayout={createLayoutHandler('options')} style={sectionStyle}>
+        <View onLayout={createLayoutHandler('summary')} style={sectionStyle}>
+          <Row>
+            <View style={styles.fill}>{header}</View>
+            <IconButton
+              variant="primary"
+              icon={isOpen ? 'chevron-down' : 'chevron-up'}
+              label={t(isOpen ? 'hideOptions' : 'showOptions')}
+              aria-expanded={isOpen}
+              onPress={toggleSheet}
+            />
+          </Row>
+          {legend}
+        </View>
+        <BottomSheetScrollView>
+          <View
+            aria-hidden={!isOpen}
+            onLayout={createLayoutHandler('options')}
+            style={[sectionStyle, styles.options]}
+          >
             {options}
           </View>
         </BottomSheetScrollView>
