@@ -11,7 +11,10 @@ async function bindServer(server, port = 0, host = LOOPBACK_HOST) {
   try {
     await once(server.listen(port, host), 'listening');
   } catch (cause) {
-    throw new SetupError(`Cannot ${cause.message}.`, { cause });
+    throw new SetupError(
+      `Cannot listen on ${host}:${port} (${cause.code}): see the options in docs/development.md.`,
+      { cause },
+    );
   }
   return server.address().port;
 }

@@ -1,0 +1,19 @@
+async function requestSignInCode(page, email) {
+  await page.getByLabel('Organisation e-mail').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel('Six-digit code').waitFor();
+}
+
+/** Types `code`. The form submits itself on the sixth digit. */
+async function enterSignInCode(page, code) {
+  await page.getByLabel('Six-digit code').fill(code);
+}
+
+/** Signs in from the sign-in screen. `takeSignInCode(email)` resolves to the code that was mailed. */
+async function signIn(page, email, takeSignInCode) {
+  await requestSignInCode(page, email);
+  await enterSignInCode(page, await takeSignInCode(email));
+  await page.getByRole('heading', { name: 'Airports' }).waitFor();
+}
+
+module.exports = { enterSignInCode, requestSignInCode, signIn };
