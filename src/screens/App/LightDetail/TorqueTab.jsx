@@ -40,8 +40,11 @@ function TorqueSection({ light, lastTorqueEntry }) {
   const rows = [
     {
       icon: 'list-status',
-      label: t('torque.state', { date: formatDate(torqueSince) }),
-      pill: { ...STATUS_APPEARANCES[status], label: t(`lights:torqueStatus.${status}`) },
+      label: t('torque.state'),
+      pill: {
+        ...STATUS_APPEARANCES[status],
+        label: t(`torque.status.${status}`, { date: formatDate(torqueSince) }),
+      },
     },
     { icon: 'crosshairs', label: t('torque.required'), value: requirement },
     {
