@@ -1,15 +1,21 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useRuntime } from '@context/RuntimeContext';
 import { mergeHistoryEntries } from '@stores/mergeHistoryEntries';
+import { belongsToAirport } from '@stores/queueStore';
 
 import { useLight } from './useLight';
 import { useRuntimeStore } from './useRuntimeStore';
 
-function useIsServerReachable(airportId) {
-  const serverUrl = useRuntimeStore('airports', (state) => state.airportsById[airportId]?.systemUrl);
-  return useRuntimeStore('sync', (state) => state.isReachableByServerUrl[serverUrl]);
+function useLocalRecords(airport) {
+  return useRuntimeStore(
+    'queue',
+    useShallow(({ records, syncedRecords }) =>
+      syncedRecords.concat(records).filter((record) => belongsToAirport(record, airport)),
+    ),
+  );
 }
 
 /**
@@ -26,9 +32,13 @@ export function useLightHistory(airportId, lightId) {
     [history, airportId, lightId],
   );
   const { items, status, error, hasMore } = useStore(store);
-  const { records, syncedRecords } = useRuntimeStore('queue');
+  const airport = useRuntimeStore('airports', (state) => state.airportsById[airportId]);
+  const records = useLocalRecords(airport);
   const light = useLight(airportId, lightId);
-  const isServerReachable = useIsServerReachable(airportId);
+  const isServerReachable = useRuntimeStore(
+    'sync',
+    (state) => state.isReachableByServerUrl[airport?.systemUrl],
+  );
 
   useEffect(() => {
     reload();
@@ -38,9 +48,6 @@ export function useLightHistory(airportId, lightId) {
     if (isServerReachable && store.getState().status === 'offline') reload();
   }, [isServerReachable, store, reload]);
 
-  const entries = useMemo(
-    () => mergeHistoryEntries({ items, records: syncedRecords.concat(records), light }),
-    [items, syncedRecords, records, light],
-  );
+  const entries = useMemo(() => mergeHistoryEntries({ items, records, light }), [items, records, light]);
   return { entries, status, error, hasMore, loadMore, reload };
 }

@@ -8,10 +8,10 @@ import { useVisibleAirports } from './useVisibleAirports';
 /** @returns {import('@stores/deriveSyncStatus').SyncStatus} */
 export function useSyncStatus() {
   const sessions = useRuntimeStore('session', (state) => state.sessions);
-  const records = useRuntimeStore('queue', (state) => state.records);
+  const queue = useRuntimeStore('queue');
   const airports = useVisibleAirports();
   return useRuntimeStore(
     'sync',
-    useShallow((state) => deriveSyncStatus({ ...state, sessions, airports, records })),
+    useShallow((state) => deriveSyncStatus({ ...state, ...queue, sessions, airports })),
   );
 }

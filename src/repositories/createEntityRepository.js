@@ -1,8 +1,10 @@
 /** Stores each entity under a key of its own, so that a failed write cannot damage another entity. */
 export function createEntityRepository({ storage, keyPrefix }) {
+  /** An entity that cannot be read is counted, and stays in storage. */
   async function readEntities() {
-    const entities = await storage.readValues(await storage.listKeys(keyPrefix));
-    return entities.filter((entity) => entity !== null);
+    const values = await storage.readValues(await storage.listKeys(keyPrefix));
+    const entities = values.filter((value) => value !== null);
+    return { entities, unreadableCount: values.length - entities.length };
   }
 
   function writeEntity(entity) {

@@ -15,7 +15,7 @@ function getChunkKey(airportId, feedType, chunkIndex) {
  * 2 MB. An item keeps its index for life, so a change rewrites one chunk.
  */
 export function createFeedRepository({ storage }) {
-  /** Returns an empty feed when any part is missing, which makes the next download start afresh. */
+  /** Returns an empty feed when any part is unreadable, so the next download starts afresh. */
   async function readFeed(airportId, feedType) {
     const metadata = await storage.readValue(getMetadataKey(airportId, feedType));
     if (metadata === null) return createFeed();
@@ -41,5 +41,10 @@ export function createFeedRepository({ storage }) {
     await storage.writeEntries([[getMetadataKey(airportId, feedType), metadata]]);
   }
 
-  return { readFeed, writeFeed };
+  /** Call before an empty feed is first written, so that its chunks cannot complete a damaged older feed. */
+  function invalidateFeed(airportId, feedType) {
+    return storage.removeKeys([getMetadataKey(airportId, feedType)]);
+  }
+
+  return { readFeed, writeFeed, invalidateFeed };
 }

@@ -18,13 +18,25 @@ export function createJsonStorage({ keyValueStorage }) {
     return keys.filter((key) => key.startsWith(prefix));
   }
 
-  /** Returns the values in the order of `keys`, with null for a missing or corrupt one. */
+  /**
+   * Returns the values in the order of `keys`, with null for a missing, corrupt or unreadable one. One
+   * unreadable key fails a whole `multiGet`, so the keys are then read singly.
+   */
   async function readValues(keys) {
     if (keys.length === 0) return [];
-    const textByKey = new Map(
-      await runStorageOperation(`read ${keys[0]}`, () => keyValueStorage.multiGet(keys)),
-    );
-    return keys.map((key) => parseJson(textByKey.get(key)));
+    try {
+      const textByKey = new Map(await keyValueStorage.multiGet(keys));
+      return keys.map((key) => parseJson(textByKey.get(key)));
+    } catch {
+      return keys.length === 1 ? [null] : readValuesSingly(keys);
+    }
+  }
+
+  /** Sequential, because AsyncStorage merges concurrent reads into one native call. */
+  async function readValuesSingly(keys) {
+    const values = [];
+    for (const key of keys) values.push(await readValue(key));
+    return values;
   }
 
   async function readValue(key) {

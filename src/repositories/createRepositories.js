@@ -13,7 +13,7 @@ function createValueRepository({ storage, key }) {
   };
 }
 
-/** Every repository function rejects with the code `storage_failed` when its adapter fails. */
+/** A repository function that cannot do its job rejects with the code `storage_failed`. */
 export function createRepositories({ keyValueStorage, secureStorage, files }) {
   const storage = createJsonStorage({ keyValueStorage });
   return {

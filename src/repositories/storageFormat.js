@@ -9,7 +9,8 @@ export function getCachePrefix(airportId) {
 
 /** Discards caches that were written in another format. The upload queue is never discarded. */
 export async function ensureStorageFormat(storage) {
-  if ((await storage.readValue(FORMAT_VERSION_KEY)) === FORMAT_VERSION) return;
-  await storage.removeByPrefix(CACHE_PREFIX);
+  const storedVersion = await storage.readValue(FORMAT_VERSION_KEY);
+  if (storedVersion === FORMAT_VERSION) return;
+  if (storedVersion !== null) await storage.removeByPrefix(CACHE_PREFIX);
   await storage.writeEssentialValue(FORMAT_VERSION_KEY, FORMAT_VERSION);
 }

@@ -14,16 +14,17 @@ const DEFAULT_PREFERENCES = { theme: 'system', torqueUnit: 'Nm' };
 
 /** Creates the app's in-memory state. Modules in `sync/` write it, and hooks read it. */
 export function createStores() {
+  const airports = createAirportStore();
   const cache = createStore(() => ({ feedsByAirportId: {}, plansByAirportId: {} }));
   const queue = createQueueStore();
   return {
     session: createSessionStore(),
     preferences: createStore(() => DEFAULT_PREFERENCES),
-    airports: createAirportStore(),
+    airports,
     sync: createSyncStore(),
     mapView: createMapViewStore(),
     cache,
     queue,
-    views: createViewStore({ cacheStore: cache, queueStore: queue }),
+    views: createViewStore({ airportStore: airports, cacheStore: cache, queueStore: queue }),
   };
 }

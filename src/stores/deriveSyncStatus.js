@@ -5,7 +5,7 @@ import { isAuthoredBy, isPending } from './queueStore';
  * @property {boolean} isOffline Whether a server in use failed to answer its latest request.
  * @property {boolean} isSyncing
  * @property {number} pendingCount The signed-in user's records that wait for upload.
- * @property {number} failedCount The signed-in user's records that the server rejected.
+ * @property {number} failedCount The signed-in user's records that the server rejected, plus unreadable ones.
  * @property {Error | null} lastError The failure of a task that has not succeeded since.
  * @property {string | null} lastSyncAt
  * @property {string | null} nextRetryAt
@@ -16,7 +16,14 @@ function sortTimestamps(timestamps) {
 }
 
 /** @returns {SyncStatus} */
-export function deriveSyncStatus({ sessions, airports, records, tasksByKey, isReachableByServerUrl }) {
+export function deriveSyncStatus({
+  sessions,
+  airports,
+  records,
+  unreadableCount,
+  tasksByKey,
+  isReachableByServerUrl,
+}) {
   const ownRecords = records.filter((record) => sessions.some((session) => isAuthoredBy(record, session)));
   const pendingRecords = ownRecords.filter(isPending);
   const serverUrlsInUse = [
@@ -30,7 +37,7 @@ export function deriveSyncStatus({ sessions, airports, records, tasksByKey, isRe
     isOffline: serverUrlsInUse.some((serverUrl) => isReachableByServerUrl[serverUrl] === false),
     isSyncing: tasks.some(({ isRunning }) => isRunning),
     pendingCount: pendingRecords.length,
-    failedCount: ownRecords.length - pendingRecords.length,
+    failedCount: ownRecords.length - pendingRecords.length + unreadableCount,
     lastError: tasks.find(({ error }) => error !== null)?.error ?? null,
     lastSyncAt: sortTimestamps(airports.map(({ lastSyncAt }) => lastSyncAt)).at(-1) ?? null,
     nextRetryAt: sortTimestamps(tasks.map(({ nextRetryAt }) => nextRetryAt))[0] ?? null,

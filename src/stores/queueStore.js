@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
  * @typedef {object} QueuedRecord
  * @property {string} id
  * @property {string} kind A key of RECORD_KINDS.
- * @property {number} sequence Creation order, which does not depend on the clock.
+ * @property {number} sequence Increases in creation order, even if the clock is set back.
  * @property {string} airportId
  * @property {string} serverUrl
  * @property {string} userId
@@ -22,7 +22,7 @@ import { createStore } from 'zustand/vanilla';
  * ones in memory, so that a history shows them until it has been fetched again.
  */
 export function createQueueStore() {
-  return createStore(() => ({ records: [], syncedRecords: [] }));
+  return createStore(() => ({ records: [], syncedRecords: [], unreadableCount: 0 }));
 }
 
 export function isPending(record) {
@@ -31,4 +31,9 @@ export function isPending(record) {
 
 export function isAuthoredBy(record, session) {
   return record.serverUrl === session.serverUrl && record.userId === session.user.id;
+}
+
+/** A server that was restored from another's backup has the same airport ids, so the id is not enough. */
+export function belongsToAirport(record, airport) {
+  return record.airportId === airport?.id && record.serverUrl === airport.systemUrl;
 }

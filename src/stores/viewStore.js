@@ -2,17 +2,18 @@ import { createStore } from 'zustand/vanilla';
 
 import { deriveAirportView } from './deriveAirportView';
 import { getFeedItem } from './feed';
-import { isPending } from './queueStore';
+import { belongsToAirport, isPending } from './queueStore';
 
 /** Holds an AirportView for each loaded airport, derived from the cache store and the queue store. */
-export function createViewStore({ cacheStore, queueStore }) {
+export function createViewStore({ airportStore, cacheStore, queueStore }) {
   const viewStore = createStore(() => ({ viewsByAirportId: {} }));
 
   function updateViews() {
     const previousViews = viewStore.getState().viewsByAirportId;
+    const { airportsById } = airportStore.getState();
     const pendingRecords = queueStore.getState().records.filter(isPending);
     const entries = Object.entries(cacheStore.getState().feedsByAirportId).map(([airportId, feeds]) => {
-      const records = pendingRecords.filter((record) => record.airportId === airportId);
+      const records = pendingRecords.filter((record) => belongsToAirport(record, airportsById[airportId]));
       return [airportId, deriveAirportView({ feeds, records }, previousViews[airportId])];
     });
     viewStore.setState({ viewsByAirportId: Object.fromEntries(entries) });

@@ -3,6 +3,22 @@ import { AppError } from '@services/AppError';
 
 export function createAirportCommands({ sessions, connections, clock, airportRegistry, cache, downloader }) {
   /**
+   * A server restored from another's backup repeats its airport ids. The user must remove the first copy,
+   * unless it is hidden from them.
+   */
+  async function resolveIdConflict(airportId, systemUrl) {
+    const existingAirport = airportRegistry.getAirport(airportId);
+    if (existingAirport === null || existingAirport.systemUrl === systemUrl) return;
+    if (airportRegistry.getVisibleAirport(airportId)) {
+      throw new AppError(
+        'airport_on_other_server',
+        `Airport ${airportId} is from ${existingAirport.systemUrl}.`,
+      );
+    }
+    await removeAirport(airportId);
+  }
+
+  /**
    * Adds the airport that a QR code names, or refreshes it if it is already on the device. The download
    * continues in the background. Throws `sign_in_required`, without a request, for a server with no session.
    * @param {import('@domain/qrPayload').QrPayload} payload
@@ -16,6 +32,7 @@ export function createAirportCommands({ sessions, connections, clock, airportReg
       throw new AppError('airport_not_available', `No airport with icao=${icao} and tenantId=${tenantId}.`);
     }
 
+    await resolveIdConflict(settings.id, systemUrl);
     const { addedAt = clock.getTimestamp(), lastSyncAt = null } =
       airportRegistry.getAirport(settings.id) ?? {};
     const airport = { ...settings, systemUrl, orgId, addedAt, lastSyncAt };

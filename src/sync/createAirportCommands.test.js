@@ -57,3 +57,22 @@ test('removing an airport deletes its stored data, even during a download', asyn
   expect(device.adapters.files.listPaths()).toEqual([]);
   expect(device.getAirports()).toEqual([]);
 });
+
+describe("another server's copy of an airport", () => {
+  beforeEach(() => device.signIn(user, OTHER_SERVER_URL));
+
+  test('is refused while the original is on the device', async () => {
+    await expect(device.addAirport(airport, OTHER_SERVER_URL)).rejects.toMatchObject({
+      code: 'airport_on_other_server',
+    });
+    expect(device.getAirports()).toMatchObject([{ systemUrl: 'https://flarepath.example' }]);
+  });
+
+  test("does not show the original's queued records", async () => {
+    device.transport.dropRequests({ path: '/actions' });
+    await device.saveTorque();
+    await device.runtime.airports.removeAirport(airport.id);
+    await device.addAirport(airport, OTHER_SERVER_URL);
+    expect(device.getLight().lastTorqueNm).toBeNull();
+  });
+});

@@ -1,3 +1,4 @@
+import { AppError } from '@services/AppError';
 import { isAirportVisible } from '@stores/airportStore';
 import { setStoreEntry } from '@stores/setStoreEntry';
 
@@ -20,10 +21,11 @@ export function createAirportRegistry({ stores, repositories, sessions }) {
 
   function loadAirports() {
     return runExclusive(async () => {
-      const airports = await repositories.airports.readEntities();
+      const { entities: airports, unreadableCount } = await repositories.airports.readEntities();
       stores.airports.setState({
         airportsById: Object.fromEntries(airports.map((airport) => [airport.id, airport])),
       });
+      if (unreadableCount > 0) throw new AppError('airport_unreadable', `unreadableCount=${unreadableCount}`);
     });
   }
 

@@ -54,7 +54,9 @@ export function createCache({ stores, repositories, airportRegistry }) {
   }
 
   async function commitFeed(airportId, feedType, update) {
-    if (update.feed === getFeeds(airportId)[feedType.name]) return;
+    const currentFeed = getFeeds(airportId)[feedType.name];
+    if (update.feed === currentFeed) return;
+    if (currentFeed.items.length === 0) await repositories.feeds.invalidateFeed(airportId, feedType);
     await repositories.feeds.writeFeed(airportId, feedType, update);
     setFeeds(airportId, { ...getFeeds(airportId), [feedType.name]: update.feed });
   }

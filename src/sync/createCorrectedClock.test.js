@@ -49,3 +49,17 @@ test('the server can correct a future stamp although the clock was corrected bef
     { createdAt: '2027-03-10T22:00:00.000Z', occurredAt: '2026-03-10T22:00:00.000Z', isFutureDated: true },
   ]);
 });
+
+test.each([
+  ['2027-03-10T22:00:00Z', '2026-03-10T22:20:00Z'],
+  ['2026-03-10T22:10:00Z', '1980-01-06T00:00:00Z'],
+])('the later torque wins when the clock goes back from %s to %s offline', async (firstTime, secondTime) => {
+  device.transport.setOffline(true);
+  await advanceTime(1_800_000);
+  device.adapters.clock.setTime(firstTime);
+  await device.saveTorque({ torqueNm: 50 });
+  device.adapters.clock.setTime(secondTime);
+  await device.saveTorque({ torqueNm: 41 });
+  await device.reconnect();
+  expect(server.getLight(device.getLight().id)).toMatchObject({ lastTorqueNm: 41, torqueWarning: null });
+});

@@ -86,7 +86,23 @@ describe('a later download', () => {
   );
 
   test('starts afresh when a cached chunk is corrupt', async () => {
-    await device.storage.setItem(`cache/${airport.id}/lights/chunk/1`, '[{"id":');
+    await device.storage.multiSet([[`cache/${airport.id}/lights/chunk/1`, '[{"id":']]);
+    await device.restart();
+    expect(device.getView().lights).toHaveLength(600);
+  });
+
+  test('never mixes new chunks with a damaged feed when it is interrupted', async () => {
+    device.transport.setOffline(true);
+    await device.saveTorque();
+    await device.storage.multiRemove([`cache/${airport.id}/lights/chunk/0`]);
+    await device.restart();
+    const { multiSet } = device.storage;
+    device.storage.multiSet = (entries) =>
+      entries[0][0].endsWith('metadata') ? Promise.reject(new Error('Interrupted')) : multiSet(entries);
+    device.transport.clearFailures();
+    device.transport.dropRequests({ path: '/lights', count: 1 });
+    await device.syncNow();
+    device.storage.multiSet = multiSet;
     await device.restart();
     expect(device.getView().lights).toHaveLength(600);
   });
@@ -136,7 +152,7 @@ describe('a later download', () => {
   test('is needed after a change of storage format, which keeps the queue', async () => {
     device.transport.setOffline(true);
     await device.saveTorque();
-    await device.storage.setItem('formatVersion', '0');
+    await device.storage.multiSet([['formatVersion', '0']]);
     await device.restart();
     expect(device.getView().lights).toEqual([]);
     expect(device.getQueuedRecords()).toHaveLength(1);

@@ -11,23 +11,32 @@ export function createLifecycle({
 }) {
   let unsubscribeFromTriggers = null;
 
-  /** The queue loads before the airports, so that no light is ever shown without its pending records. */
-  async function loadStoredState() {
-    try {
-      await Promise.all([preferences.loadPreferences(), clock.loadState(), queue.loadRecords()]);
-      await repositories.ensureFormat();
-      await airportRegistry.loadAirports();
-    } finally {
-      await sessions.loadSessions();
-    }
-    synchronizer.syncNow();
+  /** Each loader is a task of its own, so that a failure is reported and retried without blocking the rest. */
+  function runLoader([name, loadState]) {
+    return scheduler.runTask(`load/${name}`, async () => {
+      try {
+        await loadState();
+      } finally {
+        // A retry can recover records or airports after the first sync.
+        if (sessions.getSession()) synchronizer.syncNow();
+      }
+    });
   }
 
   /** Resolves once the stored state is loaded. Caches load, and syncing starts, in the background. */
-  function start() {
+  async function start() {
+    const loaders = {
+      queue: queue.loadRecords,
+      airports: airportRegistry.loadAirports,
+      preferences: preferences.loadPreferences,
+      clock: clock.loadState,
+      format: repositories.ensureFormat,
+    };
     scheduler.start();
     unsubscribeFromTriggers = synchronizer.subscribeToTriggers();
-    return scheduler.runTask('loadStoredState', loadStoredState);
+    await Promise.all(Object.entries(loaders).map(runLoader));
+    await sessions.loadSessions();
+    synchronizer.syncNow();
   }
 
   function stop() {

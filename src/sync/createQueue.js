@@ -1,3 +1,5 @@
+import { AppError } from '@services/AppError';
+
 import { createMutex } from './createMutex';
 
 const MAX_SYNCED_RECORD_COUNT = 500;
@@ -14,10 +16,13 @@ export function createQueue({ stores, repositories }) {
     return stores.queue.getState().records;
   }
 
+  /** Loads every readable record, and then throws if any other is in storage. */
   function loadRecords() {
     return runExclusive(async () => {
-      const records = await repositories.queue.readEntities();
-      stores.queue.setState({ records: records.sort((first, second) => first.sequence - second.sequence) });
+      const { entities, unreadableCount } = await repositories.queue.readEntities();
+      const records = entities.sort((first, second) => first.sequence - second.sequence);
+      stores.queue.setState({ records, unreadableCount });
+      if (unreadableCount > 0) throw new AppError('record_unreadable', `unreadableCount=${unreadableCount}`);
     });
   }
 
@@ -28,7 +33,8 @@ export function createQueue({ stores, repositories }) {
       const existingRecord = records.concat(syncedRecords).find(({ id }) => id === fields.id);
       if (existingRecord) return existingRecord;
 
-      const sequence = (records.at(-1)?.sequence ?? 0) + 1;
+      // The time term also orders this record after any that is unreadable at present.
+      const sequence = Math.max((records.at(-1)?.sequence ?? 0) + 1, Date.parse(fields.body.createdAt));
       const record = { ...fields, sequence, syncState: 'pending', error: null };
       await repositories.queue.writeEntity(record);
       stores.queue.setState({ records: [...records, record] });

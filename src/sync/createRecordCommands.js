@@ -1,7 +1,18 @@
 import { AppError } from '@services/AppError';
+import { isPending } from '@stores/queueStore';
 import { selectLight } from '@stores/viewStore';
 
 export function createRecordCommands({ stores, sessions, clock, airportRegistry, queue, uploader }) {
+  /** If the clock was set back since the light's previous record, that record would outrank the new one. */
+  function getCreationTimestamp(lightId) {
+    const timestamp = clock.getTimestamp();
+    const previousRecord = queue
+      .getRecords()
+      .findLast((record) => record.lightId === lightId && isPending(record));
+    const previousTimestamp = previousRecord?.body.createdAt ?? timestamp;
+    return previousTimestamp > timestamp ? previousTimestamp : timestamp;
+  }
+
   /**
    * Stamps a record with its author and the corrected time, and queues it. Resolves once it is on disk.
    * @param {{kind: string, airportId: string, body: {id: string}}} draft `body` is the request body without
@@ -24,7 +35,7 @@ export function createRecordCommands({ stores, sessions, clock, airportRegistry,
       lightId,
       lightCode: selectLight(stores.views.getState(), airportId, lightId)?.code ?? null,
       clockOffsetMs: clock.getOffsetMs(),
-      body: { ...body, createdAt: clock.getTimestamp() },
+      body: { ...body, createdAt: getCreationTimestamp(lightId) },
     });
     uploader.uploadRecords(serverUrl);
     return record;

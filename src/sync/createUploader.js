@@ -1,5 +1,5 @@
 import { AppError } from '@services/AppError';
-import { isAuthoredBy, isPending } from '@stores/queueStore';
+import { belongsToAirport, isAuthoredBy, isPending } from '@stores/queueStore';
 
 import { RECORD_KINDS } from './recordKinds';
 import { isRejectionStatus } from './retryPolicy';
@@ -17,7 +17,15 @@ function getNextBatch(records) {
 }
 
 /** Uploads the queue in creation order, as one scheduled task for each server. */
-export function createUploader({ deviceClock, sessions, connections, scheduler, queue, cache }) {
+export function createUploader({
+  deviceClock,
+  sessions,
+  connections,
+  scheduler,
+  airportRegistry,
+  queue,
+  cache,
+}) {
   /** A request that is rejected as a whole is bisected, so that only the records at fault fail. */
   async function sendBatch(client, batch) {
     const [{ kind, clockOffsetMs }] = batch;
@@ -40,7 +48,8 @@ export function createUploader({ deviceClock, sessions, connections, scheduler, 
       if (isRejectionStatus(status)) await queue.markRecordFailed(batch[index], error);
     }
     const replies = results.flatMap(({ record }) => record ?? []);
-    await cache.storeReplies(batch[0].airportId, replies);
+    const airport = airportRegistry.getAirport(batch[0].airportId);
+    if (belongsToAirport(batch[0], airport)) await cache.storeReplies(airport.id, replies);
     await queue.markRecordsSynced(batch.filter((_, index) => results[index].record));
   }
 
