@@ -22,6 +22,7 @@ from flarepath.health import router as health_router
 from flarepath.history.router import router as history_router
 from flarepath.jobs import create_scheduler
 from flarepath.lights.router import router as lights_router
+from flarepath.mail import MailServerProbe
 from flarepath.maps.router import router as maps_router
 from flarepath.settings import ServerSettings, load_settings
 
@@ -73,7 +74,12 @@ async def _open_resources(api: FastAPI) -> AsyncIterator[dict[str, object]]:
     scheduler = create_scheduler(session_factory)
     scheduler.start()
     try:
-        yield {"settings": settings, "session_factory": session_factory, "change_listener": change_listener}
+        yield {
+            "settings": settings,
+            "session_factory": session_factory,
+            "change_listener": change_listener,
+            "mail_probe": MailServerProbe(settings),
+        }
     finally:
         scheduler.shutdown()
         listener_task.cancel()

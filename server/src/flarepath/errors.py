@@ -15,7 +15,7 @@ class ErrorCode(Enum):
     METHOD_NOT_ALLOWED = 405, "The server doesn't support this request. It may need updating."
     RECORD_CONFLICT = 409, "This record was already uploaded with different values, and can't be changed."
     BODY_TOO_LARGE = 413, "This is too large to upload."
-    INVALID_REQUEST = 422, "The server couldn't read this request."
+    INVALID_REQUEST = 422, "The server couldn't read this request. It or the app may need updating."
     INVALID_TORQUE = 422, "The torque must be greater than 0 and no more than 500 N·m."
     TOO_MANY_CODE_REQUESTS = 429, "Too many codes were requested for this address. Try again later."
     TOO_MANY_ATTEMPTS = 429, "Too many wrong codes were entered for this address. Try again later."

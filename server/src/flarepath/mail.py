@@ -4,6 +4,7 @@ import asyncio
 import logging
 import smtplib
 import ssl
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from email.headerregistry import Address
@@ -17,17 +18,28 @@ from flarepath.settings import ServerSettings
 logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SECONDS = 8
+PROBE_REUSE_SECONDS = 5
 SUBMISSION_PORT = 587
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
 
 
-async def check_mail_server(settings: ServerSettings) -> None:
-    """Raise `mail_unavailable` unless the SMTP server accepts a connection, the login and the sender."""
-    try:
-        await asyncio.to_thread(_check_sender, settings)
-    except OSError as error:
-        logger.error("The SMTP server at FLAREPATH_SMTP_URL is unavailable: %r", error)
-        raise ApiError(ErrorCode.MAIL_UNAVAILABLE, f"SMTP error {type(error).__name__}") from error
+class MailServerProbe:
+    """Shares one recent SMTP check among requests, which bounds the rate of SMTP connections."""
+
+    def __init__(self, settings: ServerSettings) -> None:
+        self._settings = settings
+        self._lock = asyncio.Lock()
+        self._expires_at = time.monotonic()
+        self._error: OSError | None = None
+
+    async def check_availability(self) -> None:
+        """Raise `mail_unavailable` unless the SMTP server accepts a connection, the login and the sender."""
+        async with self._lock:
+            if time.monotonic() >= self._expires_at:
+                self._error = await asyncio.to_thread(_find_smtp_error, self._settings)
+                self._expires_at = time.monotonic() + PROBE_REUSE_SECONDS
+        if self._error:
+            raise ApiError(ErrorCode.MAIL_UNAVAILABLE, f"SMTP error {type(self._error).__name__}")
 
 
 async def send_mail(settings: ServerSettings, *, recipient: str, subject: str, body: str) -> None:
@@ -47,11 +59,16 @@ async def send_mail(settings: ServerSettings, *, recipient: str, subject: str, b
         logger.error("Sending mail to %s failed: %r", recipient, error)
 
 
-def _check_sender(settings: ServerSettings) -> None:
-    with _open_connection(settings) as connection:
-        status, reply = connection.mail(settings.mail_from.email)
-        if status != 250:
-            raise smtplib.SMTPSenderRefused(status, reply, settings.mail_from.email)
+def _find_smtp_error(settings: ServerSettings) -> OSError | None:
+    try:
+        with _open_connection(settings) as connection:
+            status, reply = connection.mail(settings.mail_from.email)
+            if status != 250:
+                raise smtplib.SMTPSenderRefused(status, reply, settings.mail_from.email)
+    except OSError as error:
+        logger.error("The SMTP server at FLAREPATH_SMTP_URL is unavailable: %r", error)
+        return error
+    return None
 
 
 def _send_message(settings: ServerSettings, message: EmailMessage) -> None:

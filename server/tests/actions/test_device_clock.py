@@ -26,6 +26,12 @@ def freeze_time(time_machine):
         ),
         pytest.param("2025-03-01T03:00:00.000Z", NOW, (NOW, True), id="future, clock corrected since"),
         pytest.param(
+            "2024-03-01T05:00:00.000Z",
+            "2025-03-01T04:00:00.000Z",
+            (NOW, True),
+            id="future, clock advanced since",
+        ),
+        pytest.param(
             "2024-03-01T03:00:00.000Z",
             "2025-03-01T04:00:00.000Z",
             ("2024-03-01T03:00:00.000Z", False),

@@ -2,6 +2,7 @@ import base64
 
 import pytest
 
+from tests.support.live_server import run_simultaneously
 from tests.support.records import get_refusal
 
 CODE_REQUEST = {"email": "engineer@airport.example"}
@@ -19,7 +20,8 @@ def test_reports_a_failing_mail_server_for_any_address(client, smtp_server, emai
     assert get_refusal(client.post("/auth/start", json={"email": email})) == (503, "mail_unavailable")
 
 
-def test_requests_during_a_mail_outage_do_not_count_towards_the_limit(client, smtp_server):
+def test_requests_during_a_mail_outage_do_not_count_towards_the_limit(client, smtp_server, monkeypatch):
+    monkeypatch.setattr("flarepath.mail.PROBE_REUSE_SECONDS", 0)
     smtp_server.replies_by_verb["MAIL"] = "451 local error"
     for _ in range(10):
         client.post("/auth/start", json=CODE_REQUEST)
@@ -63,3 +65,12 @@ def test_smtps_refuses_a_plain_text_server(start_app, smtp_server):
     client = start_app(FLAREPATH_SMTP_URL=f"smtps://{smtp_server.address}")
 
     assert client.post("/auth/start", json=CODE_REQUEST).json()["detail"] == "SMTP error SSLError"
+
+
+def test_requests_for_unknown_addresses_share_one_smtp_connection(client, smtp_server, monkeypatch):
+    monkeypatch.setattr("flarepath.mail.PROBE_REUSE_SECONDS", 3600)
+    bodies = [{"email": f"unknown{index}@airport.example"} for index in range(20)]
+
+    run_simultaneously(lambda body: client.post("/auth/start", json=body), bodies)
+
+    assert [command.lower() for command in smtp_server.commands].count("quit") == 1

@@ -87,7 +87,8 @@ def test_names_the_defect_of_a_malformed_address(client):
     response = request_code(client, "engineer.airport.example")
 
     assert get_refusal(response) == (422, "invalid_request")
-    assert response.json()["message"] == "Email: An email address must have an @-sign."
+    assert response.json()["message"] == "The e-mail address isn't valid."
+    assert response.json()["detail"].endswith("An email address must have an @-sign.")
 
 
 def test_refuses_an_address_with_a_line_break(client):

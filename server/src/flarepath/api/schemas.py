@@ -1,5 +1,6 @@
 """The base model and field types of all request and response bodies."""
 
+from contextlib import suppress
 from datetime import datetime
 from typing import Annotated, Generic, TypeVar
 from uuid import UUID
@@ -15,6 +16,7 @@ from pydantic import (
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
 
 from flarepath.timestamps import format_timestamp, normalize_timestamp
 
@@ -23,6 +25,16 @@ MIN_YEAR = 1900
 MAX_YEAR = 2999
 MAX_SHORT_TEXT_LENGTH = 254
 MAX_NOTE_LENGTH = 2000
+
+
+def _parse_timestamp(value: object) -> datetime:
+    """Accept only ISO 8601 text. Pydantic would also read a number, or text of digits, as Unix time."""
+    if isinstance(value, datetime):
+        return value
+    if isinstance(value, str):
+        with suppress(ValueError):
+            return datetime.fromisoformat(value)
+    raise ValueError("Input should be an ISO 8601 timestamp")
 
 
 def _check_timestamp(timestamp: datetime) -> datetime:
@@ -34,24 +46,19 @@ def _check_timestamp(timestamp: datetime) -> datetime:
 def _check_text(text: str) -> str:
     """Refuse NUL, which PostgreSQL cannot store. Pydantic's length check refuses lone surrogates."""
     if "\0" in text:
-        raise ValueError("Text should not contain a NUL character")
+        raise PydanticCustomError("string_nul", "Text should not contain a NUL character")
     return text
-
-
-def _replace_null_text(text: object) -> object:
-    return "" if text is None else text
 
 
 Timestamp = Annotated[
     AwareDatetime,
+    BeforeValidator(_parse_timestamp),
     AfterValidator(_check_timestamp),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
 ShortText = Annotated[str, Field(max_length=MAX_SHORT_TEXT_LENGTH), AfterValidator(_check_text)]
-Note = Annotated[
-    str, Field(max_length=MAX_NOTE_LENGTH), AfterValidator(_check_text), BeforeValidator(_replace_null_text)
-]
+Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), AfterValidator(_check_text)]
 FiniteNumber = Annotated[float, Field(strict=True, allow_inf_nan=False)]
 
 

@@ -1,28 +1,48 @@
+"""Turns Pydantic's errors into a sentence for the engineer and a technical detail."""
+
 import reprlib
 from collections.abc import Sequence
 
-from pydantic.alias_generators import to_snake
 from pydantic_core import ErrorDetails
 
 from flarepath.errors import ApiError, ErrorCode
 
 MAX_REPORTED_PROBLEM_COUNT = 5
+MAX_REPORTED_PATH_LENGTH = 100
+
+# The fields that an engineer can correct. A problem in any other field is a defect of the client.
+_LABELS_BY_FIELD: dict[str | int, str] = {
+    "boltsChecked": "number of bolts",
+    "code": "code",
+    "createdAt": "device's date",
+    "email": "e-mail address",
+    "note": "note",
+    "torqueNm": "torque",
+}
 
 
 def convert_validation_problems(problems: Sequence[ErrorDetails]) -> ApiError:
-    """Build an error whose message names the first invalid field, and whose detail lists the values."""
-    detail = "; ".join(_describe_problem(problem) for problem in problems[:MAX_REPORTED_PROBLEM_COUNT])
-    field_names = [part for part in problems[0]["loc"] if isinstance(part, str)] or ["body"]
-    label = to_snake(field_names[-1]).replace("_", " ").capitalize()
-    return ApiError(ErrorCode.INVALID_REQUEST, detail, message=f"{label}: {_get_cause(problems[0])}.")
+    detail = "; ".join(_build_detail(problem) for problem in problems[:MAX_REPORTED_PROBLEM_COUNT])
+    return ApiError(ErrorCode.INVALID_REQUEST, detail, message=_build_message(problems[0]))
 
 
-def _describe_problem(problem: ErrorDetails) -> str:
-    path = ".".join(str(part) for part in problem["loc"]) or "body"
+def _build_message(problem: ErrorDetails) -> str | None:
+    label = _LABELS_BY_FIELD.get(problem["loc"][-1]) if problem["loc"] else None
+    if label is None or problem["type"] == "extra_forbidden":
+        return None
+    match problem["type"]:
+        case "missing":
+            return f"The {label} is missing."
+        case "string_too_long":
+            return f"The {label} is longer than {problem['ctx']['max_length']} characters."
+        case "string_unicode" | "string_nul":
+            return f"The {label} contains a character that can't be stored."
+        case _:
+            return f"The {label} isn't valid."
+
+
+def _build_detail(problem: ErrorDetails) -> str:
+    path = ".".join(str(part) for part in problem["loc"])[:MAX_REPORTED_PATH_LENGTH] or "body"
     if problem["type"] == "missing":
         return f"{path} is missing"
-    return f"{path}={reprlib.repr(problem['input'])}: {_get_cause(problem)}"
-
-
-def _get_cause(problem: ErrorDetails) -> str:
-    return problem["msg"].removeprefix("Value error, ").rstrip(".")
+    return f"{path}={reprlib.repr(problem['input'])}: {problem['msg'].removeprefix('Value error, ')}"

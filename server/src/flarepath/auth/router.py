@@ -3,24 +3,28 @@ from http import HTTPStatus
 from fastapi import APIRouter, BackgroundTasks
 from fastapi.concurrency import run_in_threadpool
 
-from flarepath.api.dependencies import Database, Settings
+from flarepath.api.dependencies import Database, MailProbe, Settings
 from flarepath.auth.code_mail import mail_code
 from flarepath.auth.codes import CODE_LIFETIME, issue_code, redeem_code
 from flarepath.auth.dependencies import CurrentUser
 from flarepath.auth.schemas import CodeReply, CodeRequest, SignInReply, SignInRequest, User
 from flarepath.auth.sessions import create_session_token, find_active_user, revoke_session
 from flarepath.errors import ApiError, ErrorCode
-from flarepath.mail import check_mail_server
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/start", status_code=HTTPStatus.ACCEPTED)
 async def request_code(
-    request: CodeRequest, database: Database, settings: Settings, background_tasks: BackgroundTasks
+    request: CodeRequest,
+    database: Database,
+    settings: Settings,
+    mail_probe: MailProbe,
+    background_tasks: BackgroundTasks,
 ) -> CodeReply:
     """E-mail a sign-in code. Neither the reply nor its timing reveals whether the address has a user."""
-    await check_mail_server(settings)
+    # First, so that an outage neither supersedes a delivered code nor counts towards the limit.
+    await mail_probe.check_availability()
     code = await run_in_threadpool(issue_code, database, email=request.email, secret_key=settings.secret_key)
     background_tasks.add_task(mail_code, database, settings, email=request.email, code=code)
     return CodeReply(expires_in_seconds=int(CODE_LIFETIME.total_seconds()))

@@ -1,8 +1,11 @@
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field, model_validator
 
 from flarepath.api.schemas import ApiModel, Timestamp
+
+# A device's copy of a record has these fields, but the server never takes them from a request.
+IGNORED_FIELDS = {"userId", "complete", "syncState"}
 
 
 class RecordReference(ApiModel):
@@ -12,7 +15,19 @@ class RecordReference(ApiModel):
 class RecordRequest(RecordReference):
     """Each field is stored in the column of the same name."""
 
+    # Dropping a field that a newer app sends would acknowledge evidence that was not stored.
+    model_config = ConfigDict(extra="forbid")
+
     created_at: Timestamp
+
+    @model_validator(mode="before")
+    @classmethod
+    def drop_null_and_ignored_fields(cls, body: object) -> object:
+        if not isinstance(body, dict):
+            return body
+        return {
+            name: value for name, value in body.items() if value is not None and name not in IGNORED_FIELDS
+        }
 
 
 class StoredRecord(ApiModel):

@@ -13,6 +13,8 @@ from flarepath.timestamps import get_current_timestamp
 
 # A device estimates the server's time across a network delay, so a small lead is no sign of a wrong clock.
 CLOCK_TOLERANCE = timedelta(seconds=60)
+# A correction that makes a record older than this means that the clock changed after it was saved.
+MAX_CORRECTED_AGE = timedelta(days=7)
 
 
 @dataclass(frozen=True)
@@ -27,8 +29,10 @@ class Upload:
 
     def correct_timestamp(self, created_at: datetime) -> datetime:
         """Return the time by which a record is ordered, which is never after `received_at`."""
-        correction = self.clock_skew if self.is_future_dated(created_at) else timedelta(0)
-        return min(created_at - correction, self.received_at)
+        corrected_at = created_at - self.clock_skew
+        if self.is_future_dated(created_at) and corrected_at >= self.received_at - MAX_CORRECTED_AGE:
+            return min(corrected_at, self.received_at)
+        return min(created_at, self.received_at)
 
 
 async def describe_upload(
