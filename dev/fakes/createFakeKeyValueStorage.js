@@ -66,12 +66,6 @@ export function createFakeKeyValueStorage({
     multiGet,
     multiSet,
     multiRemove,
-    async getItem(key) {
-      await failures.checkRead([key]);
-      return readValue(key);
-    },
-    setItem: (key, value) => multiSet([[key, value]]),
-    removeItem: (key) => multiRemove([key]),
     getAllKeys: async () => [...rows.keys()],
     ...failures.controls,
   };

@@ -7,9 +7,6 @@ export function createBrowserKeyValueStorage(databaseName) {
   const store = createStore(databaseName, 'entries');
 
   return {
-    getItem: async (key) => (await get(key, store)) ?? null,
-    setItem: (key, value) => set(key, value, store),
-    removeItem: (key) => del(key, store),
     async multiGet(requestedKeys) {
       const values = await getMany(requestedKeys, store);
       return requestedKeys.map((key, index) => [key, values[index] ?? null]);
@@ -20,16 +17,27 @@ export function createBrowserKeyValueStorage(databaseName) {
   };
 }
 
-/** The documents directory as an IndexedDB database keyed by path. */
-export function createBrowserFiles(databaseName) {
-  const storage = createBrowserKeyValueStorage(databaseName);
+/** Stands in for the keychain. Nothing is encrypted. */
+export function createBrowserSecureStorage(databaseName) {
+  const store = createStore(databaseName, 'entries');
 
   return {
-    readText: storage.getItem,
-    writeText: storage.setItem,
+    getItem: async (key) => (await get(key, store)) ?? null,
+    setItem: (key, value) => set(key, value, store),
+    removeItem: (key) => del(key, store),
+  };
+}
+
+/** The documents directory as an IndexedDB database keyed by path. */
+export function createBrowserFiles(databaseName) {
+  const store = createStore(databaseName, 'entries');
+
+  return {
+    readText: async (path) => (await get(path, store)) ?? null,
+    writeText: (path, text) => set(path, text, store),
     async deletePath(path) {
-      const filePaths = await storage.getAllKeys();
-      await storage.multiRemove(filePaths.filter((filePath) => isWithinPath(filePath, path)));
+      const deletedPaths = (await keys(store)).filter((filePath) => isWithinPath(filePath, path));
+      await delMany(deletedPaths, store);
     },
   };
 }

@@ -1,7 +1,11 @@
 import { networkTransport } from '@adapters/networkTransport';
 
 import { createFakeCamera } from '../fakes/createFakeCamera';
-import { createBrowserFiles, createBrowserKeyValueStorage } from './browserStorage';
+import {
+  createBrowserFiles,
+  createBrowserKeyValueStorage,
+  createBrowserSecureStorage,
+} from './browserStorage';
 import { previewMap } from './map/previewMap';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { PreviewScanner } from './PreviewScanner';
@@ -25,7 +29,7 @@ export function createBrowserAdapters() {
 
   return {
     keyValueStorage: createBrowserKeyValueStorage('flarepath-storage'),
-    secureStorage: createBrowserKeyValueStorage('flarepath-keychain'),
+    secureStorage: createBrowserSecureStorage('flarepath-keychain'),
     files: createBrowserFiles('flarepath-files'),
     connectivity: createDomEventSource(window, ['online', 'offline']),
     foreground: createDomEventSource(document, ['visibilitychange'], () => !document.hidden),
