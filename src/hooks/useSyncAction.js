@@ -7,13 +7,15 @@ import { useSyncStatus } from './useSyncStatus';
 const INDICATOR_ICONS = {
   failed: 'cloud-alert-outline',
   offline: 'cloud-off-outline',
+  error: 'cloud-alert-outline',
   pending: 'cloud-upload-outline',
   synced: 'cloud-check-outline',
 };
 
-function getIndicatorState({ failedCount, isOffline, pendingCount }) {
+function getIndicatorState({ failedCount, isOffline, lastError, pendingCount }) {
   if (failedCount > 0) return 'failed';
   if (isOffline) return 'offline';
+  if (lastError) return 'error';
   return pendingCount > 0 ? 'pending' : 'synced';
 }
 
