@@ -1,10 +1,5 @@
+import { getFaultStatusPill } from './describeFault';
 import { joinParts } from './joinParts';
-
-const FAULT_STATE_APPEARANCES = {
-  none: { tone: 'success', icon: 'check' },
-  open: { tone: 'danger', icon: 'alert' },
-  in_progress: { tone: 'warning', icon: 'progress-wrench' },
-};
 
 /** Returns the name of the light's lighting system, else the register's `type`, else null. */
 export function getLightKind(t, { lightingSystem, type }) {
@@ -19,5 +14,6 @@ export function describeLight(t, light) {
 
 /** Returns the StatusPill props of `faultState`. */
 export function getFaultStatePill(t, faultState) {
-  return { ...FAULT_STATE_APPEARANCES[faultState], label: t(`lights:faultState.${faultState}`) };
+  const status = faultState === 'none' ? 'resolved' : faultState;
+  return { ...getFaultStatusPill(t, status), label: t(`lights:faultState.${faultState}`) };
 }

@@ -1,3 +1,6 @@
+import { isTorqueAction } from '@domain/actions';
+
+import { describeFaultCategory, describeFaultSeverity, getFaultStatusPill } from './describeFault';
 import { joinParts } from './joinParts';
 
 const SYNC_STATE_APPEARANCES = {
@@ -5,29 +8,92 @@ const SYNC_STATE_APPEARANCES = {
   failed: { tone: 'danger', icon: 'alert-circle' },
 };
 
+const ACTION_ICONS = { replace: 'swap-horizontal', repair: 'tools', torque: 'wrench', retorque: 'wrench' };
+
+function getActionDetail({ t, format }, action) {
+  if (action.type === 'replace') return t('history:newSerial', { serial: action.newSerial });
+  if (!isTorqueAction(action)) return '';
+  const bolts = action.boltsChecked && t('history:bolts', { count: action.boltsChecked });
+  return joinParts(format.formatTorque(action.torqueNm), bolts);
+}
+
 function describeAction({ t, format }, action) {
   return {
-    icon: 'wrench',
+    icon: ACTION_ICONS[action.type],
     tone: action.complete ? 'success' : 'warning',
     title: t(`history:actionType.${action.type}`),
-    detail: joinParts(
-      format.formatTorque(action.torqueNm),
-      action.boltsChecked && t('history:bolts', { count: action.boltsChecked }),
-    ),
-    note: action.note,
+    detail: getActionDetail({ t, format }, action),
     outcome: t(action.complete ? 'history:complete' : 'history:incomplete'),
   };
 }
 
-const DESCRIBERS = { action: describeAction };
+function summarizeChecklist(t, items) {
+  const findKeys = (result) => Object.keys(items).filter((key) => items[key] === result);
+  const failedLabels = findKeys('fail').map((key) => t(`history:inspectionItem.${key}`));
+  const passedCount = findKeys('pass').length;
+  if (failedLabels.length > 0) {
+    const detail = t('history:inspection.failedItems', { items: failedLabels.join(', ') });
+    return { tone: 'danger', detail, outcome: t('history:inspection.failed') };
+  }
+  if (passedCount === 0) return { tone: 'neutral', detail: t('history:inspection.nothingApplicable') };
+  const detail = t('history:inspection.passedCount', { count: passedCount });
+  return { tone: 'success', detail, outcome: t('history:inspection.passed') };
+}
+
+function describeInspection({ t }, { items }) {
+  return {
+    icon: 'clipboard-check-outline',
+    title: t('history:inspection.title'),
+    ...summarizeChecklist(t, items),
+  };
+}
+
+function describeFaultEvent({ t }, { type, status, category, severity, description, note }) {
+  const { icon, tone } = getFaultStatusPill(t, status);
+  const isReport = type === 'reported';
+  return {
+    icon,
+    tone,
+    title: t(`history:faultEvent.${type}`),
+    detail: joinParts(
+      category && describeFaultCategory(t, category).label,
+      isReport && describeFaultSeverity(t, severity),
+    ),
+    note: isReport ? description : note,
+  };
+}
+
+/** Returns the describer of a queued request, in terms of the fault event that it will cause. */
+function createEventDescriber(type, status) {
+  return (localization, body) => describeFaultEvent(localization, { ...body, type, status });
+}
+
+function describeTorqueExemption({ t }, { torqueNever }) {
+  return {
+    icon: torqueNever ? 'minus-circle-outline' : 'plus-circle-outline',
+    tone: 'neutral',
+    title: t(torqueNever ? 'history:exemption.set' : 'history:exemption.lifted'),
+    detail: '',
+  };
+}
+
+const DESCRIBERS = {
+  action: describeAction,
+  inspection: describeInspection,
+  fault_event: describeFaultEvent,
+  fault: createEventDescriber('reported', 'open'),
+  fault_close: createEventDescriber('closed', 'closed'),
+  fault_reopen: createEventDescriber('reopened', 'open'),
+  torque_exemption: describeTorqueExemption,
+};
 
 /**
- * Returns the texts and appearance of a record, for every list that shows one.
+ * Returns the texts and appearance of a history item's `record`, or of a queued record's `body`.
  *
- * @returns {{ icon: string, tone: string, title: string, detail: string, note: string, outcome: string }}
+ * @returns {{ icon: string, tone: string, title: string, detail: string, note?: string, outcome?: string }}
  */
 export function describeRecord(localization, { kind, record }) {
-  return DESCRIBERS[kind](localization, record);
+  return { note: record.note, ...DESCRIBERS[kind](localization, record) };
 }
 
 /** Returns the StatusPill props of a record that is still in the upload queue, else null. */

@@ -21,5 +21,6 @@ export function createStyles({ colors, radius, spacing }) {
       padding: spacing.xxs,
       backgroundColor: colors.page,
     },
+    stackedCell: { flexDirection: 'column', gap: 0 },
   };
 }

@@ -10,19 +10,26 @@ import { createStyles } from './JoinedControl.styles';
 
 function Segment({ option, isSelected, onPress }) {
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
-  const color = isSelected ? 'onPrimary' : 'text';
+  const { colors, tones } = useTheme();
+  const { label, icon, tone, figure } = option;
+  const selection = tone ? tones[tone] : { text: colors.onPrimary, tint: colors.primary };
+  const color = isSelected ? selection.text : colors.text;
   return (
     <Touchable
       role="radio"
-      aria-label={option.label}
+      aria-label={figure ? `${label}: ${figure}` : label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.cell, isSelected && { backgroundColor: colors.primary }]}
+      style={[styles.cell, figure && styles.stackedCell, isSelected && { backgroundColor: selection.tint }]}
     >
-      {option.icon && <Icon name={option.icon} size={18} color={color} />}
-      <Text weight="medium" color={color}>
-        {option.label}
+      {icon && <Icon name={icon} size={18} color={isSelected ? color : option.iconColor} />}
+      {figure && (
+        <Text variant="subtitle" weight="bold" color={color}>
+          {figure}
+        </Text>
+      )}
+      <Text variant={figure ? 'label' : 'body'} weight="medium" color={color}>
+        {label}
       </Text>
     </Touchable>
   );
@@ -32,7 +39,8 @@ function Segment({ option, isSelected, onPress }) {
  * A single choice among joined buttons. `label` is read by screen readers only.
  *
  * @param {object} props
- * @param {{ value: string | number, label: string, icon?: string }[]} props.options
+ * @param {object[]} props.options Each has `value` and `label`, and optionally `icon`, `iconColor`, the `tone`
+ *   that it takes when selected, and a `figure` (a formatted count) above the label.
  */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyles(createStyles);

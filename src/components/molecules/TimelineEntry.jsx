@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
 import { Icon } from '@components/atoms/Icon';
-import { Row } from '@components/atoms/Row';
-import { StatusPill } from '@components/atoms/StatusPill';
-import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
 import { tones } from '@themes/colors';
+
+import { TitleRow } from './TitleRow';
 
 function createStyles({ colors, radius, spacing }) {
   return {
@@ -14,12 +13,11 @@ function createStyles({ colors, radius, spacing }) {
     dot: { padding: 7, borderRadius: radius.full },
     rail: { flex: 1, width: 2, backgroundColor: colors.divider },
     content: { flex: 1, gap: 2, paddingTop: spacing.xxs, paddingBottom: spacing.md },
-    title: { flexShrink: 1 },
   };
 }
 
 /** One dot on a timeline's rail. `children` are the lines under the title; `isLast` ends the rail. */
-export function TimelineEntry({ icon, tone, title, pill, isLast, children }) {
+export function TimelineEntry({ icon, tone, title, pill, caption, isLast, children }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.entry}>
@@ -30,12 +28,7 @@ export function TimelineEntry({ icon, tone, title, pill, isLast, children }) {
         {!isLast && <View style={styles.rail} />}
       </View>
       <View style={styles.content}>
-        <Row isSpread>
-          <Text variant="subtitle" weight="bold" style={styles.title}>
-            {title}
-          </Text>
-          {pill && <StatusPill {...pill} />}
-        </Row>
+        <TitleRow title={title} pill={pill} caption={caption} />
         {children}
       </View>
     </View>
