@@ -76,6 +76,18 @@ export function describeActions(api) {
 
       expect(Date.parse(data.receivedAt) - Date.parse(data.occurredAt)).toBe(3_600_000);
     });
+
+    it('ignores a skew that would make the record over 7 days old', async () => {
+      const headers = { 'X-Device-Time': '2099-01-09T00:00:00.000Z' };
+
+      const { data } = await postTorque(
+        api.takeLight(),
+        { createdAt: '2099-01-01T00:00:00.000Z' },
+        { headers },
+      );
+
+      expect(data.occurredAt).toBe(data.receivedAt);
+    });
   });
 
   describe('a repeated record id', () => {
@@ -100,6 +112,10 @@ export function describeActions(api) {
           record: firstReply,
         },
       });
+    });
+
+    it('is checked before the content is validated', async () => {
+      expect((await api.engineer.post('/actions', { ...request, boltsChecked: 0 })).status).toBe(409);
     });
 
     it('is 409 without the stored record for another user', async () => {

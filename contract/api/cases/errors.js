@@ -47,6 +47,16 @@ export function describeErrors(api) {
       );
     });
 
+    it.each([
+      [{ unknownField: 1 }, "The server couldn't read this request. It or the app may need updating."],
+      [{ createdAt: 1736129640000 }, "The device's date isn't valid."],
+      [{ boltsChecked: 0 }, "The number of bolts isn't valid."],
+    ])('is 422 for a record with %p', async (overrides, message) => {
+      const response = await api.engineer.post('/actions', createTorque(api.takeLight(), overrides));
+
+      expectError(response, 422, 'invalid_request', message);
+    });
+
     it.each([0, 500.1])('is 422 for a torque of %d', async (torqueNm) => {
       const response = await api.engineer.post('/actions', createTorque(api.takeLight(), { torqueNm }));
 

@@ -6,15 +6,13 @@ import { isValidTorque } from '@domain/torque';
 
 import { RequestError, catchRequestError, parseBody } from './errors';
 import { requireLight } from './lights';
-import { findRepeatedUpload, storeRecord } from './records';
+import { createRecordSchema, writeRecord } from './records';
 
 const MAX_BATCH_SIZE = 500;
 
-const actionSchema = object({
-  id: string().required(),
+const actionSchema = createRecordSchema({
   lightId: string().required(),
   type: string().required().oneOf(ACTION_TYPES),
-  createdAt: string().required().datetime(),
   torqueNm: number().nullable().default(null),
   boltsChecked: number().integer().min(1).max(MAX_BOLT_COUNT).nullable().default(null),
   note: noteSchema.default(''),
@@ -22,15 +20,16 @@ const actionSchema = object({
 
 const batchSchema = object({ items: array().required().max(MAX_BATCH_SIZE) });
 
-export function createAction(context) {
-  const request = parseBody(actionSchema, context.body);
-  const repeatedResponse = findRepeatedUpload(context, request);
-  if (repeatedResponse) return repeatedResponse;
+function checkAction(context, request) {
   const light = requireLight(context, request.lightId);
-  if (!isValidTorque(request.torqueNm))
+  if (!isValidTorque(request.torqueNm)) {
     throw new RequestError('invalid_torque', `torqueNm=${request.torqueNm} is outside (0, 500].`);
-  const computedFields = { complete: isActionComplete(request, light) };
-  return storeRecord(context, { kind: 'action', request, light, computedFields });
+  }
+  return { light, computedFields: { complete: isActionComplete(request, light) } };
+}
+
+export function createAction(context) {
+  return writeRecord(context, { kind: 'action', schema: actionSchema, checkRequest: checkAction });
 }
 
 export function createActionBatch(context) {

@@ -6,8 +6,15 @@ const ERRORS = {
   light_not_found: [404, "This light isn't in your organisation's register."],
   route_not_found: [404, "The server doesn't support this request. It may need updating."],
   record_conflict: [409, "This record was already uploaded with different values, and can't be changed."],
-  invalid_request: [422, "The server couldn't read this request."],
+  invalid_request: [422, "The server couldn't read this request. It or the app may need updating."],
   invalid_torque: [422, 'The torque must be greater than 0 and no more than 500 N·m.'],
+};
+
+const LABELS_BY_FIELD = {
+  boltsChecked: 'number of bolts',
+  createdAt: "device's date",
+  email: 'e-mail address',
+  torqueNm: 'torque',
 };
 
 export class RequestError extends Error {
@@ -33,8 +40,13 @@ export function catchRequestError(handle) {
 /** Returns `body` cast by the yup `schema`. */
 export function parseBody(schema, body) {
   try {
-    return schema.validateSync(body, { stripUnknown: true });
+    return schema.validateSync(body);
   } catch (error) {
-    throw new RequestError('invalid_request', error.message);
+    const label = LABELS_BY_FIELD[error.path];
+    throw new RequestError(
+      'invalid_request',
+      error.message,
+      label && { message: `The ${label} isn't valid.` },
+    );
   }
 }
