@@ -49,6 +49,8 @@ class Airfield:
     taxiways: list[Taxiway]
     aprons: list[Polygon]
     stands: list[LineString]
+    # Drawn only in the imagery.
+    buildings: list[Polygon]
 
     def convert_to_lon_lat(self, x: float, y: float) -> Coordinate:
         lon = self.reference_lon + x / (METRES_PER_DEGREE * math.cos(math.radians(self.reference_lat)))

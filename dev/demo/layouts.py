@@ -42,6 +42,11 @@ def _create_international_airfield() -> Airfield:
             for side in (-1, 1)
             for y in range(-270, 271, 60)
         ],
+        buildings=[
+            *(box(x - 60, -280, x + 60, 280) for x in (-530, -110, 310)),
+            *(box(680, y, 810, y + 140) for y in (-280, -70, 140)),
+            *(box(x, -1120, x + 140, -1050) for x in (-530, -340, -150)),
+        ],
     )
 
 
@@ -59,6 +64,7 @@ def _create_regional_airfield() -> Airfield:
         ],
         aprons=[_create_apron(-420, -280, 20, -165)],
         stands=[LineString([(x, -190), (x, -250)]) for x in range(-380, 0, 45)],
+        buildings=[],
     )
 
 

@@ -17,7 +17,7 @@ from .taxiway_lights import generate_stand_lights, generate_taxiway_lights
 Row = dict[str, object]
 
 # The other groups get a pseudorandom age.
-TORQUE_AGE_DAYS_BY_GROUP = {"RCL-09L": 131, "TDZ-09L": 24, "THR-09L": 23, "REL-09L": 38, "TCL-A2": 152}
+TORQUE_AGE_DAYS_BY_GROUP = {"RCL-09L": 131, "TDZ-09L": 93, "THR-09L": 92, "REL-09L": 38, "TCL-A2": 152}
 OVERDUE_GROUP_RATIO = 0.2
 PHOTOMETRIC_FAILURE_RATIO = 0.002
 
@@ -58,6 +58,7 @@ def _generate_rows(airfield: Airfield, today: date) -> Iterator[Row]:
             **_get_layout_fields(light),
             **_get_torque_fields(light, number, today, random),
             **_get_photometric_fields(light, today, random),
+            "lastInspectedAt": _get_last_inspection_time(light, today),
         }
 
 
@@ -134,6 +135,11 @@ def _get_torque_age_days(light: Light) -> int:
     random = Random(f"torque {light.group_code}")
     age_days = random.randint(95, 200) if random.random() < OVERDUE_GROUP_RATIO else random.randint(2, 80)
     return TORQUE_AGE_DAYS_BY_GROUP.get(light.group_code, age_days)
+
+
+def _get_last_inspection_time(light: Light, today: date) -> datetime:
+    age_days = round(Random(f"inspection {light.group_code}").triangular(5, 42, 8))
+    return datetime.combine(today - timedelta(days=age_days), time(2), UTC)
 
 
 def _get_photometric_fields(light: Light, today: date, random: Random) -> Row:

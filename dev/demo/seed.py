@@ -13,13 +13,23 @@ from flarepath.airports.models import Airport
 from flarepath.cli.transaction import open_transaction
 from flarepath.imports.options import ImportOptions
 from flarepath.imports.register.service import import_register
+from flarepath.lights.models import Light
+from flarepath.maps.imagery_import import import_imagery
 from flarepath.maps.plan_import import import_plan
+from flarepath.maps.schemas import Plan
+from flarepath.maps.service import get_plan_json
 from flarepath.organizations.administration import create_organization, create_user
 from flarepath.organizations.models import Organization
+from flarepath.settings import MediaSettings, load_settings
 
+from .activity import generate_activity
+from .imagery import write_imagery
 from .layouts import create_airfields
 from .plan import write_plan
+from .records import upload_records
 from .register import write_register
+
+ICAO_WITH_IMAGERY = "EGXX"
 
 
 def seed_demo(session: Session) -> None:
@@ -28,7 +38,7 @@ def seed_demo(session: Session) -> None:
     if session.scalar(select(Organization).filter_by(tenant_id=tenant_id)):
         return
     organization = create_organization(session, name=demo["organization"]["name"], tenant_id=tenant_id)
-    for user in demo["users"]:
+    users = [
         create_user(
             session,
             organization=organization,
@@ -36,6 +46,9 @@ def seed_demo(session: Session) -> None:
             display_name=user["name"],
             is_supervisor=user["isSupervisor"],
         )
+        for user in demo["users"]
+    ]
+    media_directory = load_settings(MediaSettings).media_directory
     for entry in demo["airports"]:
         airport = create_airport(
             session,
@@ -45,6 +58,9 @@ def seed_demo(session: Session) -> None:
             time_zone=entry["timeZone"],
         )
         _import_airfield(session, airport)
+        lights = session.scalars(select(Light).filter_by(airport_id=airport.id))
+        records = generate_activity(airport.icao, sorted(lights, key=lambda light: light.code))
+        upload_records(session, records, users=users, media_directory=media_directory)
 
 
 def _import_airfield(session: Session, airport: Airport) -> None:
@@ -55,6 +71,12 @@ def _import_airfield(session: Session, airport: Airport) -> None:
         write_plan(airfield, plan_path)
         import_register(session, airport=airport, path=register_path, options=ImportOptions())
         import_plan(session, airport=airport, paths=[plan_path])
+        if airport.icao == ICAO_WITH_IMAGERY:
+            imagery_path = Path(directory, "imagery.mbtiles")
+            write_imagery(
+                airfield, Plan.model_validate_json(get_plan_json(session, airport=airport)), imagery_path
+            )
+            import_imagery(session, airport=airport, paths=[imagery_path])
 
 
 if __name__ == "__main__":

@@ -3,13 +3,11 @@ from typing import TYPE_CHECKING, Annotated
 
 import typer
 
-from flarepath.airports.administration import get_airport
+from flarepath.cli.airport_transaction import open_airport_transaction
 from flarepath.cli.parameters import EncodingOption, IcaoOption, TenantIdOption
-from flarepath.cli.transaction import open_transaction
 from flarepath.errors import CommandError
 from flarepath.imports.errors import format_list
 from flarepath.imports.options import DateOrder, DecimalSeparator, ImportOptions
-from flarepath.organizations.administration import get_organization
 
 if TYPE_CHECKING:
     from flarepath.imports.register.service import RegisterSummary
@@ -42,8 +40,7 @@ def import_lights(
         decimal_separator=decimal_separator,
         column_overrides=dict(map(_parse_column_assignment, column_assignments or [])),
     )
-    with open_transaction() as session:
-        airport = get_airport(session, organization=get_organization(session, tenant_id=tenant_id), icao=icao)
+    with open_airport_transaction(icao, tenant_id) as (session, airport):
         summary = import_register(session, airport=airport, path=path, options=options)
     _print_summary(summary)
     _print_warnings(summary)

@@ -3,10 +3,8 @@ from typing import Annotated
 
 import typer
 
-from flarepath.airports.administration import get_airport
+from flarepath.cli.airport_transaction import open_airport_transaction
 from flarepath.cli.parameters import EncodingOption, IcaoOption, TenantIdOption
-from flarepath.cli.transaction import open_transaction
-from flarepath.organizations.administration import get_organization
 
 app = typer.Typer(help="Manage the plan that is drawn under an airport's lights.", no_args_is_help=True)
 
@@ -24,8 +22,7 @@ def import_plan(
     # Deferred, so that other commands start without loading the geometry libraries.
     from flarepath.maps import plan_import
 
-    with open_transaction() as session:
-        airport = get_airport(session, organization=get_organization(session, tenant_id=tenant_id), icao=icao)
+    with open_airport_transaction(icao, tenant_id) as (session, airport):
         summary = plan_import.import_plan(session, airport=airport, paths=paths, encoding=encoding)
     counts = ", ".join(f"{layer} {count:,}" for layer, count in summary.feature_counts.items())
     typer.echo(f"Plan features: {counts}")
