@@ -7,12 +7,17 @@ import { createCache } from '@sync/createCache';
 import { createConnections } from '@sync/createConnections';
 import { createCorrectedClock } from '@sync/createCorrectedClock';
 import { createDownloader } from '@sync/createDownloader';
+import { createDrafts } from '@sync/createDrafts';
+import { createHistoryQueries } from '@sync/createHistoryQueries';
+import { createImagery } from '@sync/createImagery';
 import { createLifecycle } from '@sync/createLifecycle';
-import { createLightHistory } from '@sync/createLightHistory';
 import { createLiveUpdates } from '@sync/createLiveUpdates';
+import { createPhotos } from '@sync/createPhotos';
+import { createPhotoUploader } from '@sync/createPhotoUploader';
 import { createPreferences } from '@sync/createPreferences';
 import { createQueue } from '@sync/createQueue';
 import { createRecordCommands } from '@sync/createRecordCommands';
+import { createRecordSharing } from '@sync/createRecordSharing';
 import { createScheduler } from '@sync/createScheduler';
 import { createSessions } from '@sync/createSessions';
 import { createSynchronizer } from '@sync/createSynchronizer';
@@ -31,6 +36,8 @@ function createModules({ adapters, config }) {
   modules.airportRegistry = createAirportRegistry(modules);
   modules.cache = createCache(modules);
   modules.queue = createQueue(modules);
+  modules.photos = createPhotos(modules);
+  modules.photoUploader = createPhotoUploader(modules);
   modules.uploader = createUploader(modules);
   modules.downloader = createDownloader(modules);
   modules.synchronizer = createSynchronizer(modules);
@@ -44,17 +51,19 @@ function createModules({ adapters, config }) {
 export function createRuntime({ adapters, config }) {
   const modules = createModules({ adapters, config });
   const { stores, clock, preferences, synchronizer } = modules;
+  const { addPhoto, ...drafts } = createDrafts(modules);
   return {
     ...createLifecycle(modules),
     stores,
     clock: { getTime: clock.getTime },
     auth: createAuthCommands(modules),
     airports: createAirportCommands(modules),
-    records: createRecordCommands(modules),
+    imagery: createImagery(modules),
+    records: { ...createRecordCommands(modules), ...createRecordSharing(modules) },
+    drafts,
+    photos: { addPhoto, loadPhoto: modules.photos.loadPhoto },
     preferences: { updatePreferences: preferences.updatePreferences },
     sync: { syncNow: synchronizer.syncNow, ...createLiveUpdates(modules) },
-    history: {
-      createLightHistory: (lightReference) => createLightHistory({ ...modules, ...lightReference }),
-    },
+    history: createHistoryQueries(modules),
   };
 }

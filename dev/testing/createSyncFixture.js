@@ -10,6 +10,19 @@ import { createInMemoryServer } from '../fakes/server/createInMemoryServer';
 
 const CONFIG = { apiUrl: 'https://flarepath.example', resolveServerUrl: (serverUrl) => serverUrl };
 
+const DEFAULT_BODIES = {
+  action: { type: 'torque', torqueNm: 41, boltsChecked: 6, note: '' },
+  inspection: {
+    items: { lensClean: 'pass', noDamage: 'pass', lampLit: 'pass', fixingSecure: 'pass' },
+    note: '',
+    photoKeys: [],
+  },
+  fault: { category: 'lamp_out', severity: 'high', description: '', photoKeys: [] },
+  fault_close: { note: '' },
+  fault_reopen: { note: 'Out again' },
+  torque_exemption: { torqueNever: true, note: 'Bonded base' },
+};
+
 /** Advances the fake timers, and lets every background task run as far as it can. */
 export function advanceTime(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);
@@ -34,12 +47,26 @@ function createDeviceCommands(device, { server, airport, lights }) {
     await advanceTime();
   }
 
-  async function saveTorque(overrides) {
-    const defaults = { lightId: lights[0].id, type: 'torque', torqueNm: 41, boltsChecked: 6, note: '' };
-    const body = { id: device.adapters.createUuid(), ...defaults, ...overrides };
-    const record = await device.runtime.records.saveRecord({ kind: 'action', airportId: airport.id, body });
+  async function saveRecord(kind, overrides) {
+    const body = {
+      id: device.adapters.createUuid(),
+      lightId: lights[0].id,
+      ...DEFAULT_BODIES[kind],
+      ...overrides,
+    };
+    const record = await device.runtime.records.saveRecord({ kind, airportId: airport.id, body });
     await advanceTime();
     return record;
+  }
+
+  async function editRecord({ id, body }, changes) {
+    await device.runtime.records.updateRecord({ id, body: { ...body, ...changes } });
+    await advanceTime();
+  }
+
+  async function switchUser(user) {
+    await device.runtime.auth.signOut();
+    await signIn(user);
   }
 
   async function reconnect() {
@@ -48,7 +75,18 @@ function createDeviceCommands(device, { server, airport, lights }) {
     await advanceTime();
   }
 
-  return { restart, signIn, addAirport, saveTorque, reconnect, syncNow: () => device.runtime.sync.syncNow() };
+  return {
+    restart,
+    signIn,
+    switchUser,
+    addAirport,
+    saveRecord,
+    saveTorque: (overrides) => saveRecord('action', overrides),
+    editRecord,
+    addPhoto: () => device.runtime.photos.addPhoto({ source: 'camera' }),
+    reconnect,
+    syncNow: () => device.runtime.sync.syncNow(),
+  };
 }
 
 function createDeviceQueries(device, { airport, lights }) {

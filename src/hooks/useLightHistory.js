@@ -1,53 +1,28 @@
-import { useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 
-import { useRuntime } from '@context/RuntimeContext';
-import { mergeHistoryEntries } from '@stores/mergeHistoryEntries';
-import { belongsToAirport } from '@stores/queueStore';
-
+import { useHistoryEntries } from './useHistoryEntries';
 import { useLight } from './useLight';
-import { useRuntimeStore } from './useRuntimeStore';
-
-function useLocalRecords(airport) {
-  return useRuntimeStore(
-    'queue',
-    useShallow(({ records, syncedRecords }) =>
-      syncedRecords.concat(records).filter((record) => belongsToAirport(record, airport)),
-    ),
-  );
-}
+import { usePagedHistory } from './usePagedHistory';
 
 /**
- * A light's history, newest first, with the records on this device included. It reloads when the light
- * changes on the server and when the connection returns. `entries` can be non-empty in every status.
- * @returns {{entries: import('@stores/mergeHistoryEntries').HistoryEntry[],
- *   status: 'loading' | 'ready' | 'offline' | 'error', error: Error | null, hasMore: boolean,
- *   loadMore: () => Promise<void>, reload: () => Promise<void>}}
+ * @typedef {object} History
+ * @property {import('@stores/mergeHistoryEntries').HistoryEntry[]} entries Newest first, with the records on
+ *   this device included. There can be entries in every status.
+ * @property {'loading' | 'ready' | 'offline' | 'error'} status
+ * @property {Error | null} error
+ * @property {boolean} hasMore
+ * @property {() => Promise<void>} loadMore
+ * @property {() => Promise<void>} reload
  */
+
+/** @returns {History} Reloads when the light changes on the server. */
 export function useLightHistory(airportId, lightId) {
-  const { history } = useRuntime();
-  const { store, reload, loadMore } = useMemo(
-    () => history.createLightHistory({ airportId, lightId }),
-    [history, airportId, lightId],
-  );
-  const { items, status, error, hasMore } = useStore(store);
-  const airport = useRuntimeStore('airports', (state) => state.airportsById[airportId]);
-  const records = useLocalRecords(airport);
+  const query = useMemo(() => ({ airportId, lightId }), [airportId, lightId]);
   const light = useLight(airportId, lightId);
-  const isServerReachable = useRuntimeStore(
-    'sync',
-    (state) => state.isReachableByServerUrl[airport?.systemUrl],
+  const { items, isFetched, status, error, hasMore, loadMore, reload } = usePagedHistory(
+    query,
+    light?.updatedAt,
   );
-
-  useEffect(() => {
-    reload();
-  }, [reload, light?.updatedAt]);
-
-  useEffect(() => {
-    if (isServerReachable && store.getState().status === 'offline') reload();
-  }, [isServerReachable, store, reload]);
-
-  const entries = useMemo(() => mergeHistoryEntries({ items, records, light }), [items, records, light]);
+  const entries = useHistoryEntries(query, { items, includesCachedFaults: !isFetched || error !== null });
   return { entries, status, error, hasMore, loadMore, reload };
 }

@@ -70,3 +70,25 @@ test('reloads when the connection returns', async () => {
   await act(() => advanceTime());
   expect(getTorques(result)).toEqual([39, 38]);
 });
+
+test('shows cached fault events offline, although no page was ever fetched', async () => {
+  await device.saveRecord('fault', { description: 'Dark' });
+  device.transport.setOffline(true);
+  await device.restart();
+  const { result } = await renderHistory();
+  expect(result.current.entries).toMatchObject([
+    { kind: 'fault_event', syncState: 'synced', record: { type: 'reported', description: 'Dark' } },
+  ]);
+});
+
+test('shows a queued report, its resolving action and the resolution once each', async () => {
+  device.transport.setOffline(true);
+  const { id: faultId } = await device.saveRecord('fault');
+  await device.saveTorque({ faultId, resolvesFault: true });
+  const { result } = await renderHistory();
+  expect(result.current.entries).toMatchObject([
+    { syncState: 'pending', isEditable: false, record: { type: 'resolved' } },
+    { syncState: 'pending', isEditable: true, record: { type: 'torque' } },
+    { syncState: 'pending', isEditable: true, record: { type: 'reported' } },
+  ]);
+});

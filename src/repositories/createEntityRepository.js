@@ -7,6 +7,10 @@ export function createEntityRepository({ storage, keyPrefix }) {
     return { entities, unreadableCount: values.length - entities.length };
   }
 
+  function readEntity(id) {
+    return storage.readValue(keyPrefix + id);
+  }
+
   function writeEntity(entity) {
     return storage.writeEssentialValue(keyPrefix + entity.id, entity);
   }
@@ -15,5 +19,5 @@ export function createEntityRepository({ storage, keyPrefix }) {
     return storage.removeKeys(ids.map((id) => keyPrefix + id));
   }
 
-  return { readEntities, writeEntity, removeEntities };
+  return { readEntity, readEntities, writeEntity, removeEntities };
 }

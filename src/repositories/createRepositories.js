@@ -2,6 +2,7 @@ import { createEntityRepository } from './createEntityRepository';
 import { createFeedRepository } from './createFeedRepository';
 import { createHistoryRepository } from './createHistoryRepository';
 import { createJsonStorage } from './createJsonStorage';
+import { createPhotoRepository } from './createPhotoRepository';
 import { createPlanRepository } from './createPlanRepository';
 import { createSessionRepository } from './createSessionRepository';
 import { ensureStorageFormat, getCachePrefix } from './storageFormat';
@@ -22,6 +23,10 @@ export function createRepositories({ keyValueStorage, secureStorage, files }) {
     clock: createValueRepository({ storage, key: 'clock' }),
     airports: createEntityRepository({ storage, keyPrefix: 'airports/' }),
     queue: createEntityRepository({ storage, keyPrefix: 'queue/' }),
+    conflicts: createEntityRepository({ storage, keyPrefix: 'conflicts/' }),
+    drafts: createEntityRepository({ storage, keyPrefix: 'drafts/' }),
+    interruptedDraft: createValueRepository({ storage, key: 'interruptedDraft' }),
+    photos: createPhotoRepository({ storage, files }),
     feeds: createFeedRepository({ storage }),
     plans: createPlanRepository({ files }),
     history: createHistoryRepository({ storage }),

@@ -6,15 +6,19 @@ export class AppError extends Error {
   /**
    * @param {string} code
    * @param {string} message
-   * @param {{status?: number, retryAfterMs?: number, cause?: unknown}} [details] `status` is set only when
-   *   the API itself answered, as opposed to a proxy or a captive portal.
+   * @param {object} [details]
+   * @param {number} [details.status] Set only when the API itself answered, not a proxy or a captive portal.
+   * @param {number} [details.retryAfterMs]
+   * @param {object} [details.record] The stored version, for `record_conflict`.
+   * @param {unknown} [details.cause]
    */
-  constructor(code, message, { status = null, retryAfterMs = 0, cause } = {}) {
+  constructor(code, message, { status = null, retryAfterMs = 0, record = null, cause } = {}) {
     super(message, { cause });
     this.name = 'AppError';
     this.code = code;
     this.status = status;
     this.retryAfterMs = retryAfterMs;
+    this.record = record;
   }
 }
 

@@ -23,6 +23,7 @@ export function createStores() {
     airports,
     sync: createSyncStore(),
     mapView: createMapViewStore(),
+    imagery: createStore(() => ({ packsByAirportId: {} })),
     cache,
     queue,
     views: createViewStore({ airportStore: airports, cacheStore: cache, queueStore: queue }),

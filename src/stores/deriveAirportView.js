@@ -1,11 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { applyRecords } from '@domain/applyRecords';
+import { isFaultUnresolved } from '@domain/faults';
 
 import { getFeedItem } from './feed';
 
 const MAX_SAMPLE_POINT_COUNT = 1500;
-const UNRESOLVED_FAULT_STATUSES = ['open', 'in_progress'];
 
 /**
  * What the screens show of one airport: the cached server state with the pending records applied.
@@ -13,7 +13,7 @@ const UNRESOLVED_FAULT_STATUSES = ['open', 'in_progress'];
  * @property {boolean} isComplete Whether the first download of every feed has finished.
  * @property {{items: object[], indexById: Map<string, number>}} allLights Includes decommissioned lights.
  * @property {import('@services/api/types').Light[]} lights The lights in service.
- * @property {object[]} faults
+ * @property {import('@services/api/types').Fault[]} faults
  * @property {number} openFaultCount Faults that are open or in progress, on lights in service.
  * @property {[number, number][]} samplePoints Longitude and latitude of an even sample of the lights.
  */
@@ -28,9 +28,11 @@ function groupByLightId(items) {
 }
 
 /** Applies the records of each light, reusing the previous result wherever its inputs are unchanged. */
-function mergeRecords({ feeds, cachedFaults, records }, previousMerges) {
+function mergeRecords(feeds, records, previousMerges) {
   const recordsByLightId = groupByLightId(records);
-  const faultsByLightId = groupByLightId(cachedFaults.filter(({ lightId }) => recordsByLightId.has(lightId)));
+  const faultsByLightId = groupByLightId(
+    feeds.faults.items.filter(({ lightId }) => recordsByLightId.has(lightId)),
+  );
   const merges = new Map();
 
   for (const [lightId, lightRecords] of recordsByLightId) {
@@ -63,8 +65,7 @@ function getMergedFaults(cachedFaults, merges) {
 
 function countOpenFaults(faults, allLights) {
   return faults.filter(
-    ({ status, lightId }) =>
-      UNRESOLVED_FAULT_STATUSES.includes(status) && !getFeedItem(allLights, lightId)?.decommissionedAt,
+    (fault) => isFaultUnresolved(fault) && !getFeedItem(allLights, fault.lightId)?.decommissionedAt,
   ).length;
 }
 
@@ -85,11 +86,10 @@ function getSamplePoints(lights) {
 export function deriveAirportView({ feeds, records }, previousView) {
   if (previousView?.feeds === feeds && shallow(previousView.records, records)) return previousView;
 
-  const cachedFaults = feeds.faults?.items ?? [];
-  const merges = mergeRecords({ feeds, cachedFaults, records }, previousView?.merges);
+  const merges = mergeRecords(feeds, records, previousView?.merges);
   const allLights = getMergedLights(feeds.lights, merges);
   const lights = allLights.items.filter((light) => !light.decommissionedAt);
-  const faults = getMergedFaults(cachedFaults, merges);
+  const faults = getMergedFaults(feeds.faults.items, merges);
   const hasSameLightCount = previousView?.lights.length === lights.length;
   return {
     feeds,

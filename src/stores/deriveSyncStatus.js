@@ -1,4 +1,4 @@
-import { isAuthoredBy, isPending } from './queueStore';
+import { isOwnRecord, isPending } from './queueStore';
 
 /**
  * @typedef {object} SyncStatus
@@ -24,7 +24,7 @@ export function deriveSyncStatus({
   tasksByKey,
   isReachableByServerUrl,
 }) {
-  const ownRecords = records.filter((record) => sessions.some((session) => isAuthoredBy(record, session)));
+  const ownRecords = records.filter((record) => isOwnRecord(record, sessions));
   const pendingRecords = ownRecords.filter(isPending);
   const serverUrlsInUse = [
     sessions[0]?.serverUrl,

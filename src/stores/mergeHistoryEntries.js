@@ -1,34 +1,55 @@
-import { isActionComplete } from '@domain/actions';
+import { matchesHistoryFilters } from '@domain/matchesHistoryFilters';
+
+import { getFeedItem } from './feed';
+import { convertFaultToItems, convertRecordToItems } from './localHistoryItems';
 
 /**
- * @typedef {import('@services/api/types').HistoryItem &
+ * @typedef {import('@services/api/types').HistoryItem & {isEditable: boolean} &
  *   Pick<import('./queueStore').QueuedRecord, 'syncState' | 'error'>} HistoryEntry
  */
 
-function convertToEntry({ id, kind, lightId, lightCode, userId, userName, body, syncState, error }, light) {
-  const authorship = { userId, userName, occurredAt: body.createdAt };
-  const record = {
-    ...body,
-    ...authorship,
-    receivedAt: null,
-    isFutureDated: false,
-    complete: isActionComplete(body, light),
-  };
-  return { id, kind, lightId, lightCode, ...authorship, record, syncState, error };
+/** Equal for the local and the server's item, and equal to the record's id for an item that is a record. */
+function getItemKey({ id, record }) {
+  return record.actionId ? `event/${record.actionId}` : id;
+}
+
+function listLocalItems({ query: { lightId, filters = {} }, records, view, includesCachedFaults }) {
+  const matchesLight = (source) => !lightId || source.lightId === lightId;
+  const isIncluded = ({ syncState }) => includesCachedFaults || syncState === 'pending';
+  const recordItems = records.filter(matchesLight).flatMap((record) => convertRecordToItems(record, view));
+  const eventItems = view.faults
+    .filter((fault) => matchesLight(fault) && isIncluded(fault))
+    .flatMap((fault) => convertFaultToItems(fault, view))
+    .filter(({ record }) => isIncluded(record));
+  return [...recordItems, ...eventItems].filter((item) =>
+    matchesHistoryFilters(item, getFeedItem(view.allLights, item.lightId), filters),
+  );
 }
 
 /**
- * Merges a light's fetched history with its records on this device. The server's copy of a record wins.
+ * Merges fetched history items with what the device knows. The server's copy of an item wins.
+ * @param {object} sources
+ * @param {import('@services/api/types').HistoryItem[]} sources.items
+ * @param {import('./queueStore').QueuedRecord[]} sources.records The airport's queued and just synced records.
+ * @param {import('./deriveAirportView').AirportView | null} sources.view
+ * @param {Set<string>} sources.editableIds
+ * @param {import('@repositories/createHistoryRepository').HistoryQuery} sources.query
+ * @param {boolean} sources.includesCachedFaults Adds synced fault events, for when `items` may lack them.
  * @returns {HistoryEntry[]} Newest first.
  */
-export function mergeHistoryEntries({ items, records, light }) {
-  const fetchedIds = new Set(items.map(({ id }) => id));
-  const localEntries = records
-    .filter(({ id, lightId }) => lightId === light?.id && !fetchedIds.has(id))
-    .map((record) => convertToEntry(record, light))
-    .reverse();
-  const fetchedEntries = items.map((item) => ({ ...item, syncState: 'synced', error: null }));
-  return [...localEntries, ...fetchedEntries].sort(
-    (first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt),
-  );
+export function mergeHistoryEntries(sources) {
+  const { items, records, view, editableIds } = sources;
+  const localItems = view ? listLocalItems(sources) : [];
+  const localItemsByKey = new Map(localItems.map((item) => [getItemKey(item), item]));
+  const fetchedKeys = new Set(items.map(getItemKey));
+  const unfetchedItems = [...localItemsByKey.values()].filter((item) => !fetchedKeys.has(getItemKey(item)));
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+
+  return [...unfetchedItems.reverse(), ...items]
+    .map((item) => {
+      const key = getItemKey(item);
+      const { syncState = 'synced', error = null } = recordsById.get(key) ?? item.record;
+      return { ...item, syncState, error, isEditable: editableIds.has(key) };
+    })
+    .sort((first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt));
 }

@@ -9,24 +9,53 @@ import { createStore } from 'zustand/vanilla';
  * @property {string} serverUrl
  * @property {string} userId
  * @property {string} userName
+ * @property {string[]} orgIds The author's organisation on `serverUrl`, and on their primary server.
  * @property {string | null} lightId
  * @property {string | null} lightCode
  * @property {number} clockOffsetMs The clock correction that `body.createdAt` includes.
  * @property {object} body The request body.
  * @property {'pending' | 'failed' | 'synced'} syncState
  * @property {{code: string, message: string} | null} error The server's rejection.
+ * @property {boolean} isAcknowledged Whether the server has stored the record, so that only photos remain.
+ * @property {string[]} uploadedPhotoKeys
+ * @property {string[]} previousPhotoKeys The photos of versions before an edit. After a lost reply the server
+ *   may hold such a version, which then needs them.
  */
 
 /**
  * `records` mirrors the queue on disk, in creation order. `syncedRecords` holds the latest acknowledged
- * ones in memory, so that a history shows them until it has been fetched again.
+ * ones in memory, so that a history shows them until it has been fetched again. `uploadingRecords` are in a
+ * request now, and `conflicts` are edits that came too late.
  */
 export function createQueueStore() {
-  return createStore(() => ({ records: [], syncedRecords: [], unreadableCount: 0 }));
+  return createStore(() => ({
+    records: [],
+    syncedRecords: [],
+    uploadingRecords: [],
+    conflicts: [],
+    unreadableCount: 0,
+  }));
 }
 
 export function isPending(record) {
   return record.syncState === 'pending';
+}
+
+/** Only these records are applied on top of the cache. */
+export function isAwaitingUpload(record) {
+  return isPending(record) && !record.isAcknowledged;
+}
+
+export function getPhotoKeys({ body }) {
+  return body.photoKeys ?? [];
+}
+
+export function isOwnRecord(record, sessions) {
+  return sessions.some((session) => isAuthoredBy(record, session));
+}
+
+export function isShareable({ orgIds }, sessions) {
+  return sessions.some(({ user }) => user.isSupervisor && orgIds.includes(user.orgId));
 }
 
 export function isAuthoredBy(record, session) {

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { deriveAirportView } from './deriveAirportView';
 import { getFeedItem } from './feed';
-import { belongsToAirport, isPending } from './queueStore';
+import { belongsToAirport, isAwaitingUpload } from './queueStore';
 
 /** Holds an AirportView for each loaded airport, derived from the cache store and the queue store. */
 export function createViewStore({ airportStore, cacheStore, queueStore }) {
@@ -11,7 +11,7 @@ export function createViewStore({ airportStore, cacheStore, queueStore }) {
   function updateViews() {
     const previousViews = viewStore.getState().viewsByAirportId;
     const { airportsById } = airportStore.getState();
-    const pendingRecords = queueStore.getState().records.filter(isPending);
+    const pendingRecords = queueStore.getState().records.filter(isAwaitingUpload);
     const entries = Object.entries(cacheStore.getState().feedsByAirportId).map(([airportId, feeds]) => {
       const records = pendingRecords.filter((record) => belongsToAirport(record, airportsById[airportId]));
       return [airportId, deriveAirportView({ feeds, records }, previousViews[airportId])];

@@ -1,7 +1,15 @@
 import { findAirport } from '@services/api/airports';
 import { AppError } from '@services/AppError';
 
-export function createAirportCommands({ sessions, connections, clock, airportRegistry, cache, downloader }) {
+export function createAirportCommands({
+  sessions,
+  connections,
+  clock,
+  airportRegistry,
+  cache,
+  photos,
+  downloader,
+}) {
   /**
    * A server restored from another's backup repeats its airport ids. The user must remove the first copy,
    * unless it is hidden from them.
@@ -46,6 +54,7 @@ export function createAirportCommands({ sessions, connections, clock, airportReg
     await airportRegistry.removeAirport(airportId);
     downloader.cancelDownload(airportId);
     await cache.removeAirport(airportId);
+    await photos.removeUnusedPhotos();
   }
 
   return { addAirport, refreshAirport: downloader.refreshAirport, removeAirport };

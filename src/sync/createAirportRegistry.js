@@ -19,6 +19,12 @@ export function createAirportRegistry({ stores, repositories, sessions }) {
     return airport && isAirportVisible(airport, sessions.getSessions()) ? airport : null;
   }
 
+  function requireAirport(airportId) {
+    const airport = getVisibleAirport(airportId);
+    if (airport === null) throw new AppError('airport_removed', `Airport ${airportId} is not on the device.`);
+    return airport;
+  }
+
   function loadAirports() {
     return runExclusive(async () => {
       const { entities: airports, unreadableCount } = await repositories.airports.readEntities();
@@ -52,6 +58,7 @@ export function createAirportRegistry({ stores, repositories, sessions }) {
   return {
     getAirport,
     getVisibleAirport,
+    requireAirport,
     getAirportIds: () => Object.keys(stores.airports.getState().airportsById),
     loadAirports,
     addAirport: (airport) => runExclusive(() => writeAirport(airport)),

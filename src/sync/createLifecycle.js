@@ -7,6 +7,7 @@ export function createLifecycle({
   sessions,
   airportRegistry,
   queue,
+  photos,
   synchronizer,
 }) {
   let unsubscribeFromTriggers = null;
@@ -36,6 +37,7 @@ export function createLifecycle({
     unsubscribeFromTriggers = synchronizer.subscribeToTriggers();
     await Promise.all(Object.entries(loaders).map(runLoader));
     await sessions.loadSessions();
+    photos.removeUnusedPhotos();
     synchronizer.syncNow();
   }
 

@@ -3,25 +3,47 @@ import { AppError } from '@services/AppError';
 import { createMutex } from './createMutex';
 
 const MAX_SYNCED_RECORD_COUNT = 500;
+const INITIAL_UPLOAD_STATE = {
+  syncState: 'pending',
+  error: null,
+  isAcknowledged: false,
+  uploadedPhotoKeys: [],
+  previousPhotoKeys: [],
+};
+
+function excludeId(records, excludedId) {
+  return records.filter(({ id }) => id !== excludedId);
+}
+
+function sortBySequence(records) {
+  return records.sort((first, second) => first.sequence - second.sequence);
+}
 
 /**
  * Owns the queue store and its copy on disk. Operations run one at a time, and the store changes only after
  * the write has succeeded.
  */
 export function createQueue({ stores, repositories }) {
+  const { getState, setState } = stores.queue;
   const runExclusive = createMutex();
 
   /** @returns {import('@stores/queueStore').QueuedRecord[]} In creation order. */
   function getRecords() {
-    return stores.queue.getState().records;
+    return getState().records;
+  }
+
+  function requireRecord(recordId) {
+    const record = getRecords().find(({ id }) => id === recordId);
+    if (!record) throw new AppError('record_already_synced', `Record ${recordId} has left the queue.`);
+    return record;
   }
 
   /** Loads every readable record, and then throws if any other is in storage. */
   function loadRecords() {
     return runExclusive(async () => {
-      const { entities, unreadableCount } = await repositories.queue.readEntities();
-      const records = entities.sort((first, second) => first.sequence - second.sequence);
-      stores.queue.setState({ records, unreadableCount });
+      const { entities: records, unreadableCount } = await repositories.queue.readEntities();
+      const { entities: conflicts } = await repositories.conflicts.readEntities();
+      setState({ records: sortBySequence(records), conflicts: sortBySequence(conflicts), unreadableCount });
       if (unreadableCount > 0) throw new AppError('record_unreadable', `unreadableCount=${unreadableCount}`);
     });
   }
@@ -29,41 +51,102 @@ export function createQueue({ stores, repositories }) {
   /** Appends a pending record. A repeated `id`, as from a second tap on Save, returns the first record. */
   function addRecord(fields) {
     return runExclusive(async () => {
-      const { records, syncedRecords } = stores.queue.getState();
+      const { records, syncedRecords } = getState();
       const existingRecord = records.concat(syncedRecords).find(({ id }) => id === fields.id);
       if (existingRecord) return existingRecord;
 
       // The time term also orders this record after any that is unreadable at present.
       const sequence = Math.max((records.at(-1)?.sequence ?? 0) + 1, Date.parse(fields.body.createdAt));
-      const record = { ...fields, sequence, syncState: 'pending', error: null };
+      const record = { ...fields, ...INITIAL_UPLOAD_STATE, sequence };
       await repositories.queue.writeEntity(record);
-      stores.queue.setState({ records: [...records, record] });
+      setState({ records: [...records, record] });
       return record;
     });
   }
 
-  function markRecordFailed(record, { code, message }) {
+  /** Applies `getChanges(record)` to the record's current version. `getChanges` throws to refuse. */
+  function updateRecord(id, getChanges) {
     return runExclusive(async () => {
-      const failedRecord = { ...record, syncState: 'failed', error: { code, message } };
-      await repositories.queue.writeEntity(failedRecord);
-      stores.queue.setState({
-        records: getRecords().map((other) => (other.id === record.id ? failedRecord : other)),
+      const record = requireRecord(id);
+      const updatedRecord = { ...record, ...getChanges(record) };
+      await repositories.queue.writeEntity(updatedRecord);
+      setState({ records: getRecords().map((other) => (other === record ? updatedRecord : other)) });
+      return updatedRecord;
+    });
+  }
+
+  /** Deletes a record, unless `assertRemovable(record)` throws. */
+  function removeRecord(id, assertRemovable) {
+    return runExclusive(async () => {
+      assertRemovable(requireRecord(id));
+      await repositories.queue.removeEntities([id]);
+      setState({ records: excludeId(getRecords(), id) });
+    });
+  }
+
+  /** Marks `selectRecords(records)` as uploading, so that no edit can overlap their request. */
+  function claimRecords(selectRecords) {
+    return runExclusive(() => {
+      const records = selectRecords(getRecords());
+      if (records.length > 0) setState({ uploadingRecords: getState().uploadingRecords.concat(records) });
+      return records;
+    });
+  }
+
+  /** @param records The very objects that `claimRecords` returned. */
+  function releaseRecords(records) {
+    const releasedRecords = new Set(records);
+    setState({
+      uploadingRecords: getState().uploadingRecords.filter((record) => !releasedRecords.has(record)),
+    });
+  }
+
+  function markRecordFailed(id, { code, message }) {
+    return updateRecord(id, () => ({ syncState: 'failed', error: { code, message } }));
+  }
+
+  function markRecordsSynced(ids) {
+    return runExclusive(async () => {
+      await repositories.queue.removeEntities(ids);
+      const idSet = new Set(ids);
+      const { records, syncedRecords } = getState();
+      const newRecords = records
+        .filter(({ id }) => idSet.has(id))
+        .map((record) => ({ ...record, syncState: 'synced' }));
+      setState({
+        records: records.filter(({ id }) => !idSet.has(id)),
+        syncedRecords: syncedRecords.concat(newRecords).slice(-MAX_SYNCED_RECORD_COUNT),
       });
     });
   }
 
-  function markRecordsSynced(acknowledgedRecords) {
+  /** Keeps an edit that reached the server after an earlier version, until its author dismisses it. */
+  function addConflict(record, { code, message }) {
     return runExclusive(async () => {
-      const ids = new Set(acknowledgedRecords.map(({ id }) => id));
-      await repositories.queue.removeEntities([...ids]);
-      stores.queue.setState(({ records, syncedRecords }) => ({
-        records: records.filter(({ id }) => !ids.has(id)),
-        syncedRecords: syncedRecords
-          .concat(acknowledgedRecords.map((record) => ({ ...record, syncState: 'synced' })))
-          .slice(-MAX_SYNCED_RECORD_COUNT),
-      }));
+      const conflict = { ...record, error: { code, message } };
+      await repositories.conflicts.writeEntity(conflict);
+      setState({ conflicts: [...excludeId(getState().conflicts, record.id), conflict] });
     });
   }
 
-  return { getRecords, loadRecords, addRecord, markRecordFailed, markRecordsSynced };
+  function removeConflict(id) {
+    return runExclusive(async () => {
+      await repositories.conflicts.removeEntities([id]);
+      setState({ conflicts: excludeId(getState().conflicts, id) });
+    });
+  }
+
+  return {
+    getRecords,
+    loadRecords,
+    addRecord,
+    updateRecord,
+    removeRecord,
+    claimRecords,
+    releaseRecords,
+    markRecordFailed,
+    markRecordsSynced,
+    addConflict,
+    removeConflict,
+  };
 }

@@ -1,8 +1,16 @@
 import { AppError } from '@services/AppError';
-import { isPending } from '@stores/queueStore';
+import { getPhotoKeys, isOwnRecord, isPending } from '@stores/queueStore';
 import { selectLight } from '@stores/viewStore';
 
-export function createRecordCommands({ stores, sessions, clock, airportRegistry, queue, uploader }) {
+export function createRecordCommands({
+  stores,
+  sessions,
+  clock,
+  airportRegistry,
+  queue,
+  uploader,
+  photoUploader,
+}) {
   /** If the clock was set back since the light's previous record, that record would outrank the new one. */
   function getCreationTimestamp(lightId) {
     const timestamp = clock.getTimestamp();
@@ -20,8 +28,7 @@ export function createRecordCommands({ stores, sessions, clock, airportRegistry,
    * @returns {Promise<import('@stores/queueStore').QueuedRecord>}
    */
   async function saveRecord({ kind, airportId, body }) {
-    const airport = airportRegistry.getVisibleAirport(airportId);
-    if (airport === null) throw new AppError('airport_removed', `Airport ${airportId} is not on the device.`);
+    const airport = airportRegistry.requireAirport(airportId);
     const { serverUrl, user } = sessions.getSession(airport.systemUrl);
     const { id, lightId = null } = body;
 
@@ -32,6 +39,7 @@ export function createRecordCommands({ stores, sessions, clock, airportRegistry,
       serverUrl,
       userId: user.id,
       userName: user.displayName,
+      orgIds: [user.orgId, sessions.getSession().user.orgId],
       lightId,
       lightCode: selectLight(stores.views.getState(), airportId, lightId)?.code ?? null,
       clockOffsetMs: clock.getOffsetMs(),
@@ -41,5 +49,55 @@ export function createRecordCommands({ stores, sessions, clock, airportRegistry,
     return record;
   }
 
-  return { saveRecord };
+  function assertOwnRecord(record) {
+    if (!isOwnRecord(record, sessions.getSessions())) {
+      throw new AppError('record_not_own', `Record ${record.id} belongs to userId=${record.userId}.`);
+    }
+  }
+
+  function assertEditable({ id, isAcknowledged }) {
+    if (isAcknowledged) throw new AppError('record_already_synced', `Record ${id} is acknowledged.`);
+    if (stores.queue.getState().uploadingRecords.some((record) => record.id === id)) {
+      throw new AppError('record_uploading', `Record ${id} is in a request.`);
+    }
+  }
+
+  async function resubmitRecord(id, getChanges) {
+    const record = await queue.updateRecord(id, (currentRecord) => {
+      assertOwnRecord(currentRecord);
+      return { ...getChanges(currentRecord), syncState: 'pending', error: null };
+    });
+    if (record.isAcknowledged) photoUploader.uploadPhotos(record.serverUrl);
+    else uploader.uploadRecords(record.serverUrl);
+    return record;
+  }
+
+  /** Replaces the body of a record that the server has not acknowledged. Its time and order are kept. */
+  function updateRecord({ id, body }) {
+    return resubmitRecord(id, (record) => {
+      assertEditable(record);
+      return {
+        body: { ...body, id, createdAt: record.body.createdAt },
+        previousPhotoKeys: [...new Set([...record.previousPhotoKeys, ...getPhotoKeys(record)])],
+      };
+    });
+  }
+
+  /** Deletes a failed record. A pending one may already be on the server, so it cannot be withdrawn. */
+  async function discardRecord(id) {
+    await queue.removeRecord(id, (record) => {
+      assertOwnRecord(record);
+      if (isPending(record)) throw new AppError('record_uploading', `Record ${id} has not failed.`);
+    });
+    // The records that waited for this one now get their own verdict.
+    sessions.getActiveSessions().forEach(({ serverUrl }) => uploader.uploadRecords(serverUrl));
+  }
+
+  return {
+    saveRecord,
+    updateRecord,
+    retryRecord: (id) => resubmitRecord(id, () => ({})),
+    discardRecord,
+    dismissConflict: queue.removeConflict,
+  };
 }

@@ -15,6 +15,11 @@ export function createSessions({ stores, repositories }) {
     return selectSession(stores.session.getState(), serverUrl);
   }
 
+  /** False once the session has expired, ended or been replaced. */
+  function isActive(session) {
+    return Boolean(session?.token) && getSession(session.serverUrl)?.token === session.token;
+  }
+
   /** An unreadable token, as after a restore to another device, leads to the sign-in screen. */
   async function loadSessions() {
     const sessions = await repositories.sessions.readSessions().catch(() => []);
@@ -56,6 +61,7 @@ export function createSessions({ stores, repositories }) {
     getSession,
     getSessions,
     getActiveSessions: () => getSessions().filter(({ token }) => token !== null),
+    isActive,
     loadSessions,
     addSession,
     updateSession,

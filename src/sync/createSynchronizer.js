@@ -18,6 +18,7 @@ export function createSynchronizer({
   scheduler,
   airportRegistry,
   uploader,
+  photoUploader,
   downloader,
 }) {
   let lastReconnectionTime = 0;
@@ -32,9 +33,10 @@ export function createSynchronizer({
     });
   }
 
-  /** Resolves when every upload and download has finished or failed. Never rejects. */
+  /** Resolves when records and feeds have synced or failed; photos continue afterwards. Never rejects. */
   async function syncNow() {
     const serverUrls = sessions.getActiveSessions().map(({ serverUrl }) => serverUrl);
+    serverUrls.forEach(photoUploader.uploadPhotos);
     await Promise.all([
       ...serverUrls.map(uploader.uploadRecords),
       ...serverUrls.map(refreshUser),

@@ -1,22 +1,27 @@
 import { AppError } from '@services/AppError';
-import { belongsToAirport, isAuthoredBy, isPending } from '@stores/queueStore';
+import { belongsToAirport, getPhotoKeys, isAuthoredBy, isAwaitingUpload } from '@stores/queueStore';
 
 import { RECORD_KINDS } from './recordKinds';
 import { isRejectionStatus } from './retryPolicy';
+import { selectNextBatch } from './selectNextBatch';
 
-const BATCH_KEY_FIELDS = ['kind', 'airportId', 'clockOffsetMs'];
-
-/** Returns the longest prefix of `records` that one request can carry. */
-function getNextBatch(records) {
-  const [firstRecord] = records;
-  const candidates = records.slice(0, RECORD_KINDS[firstRecord.kind].maxBatchSize);
-  const endIndex = candidates.findIndex((record) =>
-    BATCH_KEY_FIELDS.some((field) => record[field] !== firstRecord[field]),
-  );
-  return endIndex === -1 ? candidates : candidates.slice(0, endIndex);
+/** Returns what the server stored. After `record_conflict` that is an earlier version of the record. */
+function getReply(result) {
+  return result.record ?? result.error.record ?? null;
 }
 
-/** Uploads the queue in creation order, as one scheduled task for each server. */
+function getStoredBody(body, reply) {
+  return Object.fromEntries(
+    Object.keys(body).map((field) => [field, field in reply ? reply[field] : body[field]]),
+  );
+}
+
+function throwTransientFailure(results) {
+  const failure = results.find(({ record, status }) => !record && !isRejectionStatus(status));
+  if (failure) throw new AppError(failure.error.code, failure.error.message, { status: failure.status });
+}
+
+/** Uploads the queue in creation order, as one scheduled task for each server. Photos follow separately. */
 export function createUploader({
   deviceClock,
   sessions,
@@ -25,6 +30,7 @@ export function createUploader({
   airportRegistry,
   queue,
   cache,
+  photoUploader,
 }) {
   /** A request that is rejected as a whole is bisected, so that only the records at fault fail. */
   async function sendBatch(client, batch) {
@@ -35,47 +41,69 @@ export function createUploader({
       return await RECORD_KINDS[kind].sendRecords(client, batch, deviceTime);
     } catch (error) {
       if (!isRejectionStatus(error.status)) throw error;
-      if (batch.length === 1) return [{ status: error.status, record: null, error }];
+      if (batch.length === 1) return [{ status: error.status, error }];
       const middleIndex = Math.ceil(batch.length / 2);
       const firstResults = await sendBatch(client, batch.slice(0, middleIndex));
       return firstResults.concat(await sendBatch(client, batch.slice(middleIndex)));
     }
   }
 
-  /** Replies are cached before their records leave the queue, so a light never reverts in between. */
-  async function storeResults(batch, results) {
-    for (const [index, { status, error }] of results.entries()) {
-      if (isRejectionStatus(status)) await queue.markRecordFailed(batch[index], error);
+  /** @returns {Promise<boolean>} Whether the record is finished, and can leave the queue. */
+  async function storeResult(record, result) {
+    const reply = getReply(result);
+    if (reply === null) {
+      if (isRejectionStatus(result.status)) await queue.markRecordFailed(record.id, result.error);
+      return false;
     }
-    const replies = results.flatMap(({ record }) => record ?? []);
-    const airport = airportRegistry.getAirport(batch[0].airportId);
-    if (belongsToAirport(batch[0], airport)) await cache.storeReplies(airport.id, replies);
-    await queue.markRecordsSynced(batch.filter((_, index) => results[index].record));
+    if (result.error) await queue.addConflict(record, result.error);
+    const body = result.error ? getStoredBody(record.body, reply) : record.body;
+    const hasPhotos = getPhotoKeys({ body }).length > 0;
+    if (hasPhotos || result.error)
+      await queue.updateRecord(record.id, () => ({ body, isAcknowledged: true }));
+    return !hasPhotos;
   }
 
-  function throwTransientFailure(results) {
-    const failure = results.find(({ record, status }) => !record && !isRejectionStatus(status));
-    if (failure) throw new AppError(failure.error.code, failure.error.message, { status: failure.status });
+  /** Replies are cached before their records are acknowledged, so a light never reverts in between. */
+  async function storeResults(batch, results) {
+    const replies = results.flatMap((result) => getReply(result) ?? []);
+    const airport = airportRegistry.getAirport(batch[0].airportId);
+    if (belongsToAirport(batch[0], airport)) await cache.storeReplies(airport.id, replies);
+
+    const syncedIds = [];
+    for (const [index, record] of batch.entries()) {
+      if (await storeResult(record, results[index])) syncedIds.push(record.id);
+    }
+    await queue.markRecordsSynced(syncedIds);
+  }
+
+  /** @returns {Promise<Error | null>} A storage failure, which must not keep later records from the server. */
+  async function uploadBatch(session, batch) {
+    try {
+      const results = await sendBatch(connections.createClient(session), batch);
+      const [{ reason: storageError = null }] = await Promise.allSettled([storeResults(batch, results)]);
+      if (queue.getRecords().some(({ isAcknowledged }) => isAcknowledged))
+        photoUploader.uploadPhotos(session.serverUrl);
+      throwTransientFailure(results);
+      return storageError;
+    } finally {
+      queue.releaseRecords(batch);
+    }
   }
 
   async function uploadPendingRecords(serverUrl) {
     const session = sessions.getSession(serverUrl);
-    if (!session?.token) return;
-    const client = connections.createClient(session);
-    const remainingRecords = queue
-      .getRecords()
-      .filter((record) => isPending(record) && isAuthoredBy(record, session));
+    const attemptedIds = new Set();
+    const isCandidate = (record) =>
+      isAwaitingUpload(record) && isAuthoredBy(record, session) && !attemptedIds.has(record.id);
     let storageError = null;
 
-    while (remainingRecords.length > 0 && sessions.getSession(serverUrl)?.token === session.token) {
-      const batch = getNextBatch(remainingRecords);
-      remainingRecords.splice(0, batch.length);
-      const results = await sendBatch(client, batch);
-      // Full storage leaves this batch pending, but must not keep later records from the server.
-      await storeResults(batch, results).catch((error) => {
-        storageError = error;
-      });
-      throwTransientFailure(results);
+    while (sessions.isActive(session)) {
+      const batch = await queue.claimRecords((records) =>
+        selectNextBatch(records.filter(isCandidate), records),
+      );
+      if (batch.length === 0) break;
+      batch.forEach(({ id }) => attemptedIds.add(id));
+      storageError = (await uploadBatch(session, batch)) ?? storageError;
     }
     if (storageError) throw storageError;
   }

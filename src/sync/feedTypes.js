@@ -7,4 +7,7 @@
  */
 
 /** @type {FeedType[]} The change feeds of an airport, in download order. */
-export const FEED_TYPES = [{ name: 'lights', path: 'lights', chunkSize: 250, replyField: 'light' }];
+export const FEED_TYPES = [
+  { name: 'lights', path: 'lights', chunkSize: 250, replyField: 'light' },
+  { name: 'faults', path: 'faults', chunkSize: 25, replyField: 'fault' },
+];

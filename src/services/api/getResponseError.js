@@ -22,7 +22,7 @@ export function getResponseError(response, isValidResponse) {
 
   const retryAfterMs = getRetryAfterMs(headers);
   if (status >= 400 && isApiErrorBody(data)) {
-    return new AppError(data.code, data.message, { status, retryAfterMs });
+    return new AppError(data.code, data.message, { status, retryAfterMs, record: data.record });
   }
   return new AppError('unreachable', `The response with status ${status} is not from the API.`, {
     retryAfterMs,

@@ -2,6 +2,7 @@
 /** @typedef {Schemas['User']} User */
 /** @typedef {Schemas['Airport']} Airport */
 /** @typedef {Schemas['Light']} Light */
+/** @typedef {Schemas['Fault']} Fault */
 /** @typedef {Schemas['ActionBatchRequest']['items'][number]} ActionRequest */
 /** @typedef {Schemas['ActionResult']} ActionResult */
 /** @typedef {Schemas['HistoryItem']} HistoryItem */

@@ -1,36 +1,36 @@
 import { createStore } from 'zustand/vanilla';
 
-import { fetchLightHistoryPage } from '@services/api/lights';
 import { isUnreachableError } from '@services/AppError';
 
 import { createMutex } from './createMutex';
 
-/** Pages through one light's history. The cached items show until the server has answered, and offline. */
-export function createLightHistory({ repositories, connections, airportRegistry, airportId, lightId }) {
-  const store = createStore(() => ({
-    items: [],
-    cursor: null,
-    hasMore: false,
-    status: 'loading',
-    error: null,
-  }));
+const INITIAL_STATE = {
+  items: [],
+  cursor: null,
+  hasMore: false,
+  totalCount: null,
+  isFetched: false,
+  status: 'loading',
+  error: null,
+};
+
+/**
+ * Pages through one history. The cached items show until the server has answered, and offline.
+ * @param {{repository: object, query: import('@repositories/createHistoryRepository').HistoryQuery,
+ *   fetchPage: (cursor: string | null) => Promise<import('@services/api/types').HistoryPage>}} options
+ */
+export function createPagedHistory({ repository, query, fetchPage }) {
+  const store = createStore(() => INITIAL_STATE);
   const runExclusive = createMutex();
 
-  function fetchPage(cursor) {
-    const client = connections.createSignedInClient(airportRegistry.getAirport(airportId).systemUrl);
-    return fetchLightHistoryPage(client, { lightId, cursor });
-  }
-
-  async function fetchNextPage({ items, cursor }) {
+  async function fetchNextPage({ items, cursor, totalCount }) {
     const page = await fetchPage(cursor);
-    return { ...page, items: items.concat(page.items) };
+    return { ...page, items: items.concat(page.items), totalCount };
   }
 
   /** A late upload can appear on any page, so as many items are fetched again as were shown. */
   async function refetchPages() {
-    if (store.getState().items.length === 0) {
-      store.setState({ items: await repositories.history.readItems({ airportId, lightId }) });
-    }
+    if (store.getState().items.length === 0) store.setState({ items: await repository.readItems(query) });
     let history = await fetchPage(null);
     while (history.hasMore && history.items.length < store.getState().items.length) {
       history = await fetchNextPage(history);
@@ -41,9 +41,9 @@ export function createLightHistory({ repositories, connections, airportRegistry,
   async function updateHistory(fetchHistory) {
     store.setState({ status: 'loading', error: null });
     try {
-      const { items, cursor, hasMore } = await fetchHistory();
-      store.setState({ items, cursor, hasMore, status: 'ready' });
-      await repositories.history.writeItems({ airportId, lightId }, items);
+      const { items, cursor, hasMore, totalCount = null } = await fetchHistory();
+      store.setState({ items, cursor, hasMore, totalCount, isFetched: true, status: 'ready' });
+      await repository.writeItems(query, items);
     } catch (error) {
       store.setState({ status: isUnreachableError(error) ? 'offline' : 'error', error });
     }
