@@ -18,12 +18,17 @@ from flarepath.auth.router import router as auth_router
 from flarepath.changes.listener import ChangeListener
 from flarepath.changes.router import router as changes_router
 from flarepath.database import create_database_engine, create_session_factory
+from flarepath.exemptions.router import router as exemptions_router
+from flarepath.faults.router import router as faults_router
 from flarepath.health import router as health_router
 from flarepath.history.router import router as history_router
+from flarepath.inspections.router import router as inspections_router
 from flarepath.jobs import create_scheduler
 from flarepath.lights.router import router as lights_router
 from flarepath.mail import MailServerProbe
 from flarepath.maps.router import router as maps_router
+from flarepath.organizations.router import router as organizations_router
+from flarepath.photos.router import router as photos_router
 from flarepath.settings import ServerSettings, load_settings
 
 ROUTERS = [
@@ -32,6 +37,11 @@ ROUTERS = [
     lights_router,
     maps_router,
     actions_router,
+    exemptions_router,
+    faults_router,
+    inspections_router,
+    photos_router,
+    organizations_router,
     history_router,
     changes_router,
     health_router,

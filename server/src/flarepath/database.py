@@ -62,6 +62,7 @@ class Base(DeclarativeBase):
     type_annotation_map = {  # noqa: RUF012 (declared as a class variable by DeclarativeBase)
         str: Text,
         float: Double,
+        list[UUID]: ARRAY(Uuid),
         datetime: DateTime(timezone=True),
         enum.StrEnum: Enum(
             enum.StrEnum,

@@ -3,9 +3,13 @@
 import flarepath.actions.models
 import flarepath.airports.models
 import flarepath.auth.models
+import flarepath.exemptions.models
+import flarepath.faults.models
+import flarepath.inspections.models
 import flarepath.lights.models
 import flarepath.maps.models
-import flarepath.organizations.models  # noqa: F401
+import flarepath.organizations.models
+import flarepath.photos.models  # noqa: F401
 from flarepath.database import Base
 
 metadata = Base.metadata

@@ -1,6 +1,7 @@
 """Settings from environment variables, grouped so that a command requires only those that it uses."""
 
 from contextlib import suppress
+from pathlib import Path
 from typing import Annotated, TypeVar
 
 from pydantic import AnyUrl, Field, NameEmail, SecretStr, UrlConstraints, ValidationError, field_validator
@@ -43,7 +44,11 @@ class PublicUrlSettings(_EnvironmentSettings):
         return str(AnyUrl(text)).rstrip("/")
 
 
-class ServerSettings(DatabaseSettings, PublicUrlSettings):
+class MediaSettings(_EnvironmentSettings):
+    media_directory: Path
+
+
+class ServerSettings(DatabaseSettings, PublicUrlSettings, MediaSettings):
     secret_key: SecretStr
     smtp_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)] = (
         Field(repr=False)

@@ -18,6 +18,7 @@ def test_describes_an_airport_and_counts_its_lights_in_service(engineer, factory
         "lightCount": 2,
         "inspectionIntervalDays": 30,
         "planUpdatedAt": None,
+        "imagery": None,
     }
 
 

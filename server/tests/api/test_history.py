@@ -5,7 +5,7 @@ from tests.support.records import build_torque, fetch_history, get_refusal, post
 
 def test_item_holds_the_stored_record_and_its_author(engineer, second_engineer, light):
     record = post_torque(second_engineer, light, createdAt="2024-03-01T02:00:00.000Z").json()
-    del record["light"]
+    del record["light"], record["fault"]
 
     assert fetch_history(engineer, light) == [
         {

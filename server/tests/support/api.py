@@ -10,7 +10,13 @@ from flarepath.app import create_app
 
 
 @pytest.fixture
-def server_environment(engine, smtp_server, monkeypatch):
+def media_directory(tmp_path, monkeypatch):
+    monkeypatch.setenv("FLAREPATH_MEDIA_DIRECTORY", str(tmp_path / "media"))
+    return tmp_path / "media"
+
+
+@pytest.fixture
+def server_environment(engine, smtp_server, media_directory, monkeypatch):
     monkeypatch.setenv("FLAREPATH_SECRET_KEY", "0123456789abcdef0123456789abcdef")
     monkeypatch.setenv("FLAREPATH_PUBLIC_URL", "https://flarepath.example")
     monkeypatch.setenv("FLAREPATH_SMTP_URL", f"smtp://{smtp_server.address}")
@@ -63,6 +69,18 @@ def engineer(sign_in, factory, organization):
 def second_engineer(sign_in, factory, organization):
     return sign_in(
         factory.create_user(organization, email="second@airport.example", display_name="Second Engineer")
+    )
+
+
+@pytest.fixture
+def supervisor(sign_in, factory, organization):
+    return sign_in(
+        factory.create_user(
+            organization,
+            email="supervisor@airport.example",
+            display_name="Demo Supervisor",
+            is_supervisor=True,
+        )
     )
 
 

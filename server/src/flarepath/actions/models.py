@@ -1,25 +1,32 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from flarepath.lights.models import Light
-from flarepath.records.models import Record
+from flarepath.faults.models import Fault
+from flarepath.records.models import LightRecord
 
 
 class ActionType(StrEnum):
+    REPLACE = auto()
+    REPAIR = auto()
     TORQUE = auto()
     RETORQUE = auto()
 
 
-class Action(Record):
-    __tablename__ = "actions"
-    __table_args__ = (Index(None, "light_id", "occurred_at", "sequence_number"),)
+TORQUE_ACTION_TYPES = (ActionType.TORQUE, ActionType.RETORQUE)
 
-    light_id: Mapped[UUID] = mapped_column(ForeignKey(Light.id))
+
+class Action(LightRecord):
+    __tablename__ = "actions"
+
     type: Mapped[ActionType]
     torque_nm: Mapped[float | None]
     bolts_checked: Mapped[int | None]
+    new_serial: Mapped[str | None]
+    previous_serial: Mapped[str | None]
+    fault_id: Mapped[UUID | None] = mapped_column(ForeignKey(Fault.id))
+    resolves_fault: Mapped[bool] = mapped_column(server_default="false")
     note: Mapped[str]
     complete: Mapped[bool]

@@ -1,40 +1,18 @@
-from http import HTTPStatus
-from typing import Annotated
+from fastapi import APIRouter
 
-from fastapi import APIRouter, Body
-from pydantic import SkipValidation
-
-from flarepath.actions.schemas import (
-    ActionBatchReply,
-    ActionBatchRequest,
-    ActionError,
-    ActionReply,
-    ActionRequest,
-)
+from flarepath.actions.schemas import ActionBatchReply, ActionBatchRequest, ActionReply, ActionRequest
 from flarepath.actions.service import ActionWriter
 from flarepath.api.dependencies import Database
 from flarepath.api.responses import JsonResponse
+from flarepath.records.routing import RecordBody, describe_record_route, store_record
 from flarepath.records.upload import CurrentUpload
 
 router = APIRouter(prefix="/actions", tags=["actions"])
 
 
-@router.post(
-    "",
-    status_code=HTTPStatus.CREATED,
-    response_model=ActionReply,
-    responses={
-        200: {"model": ActionReply, "description": "The action was already stored."},
-        409: {"model": ActionError, "description": "The id is stored with other content."},
-    },
-)
-def create_action(
-    request: Annotated[ActionRequest, Body(), SkipValidation], upload: CurrentUpload, database: Database
-) -> JsonResponse:
-    """Store one action, and return it with the light's current state."""
-    with database.begin() as session:
-        [result] = ActionWriter(session, upload).store_records([request])
-    return result.build_response()
+@router.post("", **describe_record_route(ActionReply))
+def create_action(body: RecordBody[ActionRequest], upload: CurrentUpload, database: Database) -> JsonResponse:
+    return store_record(ActionWriter, database, upload, body)
 
 
 @router.post("/batch", response_model=ActionBatchReply)

@@ -1,22 +1,29 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, SkipValidation
+from pydantic import Field, SkipValidation, StrictBool
 
 from flarepath.actions.models import ActionType
-from flarepath.api.schemas import ApiModel, Error, FiniteNumber, Note
-from flarepath.lights.schemas import Light
-from flarepath.records.schemas import RecordRequest, StoredRecord
+from flarepath.api.schemas import ApiModel, FiniteNumber, Note, TrimmedText
+from flarepath.faults.schemas import CurrentState
+from flarepath.records.schemas import LightRecordRequest, RecordError, StoredRecord
 
 MAX_BATCH_SIZE = 500
 MAX_BOLT_COUNT = 99
 
 
-class ActionRequest(RecordRequest):
-    light_id: UUID
+class ActionRequest(LightRecordRequest):
     type: ActionType
     torque_nm: FiniteNumber | None = Field(default=None, description="Greater than 0 and at most 500.")
     bolts_checked: Annotated[int, Field(strict=True, ge=1, le=MAX_BOLT_COUNT)] | None = None
+    new_serial: TrimmedText | None = None
+    previous_serial: TrimmedText | None = Field(
+        default=None, description="The serial that the device showed."
+    )
+    fault_id: UUID | None = None
+    resolves_fault: StrictBool = Field(
+        default=False, description="An incomplete action never resolves a fault."
+    )
     note: Note = ""
 
 
@@ -25,18 +32,16 @@ class Action(StoredRecord):
     type: ActionType
     torque_nm: float | None
     bolts_checked: int | None
+    new_serial: str | None
+    previous_serial: str | None
+    fault_id: UUID | None
+    resolves_fault: bool
     note: str
     complete: bool = Field(description="False if the torque is outside the light's required range.")
 
 
-class ActionReply(Action):
-    light: Light
-
-
-class ActionError(Error):
-    record: ActionReply | None = Field(
-        default=None, description="With `record_conflict`, the stored version, for its author only."
-    )
+class ActionReply(CurrentState, Action):
+    pass
 
 
 class ActionBatchRequest(ApiModel):
@@ -48,7 +53,7 @@ class ActionResult(ApiModel):
     id: UUID | None = Field(description="Null if the item has no valid id.")
     status: int = Field(description="The status that `POST /actions` would return for the item.")
     record: ActionReply | None
-    error: ActionError | None
+    error: RecordError | None
 
 
 class ActionBatchReply(ApiModel):

@@ -3,6 +3,7 @@ from uuid import UUID
 from pydantic import Field
 
 from flarepath.api.schemas import ApiModel, Timestamp
+from flarepath.maps.schemas import Imagery
 
 
 class Airport(ApiModel):
@@ -14,6 +15,7 @@ class Airport(ApiModel):
     light_count: int = Field(description="Excludes decommissioned lights.")
     inspection_interval_days: int
     plan_updated_at: Timestamp | None
+    imagery: Imagery | None
 
 
 class AirportList(ApiModel):

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -6,9 +7,12 @@ from sqlalchemy.orm import Session
 from flarepath.airports import schemas
 from flarepath.airports.models import Airport
 from flarepath.auth.sessions import AuthenticatedUser
+from flarepath.database import match_any_id
 from flarepath.errors import ApiError, ErrorCode
 from flarepath.lights.models import Light
+from flarepath.maps.service import describe_imagery
 from flarepath.organizations.models import Organization
+from flarepath.records.models import Record
 
 _SELECT_ACCESSIBLE_AIRPORT = select(Airport).filter_by(
     id=bindparam("airport_id"), organization_id=bindparam("organization_id")
@@ -24,6 +28,19 @@ def get_accessible_airport(session: Session, *, user: AuthenticatedUser, airport
             ErrorCode.AIRPORT_NOT_FOUND, f"airportId={airport_id} is not in the caller's organisation"
         )
     return airport
+
+
+def find_owning_airports(
+    session: Session, *, user: AuthenticatedUser, model: type[Light | Record], ids: Iterable[UUID]
+) -> set[UUID]:
+    """Return the ids of the airports in the user's organisation that have a `model` row among `ids`."""
+    statement = (
+        select(model.airport_id)
+        .distinct()
+        .join(Airport)
+        .where(match_any_id(model.id, ids), Airport.organization_id == user.organization_id)
+    )
+    return set(session.scalars(statement))
 
 
 def find_airports(
@@ -50,4 +67,5 @@ def describe_airport(session: Session, *, airport: Airport) -> schemas.Airport:
         light_count=session.execute(count_lights).scalar_one(),
         inspection_interval_days=airport.inspection_interval_days,
         plan_updated_at=airport.plan_updated_at,
+        imagery=describe_imagery(session, airport=airport),
     )

@@ -5,7 +5,8 @@ from http import HTTPStatus
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import UniqueViolation
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -15,7 +16,15 @@ from flarepath.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
 
-EXPECTED_EXCEPTIONS = (ApiError, RequestValidationError, HTTPException, OperationalError, PoolTimeoutError)
+EXPECTED_EXCEPTIONS = (
+    ApiError,
+    RequestValidationError,
+    HTTPException,
+    IntegrityError,
+    OperationalError,
+    PoolTimeoutError,
+    OSError,
+)
 
 _ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.NOT_FOUND: ErrorCode.ROUTE_NOT_FOUND,
@@ -36,6 +45,13 @@ def convert_exception(exception: Exception) -> ApiError:
             return exception
         case RequestValidationError():
             return convert_validation_problems(exception.errors())
+        # FastAPI wraps a failure to spool an uploaded file in an HTTPException with status 400.
+        case (OSError() as storage_error) | HTTPException(__cause__=OSError() as storage_error):
+            logger.error("Storage unavailable: %s", storage_error)
+            return ApiError(ErrorCode.STORAGE_UNAVAILABLE, f"file system error: {storage_error.strerror}")
+        # The airport lock serialises uploads of one id, unless it is reused for another airport or kind.
+        case IntegrityError(orig=UniqueViolation()):
+            return ApiError(ErrorCode.RECORD_CONFLICT, "an id in the request belongs to another record")
         case HTTPException():
             code = _ERROR_CODES_BY_STATUS.get(exception.status_code, ErrorCode.INVALID_REQUEST)
             return ApiError(code, exception.detail)
@@ -44,6 +60,7 @@ def convert_exception(exception: Exception) -> ApiError:
             logger.warning("Database unavailable: %s", cause)
             return ApiError(ErrorCode.DATABASE_UNAVAILABLE, f"database error {type(cause).__name__}")
         case _:
+            logger.error("Unhandled exception: %r", exception)
             return ApiError(ErrorCode.INTERNAL_ERROR, "unhandled exception; see the server log")
 
 

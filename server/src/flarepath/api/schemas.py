@@ -58,6 +58,7 @@ Timestamp = Annotated[
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
 ShortText = Annotated[str, Field(max_length=MAX_SHORT_TEXT_LENGTH), AfterValidator(_check_text)]
+TrimmedText = Annotated[ShortText, AfterValidator(str.strip)]
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), AfterValidator(_check_text)]
 FiniteNumber = Annotated[float, Field(strict=True, allow_inf_nan=False)]
 

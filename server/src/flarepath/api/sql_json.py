@@ -6,6 +6,7 @@ import orjson
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, Text, TypeDecorator, cast, func, select
 from sqlalchemy.engine import Dialect
+from sqlalchemy.orm import InstrumentedAttribute
 
 from flarepath.database import Base
 
@@ -36,6 +37,13 @@ def build_json_object(
     ]
     row = select(*columns).correlate_except(None).subquery()
     return select(func.row_to_json(row.table_valued())).scalar_subquery()
+
+
+def select_related(
+    value: SQLColumnExpression[Any], key: InstrumentedAttribute[Any], outer_key: SQLColumnExpression[Any]
+) -> ColumnElement[Any]:
+    """Select `value` from the table of `key`, where `key` equals the enclosing statement's `outer_key`."""
+    return select(value).where(key == outer_key).correlate_except(key.class_).scalar_subquery()
 
 
 def cast_to_fragment(json_expression: ColumnElement[Any]) -> ColumnElement[orjson.Fragment]:

@@ -15,8 +15,12 @@ _LABELS_BY_FIELD: dict[str | int, str] = {
     "boltsChecked": "number of bolts",
     "code": "code",
     "createdAt": "device's date",
+    "description": "description",
     "email": "e-mail address",
+    "newSerial": "new serial number",
     "note": "note",
+    "photoKeys": "number of photos",
+    "search": "search text",
     "torqueNm": "torque",
 }
 

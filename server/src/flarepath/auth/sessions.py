@@ -59,6 +59,11 @@ def authenticate_token(session: Session, *, token: str, secret_key: SecretStr) -
     return AuthenticatedUser(*row)
 
 
+def require_supervisor(user: AuthenticatedUser) -> None:
+    if not user.is_supervisor:
+        raise ApiError(ErrorCode.SUPERVISOR_REQUIRED, f"userId={user.id} has isSupervisor=false")
+
+
 def revoke_session(session: Session, *, auth_session_id: UUID) -> None:
     session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
 

@@ -38,6 +38,7 @@ class ChangeFeed:
         airport_id: InstrumentedAttribute[UUID],
         updated_at: InstrumentedAttribute[datetime],
         item_json: ColumnElement[Any],
+        first_page_condition: ColumnElement[bool] | None = None,
     ) -> None:
         changes = (
             select(updated_at)
@@ -48,12 +49,16 @@ class ChangeFeed:
         self._select_page = changes.add_columns(cast_to_fragment(item_json)).fetch(
             bindparam("limit", type_=Integer), with_ties=True
         )
+        self._select_first_page = self._select_page
+        if first_page_condition is not None:
+            self._select_first_page = self._select_page.where(first_page_condition)
 
     def read_page(self, session: Session, *, airport: Airport, query: FeedQuery) -> dict[str, object]:
         """Return the body of a `ChangePage`."""
         connection = session.connection()
         parameters = {"airport_id": airport.id, "since": query.since or EARLIEST_TIMESTAMP}
-        rows = connection.execute(self._select_page, {**parameters, "limit": query.limit}).all()
+        statement = self._select_page if query.since else self._select_first_page
+        rows = connection.execute(statement, {**parameters, "limit": query.limit}).all()
         cursor = rows[-1].updated_at if rows else query.since
         has_more = len(rows) >= query.limit and (
             connection.scalar(self._select_next_change, {**parameters, "since": cursor}) is not None

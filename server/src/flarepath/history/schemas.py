@@ -1,20 +1,54 @@
-from typing import Literal
+from enum import StrEnum, auto
 from uuid import UUID
 
+from pydantic import Field
+
 from flarepath.actions.schemas import Action
-from flarepath.api.schemas import ApiModel, Page, Timestamp
+from flarepath.api.schemas import ApiModel, Page, ShortText, Timestamp, TrimmedText
+from flarepath.exemptions.schemas import TorqueExemption
+from flarepath.faults.schemas import FaultEventRecord
+from flarepath.inspections.schemas import Inspection
+
+
+class HistoryKind(StrEnum):
+    ACTION = auto()
+    FAULT_EVENT = auto()
+    INSPECTION = auto()
+    TORQUE_EXEMPTION = auto()
+
+
+class HistoryCategory(StrEnum):
+    FAULTS = auto()
+    TORQUES = auto()
+    INSPECTIONS = auto()
+
+
+class AirportHistoryQuery(ApiModel):
+    start: Timestamp | None = Field(default=None, alias="from", description="Inclusive.")
+    end: Timestamp | None = Field(default=None, alias="to", description="Exclusive.")
+    category: HistoryCategory | None = None
+    circuit_id: ShortText | None = None
+    user_id: UUID | None = None
+    search: TrimmedText | None = Field(
+        default=None, description="Part of a light's code or circuit, a note, or a fault's description."
+    )
+    cursor: ShortText | None = None
 
 
 class HistoryItem(ApiModel):
     id: UUID
-    kind: Literal["action"]
+    kind: HistoryKind
     occurred_at: Timestamp
     light_id: UUID
     light_code: str
     user_id: UUID
     user_name: str
-    record: Action
+    record: Action | FaultEventRecord | Inspection | TorqueExemption
 
 
 class HistoryPage(Page[HistoryItem]):
     pass
+
+
+class AirportHistoryPage(HistoryPage):
+    total_count: int = Field(description="The number of matching items on all pages.")

@@ -6,23 +6,17 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    Update,
-    bindparam,
-    case,
-    func,
-    select,
-    true,
-    update,
-)
+from sqlalchemy import ColumnElement, Select, Update, bindparam, case, func, select, true, update
 from sqlalchemy.orm import Session
 from sqlalchemy.sql.selectable import LateralFromClause
 
-from flarepath.actions.models import Action
+from flarepath.actions.models import TORQUE_ACTION_TYPES, Action, ActionType
 from flarepath.database import match_any_id
-from flarepath.lights.models import Light, TorqueWarning
+from flarepath.exemptions.models import TorqueExemption
+from flarepath.faults.models import FaultProgress, FaultStatus
+from flarepath.inspections.models import Inspection
+from flarepath.lights.models import FaultState, Light, TorqueWarning
+from flarepath.records.models import LightRecord
 
 
 def derive_light_states(session: Session, *, light_ids: Iterable[UUID], changed_at: datetime) -> None:
@@ -47,40 +41,52 @@ def _build_update() -> Update:
 
 
 def _select_states() -> Select[*tuple[Any, ...]]:
-    supersedes_register_torque = Action.torque_nm.is_not(None) & (
+    supersedes_register_torque = Action.type.in_(TORQUE_ACTION_TYPES) & (
         Light.register_last_torque_at.is_(None) | (Action.occurred_at >= Light.register_last_torque_at)
     )
-    attempt = _select_latest_action(supersedes_register_torque)
-    torque = _select_latest_action(supersedes_register_torque & Action.complete)
-    return (
-        select(
-            Light.id,
-            func.coalesce(torque.c.occurred_at, Light.register_last_torque_at).label("last_torque_at"),
-            func.coalesce(torque.c.torque_nm, Light.register_last_torque_nm).label("last_torque_nm"),
-            func.coalesce(attempt.c.occurred_at, Light.register_last_torque_at).label(
-                "last_torque_attempt_at"
-            ),
-            case(
-                (~attempt.c.complete, TorqueWarning.OUT_OF_RANGE.value),
-                (attempt.c.bolts_checked < Light.bolt_count, TorqueWarning.BOLTS_UNCHECKED.value),
-            ).label("torque_warning"),
-            Light.register_serial.label("serial"),
-            Light.register_torque_never.label("torque_never"),
-            Light.register_last_inspected_at.label("last_inspected_at"),
-            Light.register_last_intensity_cd.label("last_intensity_cd"),
-            Light.register_photometric_date.label("photometric_date"),
-        )
-        .select_from(Light)
-        .outerjoin(attempt, true())
-        .outerjoin(torque, true())
-    )
+    attempt = _select_latest_record(Action, supersedes_register_torque)
+    torque = _select_latest_record(Action, supersedes_register_torque & Action.complete)
+    replacement = _select_latest_record(Action, Action.type == ActionType.REPLACE)
+    inspection = _select_latest_record(Inspection)
+    exemption = _select_latest_record(TorqueExemption)
+    attempted_at = func.coalesce(attempt.c.occurred_at, Light.register_last_torque_at)
+    statement = select(
+        Light.id,
+        func.coalesce(torque.c.occurred_at, Light.register_last_torque_at).label("last_torque_at"),
+        func.coalesce(torque.c.torque_nm, Light.register_last_torque_nm).label("last_torque_nm"),
+        attempted_at.label("last_torque_attempt_at"),
+        case(
+            (attempted_at < replacement.c.occurred_at, TorqueWarning.UNIT_REPLACED.value),
+            (~attempt.c.complete, TorqueWarning.OUT_OF_RANGE.value),
+            (attempt.c.bolts_checked < Light.bolt_count, TorqueWarning.BOLTS_UNCHECKED.value),
+        ).label("torque_warning"),
+        func.coalesce(exemption.c.torque_never, Light.register_torque_never).label("torque_never"),
+        func.coalesce(replacement.c.new_serial, Light.register_serial).label("serial"),
+        replacement.c.occurred_at.label("last_replaced_at"),
+        func.greatest(inspection.c.occurred_at, Light.register_last_inspected_at).label("last_inspected_at"),
+        _select_fault_state().label("fault_state"),
+        Light.register_last_intensity_cd.label("last_intensity_cd"),
+        Light.register_photometric_date.label("photometric_date"),
+    ).select_from(Light)
+    for latest_record in (attempt, torque, replacement, inspection, exemption):
+        statement = statement.outerjoin(latest_record, true())
+    return statement
 
 
-def _select_latest_action(condition: ColumnElement[bool]) -> LateralFromClause:
+def _select_latest_record(model: type[LightRecord], *conditions: ColumnElement[bool]) -> LateralFromClause:
     return (
-        select(Action)
-        .where(Action.light_id == Light.id, condition)
-        .order_by(Action.occurred_at.desc(), Action.sequence_number.desc())
+        select(model)
+        .where(model.light_id == Light.id, *conditions)
+        .order_by(model.occurred_at.desc(), model.sequence_number.desc())
         .limit(1)
         .lateral()
     )
+
+
+def _select_fault_state() -> ColumnElement[str]:
+    worst_state = case(
+        (func.bool_or(FaultProgress.status == FaultStatus.OPEN), FaultState.OPEN.value),
+        (func.bool_or(FaultProgress.status == FaultStatus.IN_PROGRESS), FaultState.IN_PROGRESS.value),
+        else_=FaultState.NONE.value,
+    )
+    return select(worst_state).where(FaultProgress.light_id == Light.id).scalar_subquery()

@@ -1,11 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Sequence
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import BigInteger, ForeignKey, Index, Sequence
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from flarepath.airports.models import Airport
 from flarepath.database import Base
+from flarepath.lights.models import Light
 from flarepath.organizations.models import User
 
 RECORD_SEQUENCE = Sequence("record_sequence", metadata=Base.metadata)
@@ -28,3 +29,18 @@ class Record(Base):
     is_future_dated: Mapped[bool]
     # Insertion order across all record tables.
     sequence_number: Mapped[int] = mapped_column(BigInteger, server_default=RECORD_SEQUENCE.next_value())
+
+
+class LightRecord(Record):
+    """A record about one light, indexed for the light's history and the airport's."""
+
+    __abstract__ = True
+
+    light_id: Mapped[UUID] = mapped_column(ForeignKey(Light.id))
+
+    @declared_attr.directive
+    @classmethod
+    def __table_args__(cls) -> tuple[Index, ...]:
+        return tuple(
+            Index(None, owner, "occurred_at", "sequence_number") for owner in ("light_id", "airport_id")
+        )

@@ -2,10 +2,10 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field, model_validator
 
-from flarepath.api.schemas import ApiModel, Timestamp
+from flarepath.api.schemas import ApiModel, Error, Timestamp
 
 # A device's copy of a record has these fields, but the server never takes them from a request.
-IGNORED_FIELDS = {"userId", "complete", "syncState"}
+IGNORED_FIELDS = {"userId", "reportedBy", "complete", "status", "syncState"}
 
 
 class RecordReference(ApiModel):
@@ -30,6 +30,10 @@ class RecordRequest(RecordReference):
         }
 
 
+class LightRecordRequest(RecordRequest):
+    light_id: UUID
+
+
 class StoredRecord(ApiModel):
     id: UUID
     user_id: UUID
@@ -38,3 +42,13 @@ class StoredRecord(ApiModel):
     received_at: Timestamp
     occurred_at: Timestamp = Field(description="`createdAt`, corrected if it was in the future.")
     is_future_dated: bool
+
+
+class RecordError(Error):
+    record: dict[str, object] | None = Field(
+        default=None,
+        description="With `record_conflict`, the reply for the stored version, for its author only.",
+    )
+    status: str | None = Field(
+        default=None, description="With `invalid_transition`, the fault's current status."
+    )

@@ -1,4 +1,4 @@
-"""The write path that all record kinds share. Its statement count is independent of the batch size."""
+"""The write path that all record kinds share."""
 
 from abc import ABC, abstractmethod
 from collections.abc import Iterable, Mapping, Sequence
@@ -32,8 +32,8 @@ class RecordWriter(ABC, Generic[RequestT]):
 
     model: type[Record]
     request_schema: type[RequestT]
-    # Selects the id and the reply body of each row of `model`.
-    select_replies: Select[UUID, Fragment]
+    # Selects the id and the reply body of each record in the parameter `record_ids`.
+    reply_statement: Select[UUID, Fragment]
 
     def __init__(self, session: Session, upload: Upload) -> None:
         self.session = session
@@ -109,12 +109,9 @@ class RecordWriter(ABC, Generic[RequestT]):
 
     def _find_conflict(self, stored_row: RecordRow, request: RequestT | ApiError) -> ApiError | None:
         is_author = stored_row["user_id"] == self.upload.user.id
-        is_identical = not isinstance(request, ApiError) and all(
-            stored_row[name] == value for name, value in request.model_dump().items()
-        )
-        return (
-            None if is_author and is_identical else RecordConflictError(stored_row["id"], is_author=is_author)
-        )
+        if is_author and not isinstance(request, ApiError) and _has_same_content(stored_row, request):
+            return None
+        return RecordConflictError(stored_row["id"], is_author=is_author)
 
     def _build_row(self, request: RequestT) -> RecordRow:
         return {
@@ -128,12 +125,16 @@ class RecordWriter(ABC, Generic[RequestT]):
 
     def _attach_replies(self, results: Sequence[RecordResult]) -> None:
         record_ids = [result.id for result in results if result.id]
-        rows = self.session.connection().execute(
-            self.select_replies.where(match_any_id(self.model.id, record_ids))
-        )
+        rows = self.session.connection().execute(self.reply_statement, {"record_ids": record_ids})
         replies_by_id: dict[UUID | None, Fragment] = dict(rows.all())
         for result in results:
             result.reply = replies_by_id[result.id]
+
+
+def _has_same_content(stored_row: RecordRow, request: RecordRequest) -> bool:
+    # An omitted `created_at` defaults to the current time, which differs between attempts.
+    fields = request.model_dump(exclude={"created_at"} - request.model_fields_set)
+    return all(stored_row[name] == value for name, value in fields.items())
 
 
 def _parse_record_id(item: object) -> UUID | None:

@@ -1,0 +1,49 @@
+"""Photo files under the media directory. A file is either absent or whole, and never changes."""
+
+import os
+from pathlib import Path
+from uuid import UUID, uuid4
+
+import aiofiles
+import aiofiles.os
+from fastapi.concurrency import run_in_threadpool
+
+from flarepath.errors import ApiError, ErrorCode
+
+
+def get_photo_path(media_directory: Path, *, key: UUID) -> Path:
+    return media_directory / "photos" / key.hex[:2] / f"{key}.jpg"
+
+
+async def store_photo(media_directory: Path, *, key: UUID, content: bytes) -> None:
+    """Return once `content` is durable. Raise `photo_conflict` if `key` already has other content."""
+    path = get_photo_path(media_directory, key=key)
+    try:
+        await _create_file(path, content)
+    except FileExistsError:
+        async with aiofiles.open(path, "rb") as stored_file:
+            if await stored_file.read() != content:
+                raise ApiError(ErrorCode.PHOTO_CONFLICT, f"key={key} is stored with other content") from None
+    await run_in_threadpool(_sync_directory, path.parent)
+
+
+async def _create_file(path: Path, content: bytes) -> None:
+    await aiofiles.os.makedirs(path.parent, exist_ok=True)
+    temporary_path = path.with_name(f"{uuid4()}.partial")
+    try:
+        async with aiofiles.open(temporary_path, "wb") as file:
+            await file.write(content)
+            await file.flush()
+            await run_in_threadpool(os.fsync, file.fileno())
+        # Unlike a rename, a link fails if the target exists.
+        await aiofiles.os.link(temporary_path, path)
+    finally:
+        await run_in_threadpool(temporary_path.unlink, missing_ok=True)
+
+
+def _sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
