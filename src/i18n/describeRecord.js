@@ -49,7 +49,7 @@ function describeInspection({ t }, { items }) {
 }
 
 function describeFaultEvent({ t }, { type, status, category, severity, description, note }) {
-  const { icon, tone } = getFaultStatusPill(t, status);
+  const { icon, tone, label } = getFaultStatusPill(t, status);
   const isReport = type === 'reported';
   return {
     icon,
@@ -60,6 +60,7 @@ function describeFaultEvent({ t }, { type, status, category, severity, descripti
       isReport && describeFaultSeverity(t, severity),
     ),
     note: isReport ? description : note,
+    outcome: label,
   };
 }
 

@@ -15,7 +15,7 @@ function createStyles({ colors, radius, spacing }) {
   };
 }
 
-export function SectionHeading({ icon, title, style }) {
+export function SectionHeading({ icon, title, caption, style }) {
   const styles = useStyles(createStyles);
   return (
     <Row style={[styles.band, style]}>
@@ -23,6 +23,11 @@ export function SectionHeading({ icon, title, style }) {
       <Text role="heading" weight="bold" color="onBrand" style={styles.title}>
         {title}
       </Text>
+      {caption && (
+        <Text variant="label" color="onBrand">
+          {caption}
+        </Text>
+      )}
     </Row>
   );
 }

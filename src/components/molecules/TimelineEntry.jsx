@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Icon } from '@components/atoms/Icon';
+import { Touchable } from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
 import { tones } from '@themes/colors';
 
@@ -12,13 +13,18 @@ function createStyles({ colors, radius, spacing }) {
     gutter: { alignItems: 'center' },
     dot: { padding: 7, borderRadius: radius.full },
     rail: { flex: 1, width: 2, backgroundColor: colors.divider },
-    content: { flex: 1, gap: 2, paddingTop: spacing.xxs, paddingBottom: spacing.md },
+    content: { flex: 1, paddingTop: spacing.xxs, paddingBottom: spacing.md },
+    lines: { gap: 2 },
   };
 }
 
-/** One dot on a timeline's rail. `children` are the lines under the title; `isLast` ends the rail. */
-export function TimelineEntry({ icon, tone, title, pill, caption, isLast, children }) {
+/**
+ * One dot on a timeline's rail, which `isLast` ends. `children` are the lines under the title, and `onPress`
+ * makes those a button. `footer` lies outside that button, so it can hold controls of its own.
+ */
+export function TimelineEntry({ icon, tone, title, pill, caption, isLast, onPress, footer, children }) {
   const styles = useStyles(createStyles);
+  const Lines = onPress ? Touchable : View;
   return (
     <View style={styles.entry}>
       <View style={styles.gutter}>
@@ -28,8 +34,11 @@ export function TimelineEntry({ icon, tone, title, pill, caption, isLast, childr
         {!isLast && <View style={styles.rail} />}
       </View>
       <View style={styles.content}>
-        <TitleRow title={title} pill={pill} caption={caption} />
-        {children}
+        <Lines onPress={onPress} style={styles.lines}>
+          <TitleRow title={title} pill={pill} caption={caption} />
+          {children}
+        </Lines>
+        {footer}
       </View>
     </View>
   );

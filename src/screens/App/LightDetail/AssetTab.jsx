@@ -5,6 +5,8 @@ import { ScrollContent } from '@components/molecules/ScrollContent';
 import { useFormat } from '@hooks/useFormat';
 import { getFaultStatePill } from '@i18n/describeLight';
 
+import { UnresolvedFaults } from './UnresolvedFaults';
+
 export function AssetTab({ light }) {
   const { t } = useTranslation('lightDetail');
   const { formatDate } = useFormat();
@@ -22,6 +24,16 @@ export function AssetTab({ light }) {
       label: t('asset.installDate'),
       value: light.installDate && formatDate(light.installDate),
     },
+    {
+      icon: 'swap-horizontal',
+      label: t('asset.lastReplaced'),
+      value: light.lastReplacedAt && formatDate(light.lastReplacedAt),
+    },
+    {
+      icon: 'clipboard-check-outline',
+      label: t('asset.lastInspected'),
+      value: light.lastInspectedAt && formatDate(light.lastInspectedAt),
+    },
   ];
   const positionRows = [
     {
@@ -35,6 +47,7 @@ export function AssetTab({ light }) {
   ];
   return (
     <ScrollContent>
+      <UnresolvedFaults light={light} />
       <DetailSection icon="information-outline" title={t('asset.title')} rows={assetRows} />
       <DetailSection icon="map-marker-outline" title={t('asset.position')} rows={positionRows} />
     </ScrollContent>

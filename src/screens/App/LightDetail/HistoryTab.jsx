@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,7 @@ import { ErrorState } from '@components/molecules/ErrorState';
 import { LoadingState } from '@components/molecules/LoadingState';
 import { Notice } from '@components/molecules/Notice';
 import { HistoryEntry } from '@components/organisms/HistoryEntry';
+import { hasRecordEditor, openRecordEditor } from '@screens/App/Records/openRecordEditor';
 import { spacing } from '@themes/tokens';
 
 const styles = StyleSheet.create({ content: { padding: spacing.md } });
@@ -23,13 +25,35 @@ function HistoryStatus({ history }) {
   return <EmptyState icon="history" title={t('emptyTitle')} message={t('emptyMessage')} />;
 }
 
-export function HistoryTab({ history }) {
+function LightHistoryEntry({ airportId, entry, isLast }) {
+  const { t } = useTranslation('lightDetail');
+  const navigation = useNavigation();
+  const openFault = () => navigation.navigate('FaultDetail', { airportId, faultId: entry.record.faultId });
+  const editAction = {
+    icon: 'pencil-outline',
+    label: t('history.edit'),
+    onPress: () => openRecordEditor(navigation, { ...entry, airportId }),
+  };
+  return (
+    <HistoryEntry
+      airportId={airportId}
+      entry={entry}
+      isLast={isLast}
+      action={entry.isEditable && hasRecordEditor(entry) ? editAction : undefined}
+      onPress={entry.kind === 'fault_event' && entry.syncState !== 'failed' ? openFault : undefined}
+    />
+  );
+}
+
+export function HistoryTab({ light, history }) {
   const { entries, hasMore, loadMore } = history;
   return (
     <FlashList
       data={entries}
       keyExtractor={(entry) => `${entry.kind}:${entry.id}`}
-      renderItem={({ item, index }) => <HistoryEntry entry={item} isLast={index === entries.length - 1} />}
+      renderItem={({ item, index }) => (
+        <LightHistoryEntry airportId={light.airportId} entry={item} isLast={index === entries.length - 1} />
+      )}
       onEndReached={hasMore ? loadMore : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={<HistoryStatus history={history} />}

@@ -5,6 +5,7 @@ import { TabBar } from '@components/organisms/TabBar';
 import { useLight } from '@hooks/useLight';
 import { useLightHistory } from '@hooks/useLightHistory';
 import { describeLight } from '@i18n/describeLight';
+import { showLightOnMap } from '@navigation/routes';
 import { Screen } from '@screens/Screen';
 
 import { AssetTab } from './AssetTab';
@@ -45,12 +46,19 @@ function LightTabs({ light }) {
   );
 }
 
-export function LightDetailScreen({ route }) {
+export function LightDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const light = useLight(route.params.airportId, route.params.lightId);
+  const { airportId, lightId } = route.params;
+  const light = useLight(airportId, lightId);
   if (!light) return <MissingLightScreen />;
+
+  const mapAction = {
+    icon: 'map-marker-outline',
+    label: t('lightDetail:showOnMap'),
+    onPress: () => showLightOnMap(navigation, { airportId, lightId }),
+  };
   return (
-    <Screen title={light.code} subtitle={describeLight(t, light)} isScrollable={false}>
+    <Screen title={light.code} subtitle={describeLight(t, light)} actions={[mapAction]} isScrollable={false}>
       <LightTabs light={light} />
     </Screen>
   );

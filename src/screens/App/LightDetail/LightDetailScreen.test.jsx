@@ -13,7 +13,7 @@ async function renderTab(tabName, lightOverrides = {}) {
 
 async function saveTorque(value, buttonName = 'Save action') {
   await pressButton('Action');
-  await fireEvent.changeText(screen.getByLabelText('Torque value'), value);
+  await fireEvent.changeText(await screen.findByLabelText('Torque value'), value);
   await pressButton(buttonName);
 }
 
@@ -26,6 +26,29 @@ describe('the Asset tab', () => {
   it('shows "Not recorded" for a missing value', async () => {
     await renderTab('Asset', { manufacturer: null });
     expect(screen.getByLabelText('Manufacturer: Not recorded')).toBeOnTheScreen();
+  });
+});
+
+describe('a light with an open fault', () => {
+  async function renderFaultyLight() {
+    const scenario = createScenario({ lights: 1 });
+    const fault = { lightId: scenario.lights[0].id, category: 'dim', description: 'Half as bright' };
+    scenario.server.addFault(scenario.user, fault);
+    await renderLightDetail(scenario);
+  }
+
+  it('opens the fault from the Asset tab', async () => {
+    await renderFaultyLight();
+    await selectTab('Asset');
+    await fireEvent.press(screen.getByText('Dim'));
+    expect(await screen.findByText('Half as bright')).toBeOnTheScreen();
+  });
+
+  it('opens the fault from the History tab', async () => {
+    await renderFaultyLight();
+    await selectTab('History');
+    await fireEvent.press(await screen.findByText('Fault reported'));
+    expect(await screen.findByText('Half as bright')).toBeOnTheScreen();
   });
 });
 
@@ -71,6 +94,16 @@ describe('the History tab', () => {
   it('has an empty state', async () => {
     await renderTab('History');
     expect(await screen.findByText('Nothing recorded yet')).toBeOnTheScreen();
+  });
+
+  it('opens a queued record for editing', async () => {
+    const { adapters } = await renderTab('History');
+    adapters.transport.setOffline(true);
+    await saveTorque('41');
+
+    await pressButton('Edit');
+
+    expect(await screen.findByLabelText('Torque value')).toHaveDisplayValue('41');
   });
 
   it('lists a queued record as pending', async () => {

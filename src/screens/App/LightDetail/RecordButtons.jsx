@@ -5,6 +5,12 @@ import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { useStyles } from '@hooks/useStyles';
 
+const BUTTONS = [
+  { routeName: 'InspectionForm', labelKey: 'inspect', icon: 'clipboard-check-outline', variant: 'outline' },
+  { routeName: 'FaultForm', labelKey: 'reportFault', icon: 'alert-outline', variant: 'outline' },
+  { routeName: 'ActionForm', labelKey: 'action', icon: 'wrench', variant: 'primary' },
+];
+
 function createStyles({ colors, spacing }) {
   return {
     bar: {
@@ -23,16 +29,18 @@ export function RecordButtons({ light }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation('lightDetail');
   const navigation = useNavigation();
-  const openForm = (routeName) =>
-    navigation.navigate(routeName, { airportId: light.airportId, lightId: light.id });
   return (
     <View style={styles.bar}>
-      <Button
-        icon="wrench"
-        label={t('action')}
-        onPress={() => openForm('ActionForm')}
-        style={styles.button}
-      />
+      {BUTTONS.map(({ routeName, labelKey, ...appearance }) => (
+        <Button
+          key={routeName}
+          size="stacked"
+          label={t(labelKey)}
+          onPress={() => navigation.navigate(routeName, { airportId: light.airportId, lightId: light.id })}
+          style={styles.button}
+          {...appearance}
+        />
+      ))}
     </View>
   );
 }

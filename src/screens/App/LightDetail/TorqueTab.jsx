@@ -9,6 +9,7 @@ import { useFormat } from '@hooks/useFormat';
 import { useTorqueSince } from '@hooks/useTorqueSince';
 
 import { LastTorqueCard } from './LastTorqueCard';
+import { TorqueExemptionButton } from './TorqueExemptionButton';
 
 const MAX_OTHER_TORQUE_COUNT = 5;
 
@@ -87,6 +88,7 @@ export function TorqueTab({ light, history }) {
       <LastTorqueCard light={light} />
       <TorqueSection light={light} lastTorqueEntry={lastTorqueEntry} />
       {otherEntries.length > 0 && <OtherTorquesSection entries={otherEntries} />}
+      <TorqueExemptionButton light={light} />
     </ScrollContent>
   );
 }
