@@ -2,7 +2,10 @@ const { version } = require('./package.json');
 
 const APPLICATION_ID = process.env.FLAREPATH_APPLICATION_ID ?? 'app.flarepath';
 const BRAND_COLOR = '#003F75';
-const CAMERA_PERMISSION_TEXT = 'Flarepath uses the camera to read your airport’s QR code.';
+const CAMERA_PERMISSION_TEXT =
+  'Flarepath uses the camera to scan airport codes and serial numbers, and to photograph lights.';
+const PHOTOS_PERMISSION_TEXT =
+  'Flarepath attaches the photos that you choose to inspections and fault reports.';
 
 // Declared by Expo's template or by a library, for features that the app does not use.
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -13,7 +16,6 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
-  'WRITE_EXTERNAL_STORAGE',
 ];
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -54,7 +56,11 @@ module.exports = {
     ],
     [
       'expo-image-picker',
-      { cameraPermission: CAMERA_PERMISSION_TEXT, photosPermission: false, microphonePermission: false },
+      {
+        cameraPermission: CAMERA_PERMISSION_TEXT,
+        photosPermission: PHOTOS_PERMISSION_TEXT,
+        microphonePermission: false,
+      },
     ],
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],
@@ -63,5 +69,6 @@ module.exports = {
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
     ],
     './plugins/withAsyncStorageSize',
+    './plugins/withLegacyCameraStorage',
   ],
 };

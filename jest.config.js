@@ -18,11 +18,18 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify',
 ];
 
+// Tests of components and adapters run on both platforms; the others do not depend on one.
+const TEST_PATTERNS = {
+  ios: ['**/*.test.{js,jsx}'],
+  android: ['**/*.test.jsx', '**/src/adapters/**/*.test.js'],
+};
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch: TEST_PATTERNS[platform],
     moduleNameMapper,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],

@@ -10,7 +10,7 @@ const { databaseSizeMegabytes } = require('../plugins/asyncStorage.json');
 const { createExpoEnvironment } = require('./stack/expoEnvironment');
 
 const PLATFORMS = ['ios', 'android'];
-const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE'];
+const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'];
 // expo-dev-client adds the local network text, and a build phase that removes it from a release.
 const EXPECTED_IOS_USAGE_DESCRIPTIONS = ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription'];
 const DEV_SOURCE_PATTERN = /^\/?dev\/|node_modules\/(react-native-web|maplibre-gl|idb-keyval)\//;

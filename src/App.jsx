@@ -7,11 +7,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@components/organisms/ToastHost';
 import { AdaptersContext } from '@context/AdaptersContext';
+import { ConfigContext } from '@context/ConfigContext';
 import { RuntimeContext } from '@context/RuntimeContext';
 import { useTheme } from '@context/ThemeContext';
 import { PreferredThemeProvider } from '@context/PreferredThemeProvider';
 import { createI18n } from '@i18n/createI18n';
 import { RootStack } from '@navigation/RootStack';
+import { ErrorBoundary } from '@screens/ErrorBoundary';
 
 import { createRuntime } from './createRuntime';
 
@@ -49,7 +51,12 @@ export function App({ adapters, config }) {
             <SafeAreaProvider>
               <PreferredThemeProvider>
                 <StatusBar style="light" />
-                <Navigation />
+                {/* The runtime is outside the boundary, so uploads continue after a crash. */}
+                <ErrorBoundary>
+                  <ConfigContext value={config}>
+                    <Navigation />
+                  </ConfigContext>
+                </ErrorBoundary>
                 <ToastHost />
               </PreferredThemeProvider>
             </SafeAreaProvider>

@@ -35,6 +35,11 @@ export function createFakeCamera({ showPermissionPrompt = async () => 'granted',
   return {
     useCameraPermission,
     CodeScanner,
+    /** Prompts unless the permission is granted already, and resolves with whether it is. */
+    async requestAccess() {
+      if (permissionStore.getState().status !== 'granted') await requestPermission();
+      return permissionStore.getState().status === 'granted';
+    },
     /** Changes the permission as the system settings would. */
     setPermission,
     /** Delivers a text to the mounted scanner, if there is one. */

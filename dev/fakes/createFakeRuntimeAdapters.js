@@ -4,7 +4,16 @@ import { createFakeClock } from './createFakeClock';
 import { createFakeEventSource } from './createFakeEventSource';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
+import { createFakePhotoPicker } from './createFakePhotoPicker';
 import { createFakeSecureStorage } from './createFakeSecureStorage';
+
+function createFakeShareTextFile() {
+  async function shareTextFile(file) {
+    shareTextFile.sharedFiles.push(file);
+  }
+  shareTextFile.sharedFiles = [];
+  return shareTextFile;
+}
 
 /**
  * The adapters that `createRuntime` needs. Nothing here imports React Native, so it loads in plain Node.
@@ -17,6 +26,8 @@ export function createFakeRuntimeAdapters({ server }) {
     keyValueStorage: createFakeKeyValueStorage(),
     secureStorage: createFakeSecureStorage(),
     files: createFakeFiles(),
+    photoPicker: createFakePhotoPicker(),
+    shareTextFile: createFakeShareTextFile(),
     connectivity: createFakeEventSource(),
     foreground: createFakeEventSource(),
     transport: server.createTransport(),

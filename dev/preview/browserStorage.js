@@ -1,7 +1,5 @@
 import { createStore, del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
-import { isWithinPath } from '../fakes/isWithinPath';
-
 /** AsyncStorage's interface over IndexedDB: localStorage is too small for a large airport. */
 export function createBrowserKeyValueStorage(databaseName) {
   const store = createStore(databaseName, 'entries');
@@ -25,19 +23,5 @@ export function createBrowserSecureStorage(databaseName) {
     getItem: async (key) => (await get(key, store)) ?? null,
     setItem: (key, value) => set(key, value, store),
     removeItem: (key) => del(key, store),
-  };
-}
-
-/** The documents directory as an IndexedDB database keyed by path. */
-export function createBrowserFiles(databaseName) {
-  const store = createStore(databaseName, 'entries');
-
-  return {
-    readText: async (path) => (await get(path, store)) ?? null,
-    writeText: (path, text) => set(path, text, store),
-    async deletePath(path) {
-      const deletedPaths = (await keys(store)).filter((filePath) => isWithinPath(filePath, path));
-      await delMany(deletedPaths, store);
-    },
   };
 }

@@ -1,11 +1,9 @@
 import { networkTransport } from '@adapters/networkTransport';
 
 import { createFakeCamera } from '../fakes/createFakeCamera';
-import {
-  createBrowserFiles,
-  createBrowserKeyValueStorage,
-  createBrowserSecureStorage,
-} from './browserStorage';
+import { createBrowserKeyValueStorage, createBrowserSecureStorage } from './browserStorage';
+import { createBrowserFiles } from './createBrowserFiles';
+import { createPreviewPhotoPicker } from './createPreviewPhotoPicker';
 import { previewMap } from './map/previewMap';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { PreviewScanner } from './PreviewScanner';
@@ -21,6 +19,11 @@ function createDomEventSource(target, eventNames, shouldNotify = () => true) {
   };
 }
 
+async function downloadTextFile({ fileName, mimeType, text }) {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
+
 export function createBrowserAdapters() {
   const camera = createFakeCamera({
     showPermissionPrompt: () => showPermissionPrompt('the camera'),
@@ -31,6 +34,8 @@ export function createBrowserAdapters() {
     keyValueStorage: createBrowserKeyValueStorage('flarepath-storage'),
     secureStorage: createBrowserSecureStorage('flarepath-keychain'),
     files: createBrowserFiles('flarepath-files'),
+    photoPicker: createPreviewPhotoPicker({ camera }),
+    shareTextFile: downloadTextFile,
     connectivity: createDomEventSource(window, ['online', 'offline']),
     foreground: createDomEventSource(document, ['visibilitychange'], () => !document.hidden),
     transport: networkTransport,

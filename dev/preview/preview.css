@@ -69,3 +69,10 @@
 .scanner > button {
   cursor: pointer;
 }
+
+/* In a browser, navigators hide a covered screen with `display: none`. On a phone it keeps its layout,
+   which virtualised lists and the bottom sheet rely on. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -62,10 +62,14 @@ export async function renderSignedIn(scenario = createScenario()) {
   return scenario;
 }
 
-/** Launches on the Airports screen, with the scenario's airport downloaded. */
-export async function renderWithAirport(scenario = createScenario()) {
+/** Launches on the Airports screen, after downloading the airport and running `prepare(runtime)`. */
+export async function renderWithAirport(scenario = createScenario(), prepare) {
   const payload = parseQrPayload(scenario.server.getQrPayload(scenario.airport.id));
-  await prepareSignedInDevice(scenario, (runtime) => runtime.airports.addAirport(payload));
+  await prepareSignedInDevice(scenario, async (runtime) => {
+    await runtime.airports.addAirport(payload);
+    await runtime.sync.syncNow();
+    await prepare?.(runtime);
+  });
   await renderApp(scenario);
   await screen.findByText(scenario.airport.name);
   return scenario;

@@ -13,8 +13,10 @@ import { nativeFiles } from './nativeFiles';
 import { nativeForeground } from './nativeForeground';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeKeyValueStorage } from './nativeKeyValueStorage';
+import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { networkTransport } from './networkTransport';
+import { shareTextFile } from './shareTextFile';
 
 /** Everything that the app needs from a phone. */
 export function createNativeAdapters() {
@@ -22,6 +24,8 @@ export function createNativeAdapters() {
     keyValueStorage: nativeKeyValueStorage,
     secureStorage: nativeSecureStorage,
     files: nativeFiles,
+    photoPicker: nativePhotoPicker,
+    shareTextFile,
     connectivity: createNativeConnectivity(),
     foreground: nativeForeground,
     transport: networkTransport,

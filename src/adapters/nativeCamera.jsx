@@ -3,7 +3,10 @@ import { useEffect } from 'react';
 
 import { nativeForeground } from './nativeForeground';
 
-const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+const SCANNER_SETTINGS = {
+  qr: { barcodeTypes: ['qr'] },
+  any: { barcodeTypes: ['qr', 'datamatrix', 'code128', 'code39', 'code93'] },
+};
 
 /** @returns {{status: 'loading' | 'undetermined' | 'granted' | 'denied', requestPermission: Function}} */
 function useCameraPermission() {
@@ -14,13 +17,13 @@ function useCameraPermission() {
 }
 
 /** Calls `onScan` repeatedly for as long as a code is in view. */
-function CodeScanner({ onScan, isTorchOn, style }) {
+function CodeScanner({ codeType, onScan, isTorchOn, style }) {
   return (
     <CameraView
       style={style}
       facing="back"
       enableTorch={isTorchOn}
-      barcodeScannerSettings={SCANNER_SETTINGS}
+      barcodeScannerSettings={SCANNER_SETTINGS[codeType]}
       onBarcodeScanned={({ data }) => onScan(data)}
     />
   );

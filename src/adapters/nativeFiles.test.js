@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import { nativeFiles } from './nativeFiles';
 
@@ -39,4 +39,31 @@ test.each(['airports/2/plan.json', 'airports'])('deletes a file through the path
 
 test('ignores the deletion of a missing path', async () => {
   await expect(nativeFiles.deletePath('missing')).resolves.toBeUndefined();
+});
+
+test('moves a picked photo out of the cache directory', async () => {
+  new File(Paths.cache, 'picked.jpg').write(Uint8Array.of(1, 2, 3));
+  await nativeFiles.importFile(new File(Paths.cache, 'picked.jpg').uri, 'imported/a.jpg');
+  expect(await nativeFiles.readBase64('imported/a.jpg')).toBe('AQID');
+  expect(new File(Paths.cache, 'picked.jpg').exists).toBe(false);
+});
+
+test('lists the names in a directory, without temporary files', async () => {
+  await nativeFiles.writeBytes('listed/a.jpg', Uint8Array.of(1));
+  expect(await nativeFiles.listDirectory('listed')).toEqual(['a.jpg']);
+});
+
+test('lists a missing directory as empty', async () => {
+  expect(await nativeFiles.listDirectory('missing')).toEqual([]);
+});
+
+test('an upload body refers to the file by URI', async () => {
+  const append = jest.spyOn(FormData.prototype, 'append');
+  await nativeFiles.writeBytes('photos/a.jpg', Uint8Array.of(1, 2, 3));
+  expect(await nativeFiles.createUploadBody('photos/a.jpg')).toMatchObject({ size: 3 });
+  expect(append).toHaveBeenCalledWith('file', {
+    uri: expect.stringMatching(/^file:.*\/photos\/a\.jpg$/),
+    name: 'a.jpg',
+    type: 'image/jpeg',
+  });
 });

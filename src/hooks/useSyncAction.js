@@ -1,6 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
-import { useRuntime } from '@context/RuntimeContext';
 
 import { useSyncStatus } from './useSyncStatus';
 
@@ -19,10 +18,14 @@ function getIndicatorState({ failedCount, isOffline, lastError, pendingCount }) 
   return pendingCount > 0 ? 'pending' : 'synced';
 }
 
-/** Returns the toolbar action whose cloud icon shows the state of the upload queue. */
+/** Returns the toolbar action whose cloud icon shows the state of the upload queue. It opens Sync Status. */
 export function useSyncAction() {
   const { t } = useTranslation();
-  const { sync } = useRuntime();
+  const navigation = useNavigation();
   const state = getIndicatorState(useSyncStatus());
-  return { icon: INDICATOR_ICONS[state], label: t(`syncIndicator.${state}`), onPress: () => sync.syncNow() };
+  return {
+    icon: INDICATOR_ICONS[state],
+    label: t(`syncIndicator.${state}`),
+    onPress: () => navigation.navigate('StackedSyncStatus'),
+  };
 }

@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@components/atoms/Icon';
 import { Logo } from '@components/atoms/Logo';
 import { Row } from '@components/atoms/Row';
+import { StatusPill } from '@components/atoms/StatusPill';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useSession } from '@hooks/useSession';
 import { useStyles } from '@hooks/useStyles';
+import { useSyncStatus } from '@hooks/useSyncStatus';
 import { BAR_FONT_SCALE_LIMIT } from '@themes/tokens';
 
 import { createStyles } from './DrawerMenu.styles';
@@ -39,23 +41,43 @@ function DrawerHeader() {
   );
 }
 
-function DrawerItem({ icon, label, isActive, onPress }) {
+function DrawerItem({ icon, label, badge, hint, isActive, onPress }) {
   const styles = useStyles(createStyles);
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.item, isActive && styles.activeItem]}>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={[styles.item, isActive && styles.activeItem]}
+    >
       <Icon name={icon} color={isActive ? 'onPrimary' : 'primary'} />
       <Text variant="subtitle" weight="medium" color={isActive ? 'onPrimary' : 'text'} style={styles.label}>
         {label}
       </Text>
+      {badge && <StatusPill {...badge} />}
     </Touchable>
   );
 }
 
+function useDrawerItems() {
+  const { t } = useTranslation('navigation');
+  const { pendingCount, failedCount } = useSyncStatus();
+  const unsentCount = pendingCount + failedCount;
+  const unsentIndicator = unsentCount > 0 && {
+    badge: { tone: failedCount > 0 ? 'danger' : 'warning', label: String(unsentCount) },
+    hint: t('unsent', { count: unsentCount }),
+  };
+  return [
+    { routeName: 'Airports', icon: 'airport', label: t('airports') },
+    { routeName: 'SyncStatus', icon: 'sync', label: t('syncStatus'), ...unsentIndicator },
+    { routeName: 'Settings', icon: 'cog-outline', label: t('settings') },
+  ];
+}
+
 export function DrawerMenu({ state, navigation }) {
   const styles = useStyles(createStyles);
-  const { t } = useTranslation('navigation');
   const insets = useSafeAreaInsets();
-  const items = [{ routeName: 'Airports', icon: 'airport', label: t('airports') }];
+  const items = useDrawerItems();
   return (
     <>
       <View style={[styles.statusBarBackground, { height: insets.top }]} />

@@ -1,9 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useSession } from '@hooks/useSession';
+import { HistoryScreen } from '@screens/App/History/HistoryScreen';
+import { FaultDetailScreen } from '@screens/App/Faults/FaultDetailScreen';
+import { FaultStatusFormScreen } from '@screens/App/Faults/FaultStatusFormScreen';
 import { LightDetailScreen } from '@screens/App/LightDetail/LightDetailScreen';
 import { ActionFormScreen } from '@screens/App/Records/ActionFormScreen';
+import { FaultFormScreen } from '@screens/App/Records/FaultFormScreen';
+import { InspectionFormScreen } from '@screens/App/Records/InspectionFormScreen';
+import { TorqueExemptionFormScreen } from '@screens/App/Records/TorqueExemptionFormScreen';
 import { ScanQrScreen } from '@screens/App/ScanQr/ScanQrScreen';
+import { SyncStatusScreen } from '@screens/App/SyncStatus/SyncStatusScreen';
 import { SignInScreen } from '@screens/Auth/SignInScreen';
 import { LaunchScreen } from '@screens/LaunchScreen';
 
@@ -20,8 +27,16 @@ export function RootStack() {
         <>
           <Stack.Screen name="Main" component={MainDrawer} />
           <Stack.Screen name="ScanQr" component={ScanQrScreen} />
+          <Stack.Screen name="ServerSignIn" component={SignInScreen} />
+          <Stack.Screen name="StackedSyncStatus" component={SyncStatusScreen} />
           <Stack.Screen name="LightDetail" component={LightDetailScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="ActionForm" component={ActionFormScreen} />
+          <Stack.Screen name="TorqueExemptionForm" component={TorqueExemptionFormScreen} />
+          <Stack.Screen name="FaultDetail" component={FaultDetailScreen} />
+          <Stack.Screen name="FaultStatusForm" component={FaultStatusFormScreen} />
+          <Stack.Screen name="FaultForm" component={FaultFormScreen} />
+          <Stack.Screen name="InspectionForm" component={InspectionFormScreen} />
         </>
       ) : (
         <Stack.Screen name="SignIn" component={SignInScreen} />

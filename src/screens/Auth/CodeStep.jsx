@@ -36,7 +36,7 @@ function useAndroidBackButton(onPress) {
   }, [onPress]);
 }
 
-function ResendButton({ email, onResent }) {
+function ResendButton({ email, serverUrl, onResent }) {
   const { t } = useTranslation('signIn');
   const { auth } = useRuntime();
   const { showError, showSuccess } = useFeedback();
@@ -44,7 +44,7 @@ function ResendButton({ email, onResent }) {
 
   const resendCode = useCommand(async () => {
     try {
-      await auth.requestCode({ email });
+      await auth.requestCode({ email, serverUrl });
       showSuccess(t('code.resent'));
       onResent();
     } catch (error) {
@@ -63,12 +63,12 @@ function ResendButton({ email, onResent }) {
   );
 }
 
-export function CodeStep({ email, onChangeEmail }) {
+export function CodeStep({ email, serverUrl, onChangeEmail }) {
   const { t } = useTranslation('signIn');
   const { auth } = useRuntime();
   useAndroidBackButton(onChangeEmail);
 
-  const verifyCode = useCommand((code) => auth.verifyCode({ email, code }));
+  const verifyCode = useCommand((code) => auth.verifyCode({ email, code, serverUrl }));
   const form = useFormik({
     initialValues: { code: '' },
     validationSchema: codeFormSchema,
@@ -108,7 +108,7 @@ export function CodeStep({ email, onChangeEmail }) {
       />
       <Row isSpread>
         <Button variant="text" size="compact" label={t('code.changeEmail')} onPress={onChangeEmail} />
-        <ResendButton email={email} onResent={() => handleChangeText('')} />
+        <ResendButton serverUrl={serverUrl} email={email} onResent={() => handleChangeText('')} />
       </Row>
     </SignInSheet>
   );

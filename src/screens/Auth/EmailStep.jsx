@@ -9,6 +9,7 @@ import { TextField } from '@components/molecules/TextField';
 import { useRuntime } from '@context/RuntimeContext';
 import { emailFormSchema } from '@domain/signIn';
 import { useCommand } from '@hooks/useCommand';
+import { formatServerUrl } from '@i18n/formatServerUrl';
 import { sizes, spacing } from '@themes/tokens';
 
 import { SignInSheet } from './SignInSheet';
@@ -19,12 +20,12 @@ const styles = StyleSheet.create({
   audienceText: { flexShrink: 1 },
 });
 
-export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }) {
+export function EmailStep({ serverUrl, initialEmail, isSessionExpired, onCodeSent }) {
   const { t } = useTranslation('signIn');
   const { auth } = useRuntime();
 
   const requestCode = useCommand(async (email) => {
-    await auth.requestCode({ email });
+    await auth.requestCode({ email, serverUrl });
     onCodeSent(email);
   });
   const form = useFormik({
@@ -34,6 +35,11 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }) {
   });
   const errorKey = form.submitCount > 0 ? form.errors.email : undefined;
 
+  function getInstructions() {
+    if (serverUrl) return t('server.instructions', { server: formatServerUrl(serverUrl) });
+    return t(isSessionExpired ? 'email.sessionExpired' : 'email.instructions');
+  }
+
   function handleChangeText(text) {
     requestCode.clearError();
     form.setFieldValue('email', text);
@@ -42,7 +48,7 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }) {
   return (
     <SignInSheet
       title={t('email.title')}
-      instructions={t(isSessionExpired ? 'email.sessionExpired' : 'email.instructions')}
+      instructions={getInstructions()}
       submitLabel={t('email.submit')}
       command={requestCode}
       onSubmit={form.handleSubmit}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '@components/atoms/IconButton';
 import { Logo } from '@components/atoms/Logo';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
@@ -21,12 +22,13 @@ function createStyles({ colors }) {
     brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xs },
     compactBrand: { flexDirection: 'row', gap: spacing.sm },
     nameBelowLogo: { marginTop: spacing.sm },
+    closeButton: { position: 'absolute', left: 0, margin: spacing.xxs },
     artwork: { flexGrow: 4, flexBasis: 0, maxHeight: 208 },
   };
 }
 
 /** Fills the height that the form leaves, and sheds detail as the keyboard or large text takes more. */
-export function SignInHeader() {
+export function SignInHeader({ onClose }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation('signIn');
   const topInset = useSafeAreaInsets().top;
@@ -58,6 +60,15 @@ export function SignInHeader() {
         )}
       </View>
       {hasArtwork && <RunwayArtwork style={styles.artwork} />}
+      {onClose && (
+        <IconButton
+          variant="toolbar"
+          icon="close"
+          label={t('navigation:close')}
+          onPress={onClose}
+          style={[styles.closeButton, { top: topInset }]}
+        />
+      )}
     </View>
   );
 }

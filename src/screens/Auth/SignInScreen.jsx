@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 
 import { useBottomInset } from '@hooks/useBottomInset';
@@ -13,12 +13,18 @@ function createStyles({ colors }) {
   return { page: { flex: 1, backgroundColor: colors.page } };
 }
 
-export function SignInScreen() {
+/** Signs in to the primary server, or to the additional one at `route.params.serverUrl`. */
+export function SignInScreen({ navigation, route }) {
+  const serverUrl = route.params?.serverUrl;
   const styles = useStyles(createStyles);
   const bottomInset = useBottomInset();
-  const { status, user } = useSession();
+  const { status, user } = useSession(serverUrl);
   const [email, setEmail] = useState(user?.email ?? '');
   const [step, setStep] = useState('email');
+
+  useEffect(() => {
+    if (serverUrl && status === 'signedIn') navigation.goBack();
+  }, [serverUrl, status, navigation]);
 
   function handleCodeSent(recipientEmail) {
     setEmail(recipientEmail);
@@ -27,11 +33,16 @@ export function SignInScreen() {
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.page}>
-      <SignInHeader />
+      <SignInHeader onClose={serverUrl && navigation.goBack} />
       {step === 'email' ? (
-        <EmailStep initialEmail={email} isSessionExpired={status === 'expired'} onCodeSent={handleCodeSent} />
+        <EmailStep
+          serverUrl={serverUrl}
+          initialEmail={email}
+          isSessionExpired={status === 'expired'}
+          onCodeSent={handleCodeSent}
+        />
       ) : (
-        <CodeStep email={email} onChangeEmail={() => setStep('email')} />
+        <CodeStep serverUrl={serverUrl} email={email} onChangeEmail={() => setStep('email')} />
       )}
     </KeyboardAvoidingView>
   );

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@dev/testing/pressButton';
 import { renderApp, renderSignedIn, restartApp } from '@dev/testing/renderApp';
+import { renderWithQueuedTorque } from '@dev/testing/renderWithQueuedTorque';
 
 const EMAIL = 'engineer@airport.example';
 
@@ -146,4 +147,15 @@ describe('the code step', () => {
     await pressButton('Change e-mail');
     expect(screen.getByLabelText('Organisation e-mail')).toHaveDisplayValue(EMAIL);
   });
+});
+
+test('a record saved before the session expired uploads after signing in again', async () => {
+  const { adapters, server } = await renderWithQueuedTorque();
+  server.expireSessions();
+  adapters.transport.setOffline(false);
+  await act(() => adapters.connectivity.emit());
+  await submitEmail(EMAIL);
+  await screen.findByLabelText('Six-digit code');
+  await enterCode(server.getSignInCode(EMAIL));
+  await waitFor(() => expect(server.getRecords('action')).toHaveLength(1));
 });

@@ -1,27 +1,43 @@
+import airportHistory from './airportHistory.json';
 import airports from './airports.json';
+import camera from './camera.json';
 import common from './common.json';
+import crash from './crash.json';
 import datePicker from './datePicker.json';
 import errors from './errors.json';
+import faults from './faults.json';
 import history from './history.json';
 import lightDetail from './lightDetail.json';
+import lightList from './lightList.json';
 import lights from './lights.json';
 import map from './map.json';
 import navigation from './navigation.json';
+import photos from './photos.json';
 import records from './records.json';
 import scanQr from './scanQr.json';
+import settings from './settings.json';
 import signIn from './signIn.json';
+import syncStatus from './syncStatus.json';
 
 export const en = {
+  airportHistory,
   airports,
+  camera,
   common,
+  crash,
   datePicker,
   errors,
+  faults,
   history,
   lightDetail,
+  lightList,
   lights,
   map,
   navigation,
+  photos,
   records,
   scanQr,
+  settings,
   signIn,
+  syncStatus,
 };

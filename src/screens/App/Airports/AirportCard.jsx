@@ -12,8 +12,10 @@ import { Notice } from '@components/molecules/Notice';
 import { useRuntime } from '@context/RuntimeContext';
 import { useCommand } from '@hooks/useCommand';
 import { useErrorMessage } from '@hooks/useErrorMessage';
+import { useSession } from '@hooks/useSession';
 import { useStyles } from '@hooks/useStyles';
 import { joinParts } from '@i18n/joinParts';
+import { ExpiredSessionNotice } from '@screens/Auth/ExpiredSessionNotice';
 import { isUnreachableError } from '@services/AppError';
 
 import { AirportPicture } from './AirportPicture';
@@ -26,7 +28,7 @@ function createStyles({ spacing }) {
     body: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
     titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
     downloadStatus: { alignSelf: 'flex-start' },
-    error: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+    footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   };
 }
 
@@ -65,7 +67,7 @@ function SyncError({ airport }) {
   const getErrorMessage = useErrorMessage();
   const refresh = useCommand(() => runtime.airports.refreshAirport(airport.id));
   return (
-    <View style={styles.error}>
+    <View style={styles.footer}>
       <Notice tone="danger" message={getErrorMessage(airport.error)} />
       <Button
         variant="outline"
@@ -80,9 +82,10 @@ function SyncError({ airport }) {
   );
 }
 
-export function AirportCard({ airport, onPress }) {
+export function AirportCard({ airport, onPress, onRemove }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation('airports');
+  const isSessionExpired = useSession(airport.systemUrl).status === 'expired';
   // A downloaded airport works offline, and the banner already reports the missing connection.
   const isErrorShown = airport.error && (airport.download || !isUnreachableError(airport.error));
   return (
@@ -94,7 +97,24 @@ export function AirportCard({ airport, onPress }) {
           {airport.download ? <DownloadProgress {...airport.download} /> : <SyncSummary airport={airport} />}
         </View>
       </Touchable>
-      {isErrorShown && <SyncError airport={airport} />}
+      {isErrorShown && !isSessionExpired && <SyncError airport={airport} />}
+      {isSessionExpired && (
+        <View style={styles.footer}>
+          <ExpiredSessionNotice serverUrl={airport.systemUrl} />
+        </View>
+      )}
+      {onRemove && (
+        <View style={styles.footer}>
+          <Button
+            variant="dangerOutline"
+            size="compact"
+            icon="trash-can-outline"
+            label={t('remove.button')}
+            aria-label={t('remove.label', { name: airport.name })}
+            onPress={onRemove}
+          />
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@components/atoms/Button';
 import { EmptyState } from '@components/molecules/EmptyState';
@@ -8,10 +9,10 @@ import { openAirport } from '@navigation/routes';
 import { Screen } from '@screens/Screen';
 import { spacing } from '@themes/tokens';
 
-import { AirportCard } from './AirportCard';
+import { AirportList } from './AirportList';
+import { RemoveAirportDialog } from './RemoveAirportDialog';
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm, padding: spacing.md },
   emptyState: { marginVertical: 'auto', paddingVertical: spacing.xxl },
 });
 
@@ -19,6 +20,19 @@ export function AirportsScreen({ navigation }) {
   const { t } = useTranslation('airports');
   const airports = useAirports();
   const isEmpty = airports.length === 0;
+  const [isEditing, setIsEditing] = useState(false);
+  const [airportToRemove, setAirportToRemove] = useState(null);
+
+  function closeRemoveDialog() {
+    setAirportToRemove(null);
+    setIsEditing(false);
+  }
+
+  const editAction = {
+    icon: isEditing ? 'check' : 'playlist-edit',
+    label: t(isEditing ? 'common:done' : 'edit'),
+    onPress: () => setIsEditing(!isEditing),
+  };
 
   const scanButton = (
     <Button
@@ -33,6 +47,7 @@ export function AirportsScreen({ navigation }) {
       title={t('title')}
       subtitle={isEmpty ? undefined : t('subtitle', { count: airports.length })}
       navigationIcon="menu"
+      actions={isEmpty ? [] : [editAction]}
       isScrollable={isEmpty}
       footer={scanButton}
     >
@@ -44,14 +59,14 @@ export function AirportsScreen({ navigation }) {
           style={styles.emptyState}
         />
       ) : (
-        <FlatList
-          data={airports}
-          renderItem={({ item }) => (
-            <AirportCard airport={item} onPress={() => openAirport(navigation, item.id)} />
-          )}
-          contentContainerStyle={styles.list}
+        <AirportList
+          airports={airports}
+          isEditing={isEditing}
+          onOpen={({ id }) => openAirport(navigation, id)}
+          onRemove={setAirportToRemove}
         />
       )}
+      {airportToRemove && <RemoveAirportDialog airport={airportToRemove} onClose={closeRemoveDialog} />}
     </Screen>
   );
 }

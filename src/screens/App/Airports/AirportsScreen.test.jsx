@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@dev/testing/pressButton';
 import { createScenario, renderSignedIn, renderWithAirport, restartApp } from '@dev/testing/renderApp';
+import { renderWithQueuedTorque } from '@dev/testing/renderWithQueuedTorque';
 
 const SECOND_LIGHT_PAGE = { path: '/lights', skipCount: 1 };
 
@@ -75,4 +76,34 @@ test("a downloaded airport shows the server's reason for refusing a sync", async
   });
   await restartApp(scenario);
   expect(await screen.findByText('This airport was not found.')).toBeOnTheScreen();
+});
+
+describe('removing an airport', () => {
+  async function pressRemoveInEditMode() {
+    await pressButton('Edit list');
+    await pressButton('Remove Northmoor International');
+  }
+
+  test('works from the button behind the card', async () => {
+    await renderWithAirport();
+    await fireEvent.press(screen.getByText('Remove', { includeHiddenElements: true }));
+    await pressButton('Remove airport');
+    expect(await screen.findByText('Scan an airport QR code')).toBeOnTheScreen();
+  });
+
+  test('keeps the airport unless confirmed', async () => {
+    await renderWithAirport();
+    await pressRemoveInEditMode();
+    await pressButton('Keep airport');
+    expect(screen.getByText('1 on this device')).toBeOnTheScreen();
+  });
+
+  test('works without a swipe, and keeps the unsent records', async () => {
+    await renderWithQueuedTorque();
+    await pressRemoveInEditMode();
+    expect(screen.getByText(/^1 unsent change is kept/)).toBeOnTheScreen();
+    await pressButton('Remove airport');
+    await screen.findByText('Scan an airport QR code');
+    expect(screen.getByText('Offline – 1 change waiting')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,3 @@
-import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@components/atoms/Icon';
@@ -6,6 +5,7 @@ import { Row } from '@components/atoms/Row';
 import { StatusPill } from '@components/atoms/StatusPill';
 import { Text } from '@components/atoms/Text';
 import { useFormat } from '@hooks/useFormat';
+import { usePeriodicRender } from '@hooks/usePeriodicRender';
 import { useStyles } from '@hooks/useStyles';
 
 const ELAPSED_TIME_REFRESH_INTERVAL_MS = 60_000;
@@ -15,14 +15,6 @@ function createStyles({ colors, spacing }) {
     summary: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
     shrinkable: { flexShrink: 1 },
   };
-}
-
-function usePeriodicRender(intervalMs) {
-  const [, requestRender] = useReducer((renderCount) => renderCount + 1, 0);
-  useEffect(() => {
-    const intervalId = setInterval(requestRender, intervalMs);
-    return () => clearInterval(intervalId);
-  }, [intervalMs]);
 }
 
 /** The airport's last sync time and its open fault count. */

@@ -142,6 +142,14 @@ describe('manual entry', () => {
     expect(screen.getByText('Scan the code, or enter its text here.')).toBeOnTheScreen();
   });
 
+  test('asks before leaving typed text behind', async () => {
+    await renderScanQr();
+    await fireEvent.changeText(screen.getByLabelText('QR code text'), '{"v":1');
+    await pressButton('Back');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('QR code text')).toHaveDisplayValue('{"v":1');
+  });
+
   test('pastes from the clipboard', async () => {
     const { adapters } = await renderScanQr();
     adapters.clipboard.readText.mockResolvedValue('{"v":1}');

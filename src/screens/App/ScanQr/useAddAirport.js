@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +10,11 @@ import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFeedback } from '@hooks/useFeedback';
 
 /**
- * Adds the airport that a code's text names, then closes the screen.
- * `failure` is `{source: 'camera' | 'manual', text, message, isRetryable}`, or null.
+ * Adds the airport that a code's text names.
+ * `failure` is `{source: 'camera' | 'manual', text, message, isRetryable, signInServerUrl}`, or null.
  */
 export function useAddAirport() {
   const { t } = useTranslation('scanQr');
-  const navigation = useNavigation();
   const runtime = useRuntime();
   const { haptics } = useAdapters();
   const existingAirports = useAirports();
@@ -33,7 +31,6 @@ export function useAddAirport() {
   function reportSuccess({ id, icao }) {
     setIsAdded(true);
     showSuccess(t(existingAirports.some((airport) => airport.id === id) ? 'refreshed' : 'added', { icao }));
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   const command = useCommand(async ({ source, text }) => {
@@ -53,13 +50,16 @@ export function useAddAirport() {
     try {
       reportSuccess(await runtime.airports.addAirport(payload));
     } catch (error) {
-      reportFailure({ source, text, message: getErrorMessage(error), isRetryable: true });
+      const signInServerUrl =
+        error.code === 'sign_in_required' || error.status === 401 ? payload.systemUrl : null;
+      reportFailure({ source, text, message: getErrorMessage(error), isRetryable: true, signInServerUrl });
     }
   });
 
   return {
     addAirport: command.run,
     isAdding: command.isRunning,
+    isAdded,
     failure,
     clearFailure: () => setFailure(null),
   };

@@ -5,9 +5,9 @@ import { EmptyState } from '@components/molecules/EmptyState';
 import { LoadingState } from '@components/molecules/LoadingState';
 import { useAdapters } from '@context/AdaptersContext';
 
-/** Asks for the camera, and renders `children` once it is granted. Until then it explains why. */
-export function CameraPermissionGate({ children }) {
-  const { t } = useTranslation('scanQr', { keyPrefix: 'permission' });
+/** Asks for the camera, and renders `children` once it is granted. Until then it shows `purpose`. */
+export function CameraPermissionGate({ purpose, children }) {
+  const { t } = useTranslation('camera');
   const { camera, openSystemSettings } = useAdapters();
   const { status, requestPermission } = camera.useCameraPermission();
 
@@ -22,7 +22,7 @@ export function CameraPermissionGate({ children }) {
       <EmptyState
         icon="camera-outline"
         title={t('requestTitle')}
-        message={t('requestMessage')}
+        message={purpose}
         action={{ icon: 'camera-outline', label: t('request'), onPress: () => requestPermission() }}
       />
     );
@@ -31,7 +31,7 @@ export function CameraPermissionGate({ children }) {
     <EmptyState
       icon="camera-off-outline"
       title={t('deniedTitle')}
-      message={t('deniedMessage')}
+      message={t('deniedMessage', { purpose })}
       action={{ icon: 'cog-outline', label: t('openSettings'), onPress: () => openSystemSettings() }}
     />
   );

@@ -24,11 +24,16 @@ function createStyles({ colors, radius, spacing }) {
   };
 }
 
-/** The camera's picture with a target and a torch button. A code that stays in view is reported once. */
-export function Viewfinder({ caption, onScan }) {
+/**
+ * The camera's picture with a target and a torch button. A code that stays in view is reported once.
+ *
+ * @param {object} props
+ * @param {'qr' | 'any'} [props.codeType] `any` adds the barcodes found on equipment labels.
+ */
+export function Viewfinder({ caption, codeType = 'qr', onScan }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const { t } = useTranslation('scanQr');
+  const { t } = useTranslation('camera');
   const { CodeScanner } = useAdapters().camera;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const lastTextRef = useRef(null);
@@ -42,7 +47,12 @@ export function Viewfinder({ caption, onScan }) {
   return (
     <View style={styles.frame}>
       <View style={styles.picture}>
-        <CodeScanner isTorchOn={isTorchOn} onScan={handleScan} style={StyleSheet.absoluteFill} />
+        <CodeScanner
+          codeType={codeType}
+          isTorchOn={isTorchOn}
+          onScan={handleScan}
+          style={StyleSheet.absoluteFill}
+        />
         <View aria-hidden style={styles.target}>
           <Svg width={TARGET_SIZE} height={TARGET_SIZE} viewBox="0 0 100 100">
             <Path
