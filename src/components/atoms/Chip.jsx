@@ -16,6 +16,7 @@ function createStyles({ colors, radius, sizes, spacing }) {
       borderColor: colors.outline,
       borderRadius: radius.full,
     },
+    withTrailingIcon: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   };
 }
@@ -25,7 +26,7 @@ export function ChipLabel({ label, icon, trailingIcon, isSelected }) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onPrimary' : 'text';
   return (
-    <Row style={[styles.chip, isSelected && styles.selected]}>
+    <Row style={[styles.chip, trailingIcon && styles.withTrailingIcon, isSelected && styles.selected]}>
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text weight="medium" color={color} numberOfLines={1}>
         {label}
