@@ -7,6 +7,9 @@ const COLOR_NAMES = {
   '#22D3EE': 'cyan',
   '#FFE14D': 'yellow',
   '#8B95A1': 'grey',
+  '#F759AB': 'magenta',
+  '#F5F5F5': 'white',
+  '#4C8DFF': 'blue',
 };
 
 /** Calls one method of the probe in dev/preview/map/mapProbe.js, once the map has finished drawing. */
@@ -28,10 +31,14 @@ async function getLightColor(page, light) {
   return COLOR_NAMES[color] ?? color;
 }
 
+/** Opens the detail of `light`, through the chooser if another light lies under the same tap. */
 async function tapLight(page, light) {
   await callProbe(page, 'jumpToLight', light.code);
   const position = await callProbe(page, 'getLightPoint', light.code);
   await page.locator('canvas:visible').tap({ position });
+  const chooser = page.getByRole('dialog', { name: 'Which light?' });
+  await chooser.or(page.getByRole('heading', { name: light.code })).waitFor();
+  if (await chooser.isVisible()) await chooser.getByText(light.code, { exact: true }).click();
 }
 
 /** @returns {Promise<{setFeatureState: number, sourceLoad: number}>} Totals since the map was created. */

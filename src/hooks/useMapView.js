@@ -1,15 +1,35 @@
 import { useMemo } from 'react';
 
-import { createFaultsView, createTorqueView } from '@domain/map/views';
+import { useRuntime } from '@context/RuntimeContext';
+import { getInspectionThresholds } from '@domain/map/inspectionDue';
+import { getStartOfDay } from '@domain/map/viewDates';
+import { createFaultsView, createInspectionView, createTorqueView } from '@domain/map/views';
 
 import { useRuntimeStore } from './useRuntimeStore';
 import { useTorqueSince } from './useTorqueSince';
 
-/** Returns the map's views, the selected one, and the functions that change the selection. */
-export function useMapView() {
-  const { viewName, selectView, setTorqueSince } = useRuntimeStore('mapView');
+const ALL_CIRCUITS = [];
+
+/** Returns the views and the circuit filter that an airport's map and light list share, with their setters. */
+export function useMapView({ id: airportId, inspectionIntervalDays }) {
+  const state = useRuntimeStore('mapView');
   const torqueSince = useTorqueSince();
-  const views = useMemo(() => [createFaultsView(), createTorqueView(torqueSince)], [torqueSince]);
-  const view = views.find(({ name }) => name === viewName);
-  return { views, view, selectView, torqueSince, setTorqueSince };
+  const today = getStartOfDay(useRuntime().clock.getTime());
+  const views = useMemo(
+    () => [
+      createFaultsView(),
+      createTorqueView(torqueSince),
+      createInspectionView(getInspectionThresholds(today, inspectionIntervalDays)),
+    ],
+    [torqueSince, today, inspectionIntervalDays],
+  );
+  return {
+    views,
+    view: views.find(({ name }) => name === state.viewName),
+    selectView: state.selectView,
+    torqueSince,
+    setTorqueSince: state.setTorqueSince,
+    circuitIds: state.circuitIdsByAirportId[airportId] ?? ALL_CIRCUITS,
+    selectCircuits: (circuitIds) => state.selectCircuits(airportId, circuitIds),
+  };
 }

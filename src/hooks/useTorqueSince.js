@@ -1,5 +1,5 @@
 import { useRuntime } from '@context/RuntimeContext';
-import { DEFAULT_TORQUE_DAY_COUNT, getStartOfDay } from '@domain/map/torqueDate';
+import { DEFAULT_TORQUE_DAY_COUNT, getStartOfDay } from '@domain/map/viewDates';
 
 import { useRuntimeStore } from './useRuntimeStore';
 

@@ -5,6 +5,8 @@ import { TabBar } from '@components/organisms/TabBar';
 import { AirportContext } from '@context/AirportContext';
 import { useAirport } from '@hooks/useAirport';
 import { useLiveUpdates } from '@hooks/useLiveUpdates';
+import { FaultsScreen } from '@screens/App/Faults/FaultsScreen';
+import { LightsScreen } from '@screens/App/Lights/LightsScreen';
 import { MapScreen } from '@screens/App/Map/MapScreen';
 
 const Tab = createBottomTabNavigator();
@@ -16,6 +18,16 @@ function AirportTabNavigator({ airportId }) {
     <AirportContext value={airportId}>
       <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
         <Tab.Screen name="Map" component={MapScreen} options={{ title: t('map'), iconName: 'map-outline' }} />
+        <Tab.Screen
+          name="Lights"
+          component={LightsScreen}
+          options={{ title: t('lightList:title'), iconName: 'lightbulb-on-outline' }}
+        />
+        <Tab.Screen
+          name="Faults"
+          component={FaultsScreen}
+          options={{ title: t('faults:title'), iconName: 'alert-outline' }}
+        />
       </Tab.Navigator>
     </AirportContext>
   );

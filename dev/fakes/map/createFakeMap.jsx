@@ -1,12 +1,22 @@
+import { featureFilter } from '@maplibre/maplibre-gl-style-spec';
 import { useCallback, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 import { useFeatureStates } from '@adapters/map/useFeatureStates';
 
+import { createFakeTileCache } from './createFakeTileCache';
 import { evaluatePaint } from './evaluatePaint';
 
 const LAYOUT = { x: 0, y: 0, width: 390, height: 520 };
 const LIGHTS_ID = 'lights';
+
+function RasterSource({ tiles }) {
+  return <View testID="map-imagery" tiles={tiles} />;
+}
+
+function Marker({ onPress, children }) {
+  return <View onPress={onPress}>{children}</View>;
+}
 
 /** Creates the components of `nativeMap` without a renderer, and functions that inspect what they hold. */
 export function createFakeMap() {
@@ -67,8 +77,13 @@ export function createFakeMap() {
     return null;
   }
 
-  function Marker({ children }) {
-    return children;
+  function getLightsLayer() {
+    return layersBySource.get(LIGHTS_ID)?.find(({ id }) => id === LIGHTS_ID);
+  }
+
+  function countDrawnLights() {
+    const { filter } = featureFilter(getLightsLayer()?.filter, 'filter');
+    return getLightFeatures().filter((feature) => filter({ zoom: 0 }, feature)).length;
   }
 
   function getLightFeatures() {
@@ -84,16 +99,20 @@ export function createFakeMap() {
   return {
     MapView,
     GeoJsonSource,
+    RasterSource,
     Marker,
+    tileCache: createFakeTileCache(),
     getCamera: () => camera,
     getCallCounts: () => ({ ...callCounts }),
-    countDrawnLights: () => getLightFeatures().length,
+    countDrawnLights,
     /** The result is the argument of `fireEvent(screen.getByTestId('map'), 'mapPress', position)`. */
     getLightPosition: (code) => findLightFeature(code).geometry.coordinates,
     getLightColor(code) {
       const feature = findLightFeature(code);
-      const [layer] = layersBySource.get(LIGHTS_ID);
-      return evaluatePaint(layer, 'circle-color', { feature, state: writtenStates.get(feature.id) });
+      return evaluatePaint(getLightsLayer(), 'circle-color', {
+        feature,
+        state: writtenStates.get(feature.id),
+      });
     },
   };
 }

@@ -18,6 +18,7 @@ import { useFeatureStates } from '@adapters/map/useFeatureStates';
 import { MAX_ZOOM, MIN_ZOOM } from '@domain/map/camera';
 
 import { attachMapProbe } from './mapProbe';
+import { getCachedTileTemplate, previewTileCache } from './previewTileCache';
 
 const CONTAINER_STYLE = { position: 'absolute', inset: 0 };
 
@@ -70,6 +71,8 @@ function MapView({
     map.on('move', (event) => handleMove(event));
     map.on('moveend', (event) => handleMoveEnd(event));
     map.on('click', (event) => handleClick(event));
+    // A tile that fails to load is expected offline.
+    map.on('error', ({ error, tile }) => tile ?? console.error(error));
     map.once('style.load', () => setContext({ map, countCall: (name) => (callCounts[name] += 1) }));
     return () => {
       detachProbe();
@@ -123,7 +126,28 @@ function applyLayer(map, layer) {
   Object.entries(layer.paint).forEach(([name, value]) => map.setPaintProperty(layer.id, name, value));
 }
 
-function Marker({ position: [lon, lat], anchor, offset, children }) {
+function RasterSource({ id, tiles: [template], minzoom, maxzoom, tileSize, layer, beforeId }) {
+  const { map } = use(MapContext);
+
+  useEffect(() => {
+    map.addSource(id, {
+      type: 'raster',
+      tiles: [getCachedTileTemplate(template)],
+      minzoom,
+      maxzoom,
+      tileSize,
+    });
+    map.addLayer({ ...layer, source: id }, beforeId);
+    return () => {
+      // A removed map has no style.
+      if (map.getStyle()) map.removeLayer(layer.id).removeSource(id);
+    };
+  }, [map, id, template, minzoom, maxzoom, tileSize, layer, beforeId]);
+
+  return null;
+}
+
+function Marker({ position: [lon, lat], anchor, offset, onPress, children }) {
   const { map } = use(MapContext);
   const [element] = useState(() => document.createElement('div'));
 
@@ -134,8 +158,18 @@ function Marker({ position: [lon, lat], anchor, offset, children }) {
     };
   }, [map, element, anchor, offset, lon, lat]);
 
+  useEffect(() => {
+    if (!onPress) return undefined;
+    function handleClick(event) {
+      event.stopPropagation();
+      onPress();
+    }
+    element.addEventListener('click', handleClick);
+    return () => element.removeEventListener('click', handleClick);
+  }, [element, onPress]);
+
   return createPortal(children, element);
 }
 
 /** The components of `nativeMap`, drawn by maplibre-gl. */
-export const previewMap = { MapView, GeoJsonSource, Marker };
+export const previewMap = { MapView, GeoJsonSource, RasterSource, Marker, tileCache: previewTileCache };

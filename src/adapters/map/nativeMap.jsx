@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@domain/map/camera';
 
+import { nativeTileCache } from './nativeTileCache';
 import { useFeatureStates } from './useFeatureStates';
 
 /** @typedef {import('@domain/map/camera').Camera} Camera */
@@ -105,16 +106,32 @@ function GeoJsonSource({ id, data, layers, featureStates }) {
   );
 }
 
+/** Draws raster tiles as `layer`, below the layer `beforeId`. The other props are those of a style source. */
+function RasterSource({ layer, beforeId, ...source }) {
+  return (
+    // A native source cannot change its tiles, so the key replaces it.
+    <MapLibre.RasterSource key={source.tiles[0]} {...source}>
+      <MapLibre.Layer {...layer} beforeId={beforeId} />
+    </MapLibre.RasterSource>
+  );
+}
+
 /**
  * Pins the `anchor` of one view, such as 'bottom-left', to `position`, moved by `offset` in screen points.
  * Unlike a symbol layer, it needs no glyphs, so it works offline.
  */
-function Marker({ position, anchor, offset, children }) {
+function Marker({ position, anchor, offset, onPress, children }) {
+  function handlePress(event) {
+    // Otherwise the event bubbles to the map's own onPress.
+    event.stopPropagation();
+    onPress();
+  }
+
   return (
-    <MapLibre.Marker lngLat={position} anchor={anchor} offset={offset}>
+    <MapLibre.Marker lngLat={position} anchor={anchor} offset={offset} onPress={onPress && handlePress}>
       {children}
     </MapLibre.Marker>
   );
 }
 
-export const nativeMap = { MapView, GeoJsonSource, Marker };
+export const nativeMap = { MapView, GeoJsonSource, RasterSource, Marker, tileCache: nativeTileCache };

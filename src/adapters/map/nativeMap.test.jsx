@@ -16,11 +16,11 @@ jest.mock('@maplibre/maplibre-react-native', () => {
     };
   }
 
-  const names = ['Map', 'Camera', 'GeoJSONSource', 'Layer'];
+  const names = ['Map', 'Camera', 'GeoJSONSource', 'Layer', 'Marker'];
   return Object.fromEntries(names.map((name) => [name, createMockComponent(name)]));
 });
 
-const { MapView, GeoJsonSource } = nativeMap;
+const { MapView, GeoJsonSource, Marker } = nativeMap;
 const CAMERA = { center: [8, 50], zoom: 13, bearing: 70 };
 const OPEN = { faultState: 'open' };
 
@@ -88,6 +88,16 @@ test('reports the position of a press', async () => {
   await emitMapEvent('press', { lngLat: [8.1, 50.2], point: [10, 20] });
 
   expect(onPress).toHaveBeenCalledWith([8.1, 50.2]);
+});
+
+test('a press on a marker with a handler does not bubble to the map', async () => {
+  const [onPress, stopPropagation] = [jest.fn(), jest.fn()];
+  await render(<Marker position={[8, 50]} onPress={onPress} />);
+
+  await fireEvent.press(screen.getByTestId('Marker'), { stopPropagation });
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(stopPropagation).toHaveBeenCalledTimes(1);
 });
 
 test('reports the camera when a movement ends', async () => {

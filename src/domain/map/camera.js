@@ -7,6 +7,7 @@ export const MIN_ZOOM = 8;
 export const MAX_ZOOM = 21;
 
 const MAX_FIT_ZOOM = 18;
+const MIN_FOCUS_ZOOM = 17;
 // Sorted by distance from its centre, the lights of one airfield have no larger gap than this.
 const MAX_RADIAL_GAP_METRES = 1500;
 const BEARING_SAMPLE_SIZE = 300;
@@ -21,9 +22,13 @@ function sampleLights(lights) {
   return lights.filter((light, index) => index % step === 0);
 }
 
-/** Drops the lights beyond the first large gap in the outer half of the distances from `origin`. */
-function excludeOutliers(lights, origin) {
-  const { getDistanceMetres } = createProjection(origin);
+function getMedianPosition(lights) {
+  return [getMedian(lights.map((light) => light.lon)), getMedian(lights.map((light) => light.lat))];
+}
+
+/** Drops the lights that lie far from the rest of the airfield, such as those with a mistyped position. */
+export function excludeOutliers(lights) {
+  const { getDistanceMetres } = createProjection(getMedianPosition(sampleLights(lights)));
   const distances = lights.map((light) => getDistanceMetres(light.lon, light.lat));
   const sorted = Float64Array.from(distances).sort();
   let lastIndex = Math.floor(sorted.length / 2);
@@ -66,6 +71,13 @@ function normalizeAxis(bearing) {
   return ((bearing + 265) % 180) - 85;
 }
 
+/** Shifts `camera` so that its centre appears in the middle of the area that `padding` leaves. */
+function offsetCamera(camera, { top, right, bottom, left }) {
+  const scale = getMetresPerPoint(camera);
+  const { unproject } = createProjection(camera.center, camera.bearing);
+  return { ...camera, center: unproject(((right - left) * scale) / 2, ((top - bottom) * scale) / 2) };
+}
+
 function fitAtBearing(lights, origin, bearing, { width, height, padding }) {
   const { project, unproject } = createProjection(origin, bearing);
   let [minX, maxX, minY, maxY] = [Infinity, -Infinity, Infinity, -Infinity];
@@ -82,17 +94,11 @@ function fitAtBearing(lights, origin, bearing, { width, height, padding }) {
   );
   const requiredZoom = Math.log2(getMetresPerPoint({ center: origin, zoom: 0 }) / requiredScale);
   const zoom = Math.max(MIN_ZOOM, Math.min(requiredZoom, MAX_FIT_ZOOM));
-  const scale = getMetresPerPoint({ center: origin, zoom });
-  const center = unproject(
-    (minX + maxX + (padding.right - padding.left) * scale) / 2,
-    (minY + maxY + (padding.top - padding.bottom) * scale) / 2,
-  );
-  return { center, zoom, bearing };
+  return offsetCamera({ center: unproject((minX + maxX) / 2, (minY + maxY) / 2), zoom, bearing }, padding);
 }
 
 /**
- * Returns the camera that shows the airfield as large as possible with its runways upright or level.
- * Lights far from the rest, such as those with a mistyped position, are ignored.
+ * Returns the camera that shows `lights` as large as possible, with their main rows upright or level.
  *
  * @param {{lon: number, lat: number}[]} lights At least one.
  * @param {{width: number, height: number, padding: Padding}} viewport In screen points.
@@ -100,11 +106,18 @@ function fitAtBearing(lights, origin, bearing, { width, height, padding }) {
  */
 export function fitCamera(lights, viewport) {
   const sample = sampleLights(lights);
-  const origin = [getMedian(sample.map((light) => light.lon)), getMedian(sample.map((light) => light.lat))];
-  const airfieldLights = excludeOutliers(lights, origin);
+  const origin = getMedianPosition(sample);
   const runwayBearing = findRunwayBearing(sample, origin);
   const [upright, level] = [runwayBearing, runwayBearing + 90].map((bearing) =>
-    fitAtBearing(airfieldLights, origin, normalizeAxis(bearing), viewport),
+    fitAtBearing(lights, origin, normalizeAxis(bearing), viewport),
   );
   return level.zoom > upright.zoom ? level : upright;
+}
+
+/** Returns the camera that shows `light` close up, with the bearing of `camera`. */
+export function focusCamera({ zoom, bearing }, light, { padding }) {
+  return offsetCamera(
+    { center: [light.lon, light.lat], zoom: Math.max(zoom, MIN_FOCUS_ZOOM), bearing },
+    padding,
+  );
 }

@@ -1,4 +1,4 @@
-import { fitCamera } from './camera';
+import { excludeOutliers, fitCamera } from './camera';
 import { createProjection, getMetresPerPoint } from './projection';
 
 const ORIGIN = [8.55, 50.03];
@@ -48,7 +48,7 @@ test('opens on the airfield when a few lights lie 30 km away', () => {
     { lon: 8.55, lat: 50.3 },
   ];
 
-  const camera = fitCamera([...strayLights, ...createRunwayLights(70)], PORTRAIT);
+  const camera = fitCamera(excludeOutliers([...strayLights, ...createRunwayLights(70)]), PORTRAIT);
 
   expect(camera.center).toEqual([expect.closeTo(8.55, 3), expect.closeTo(50.03, 3)]);
   expect(getMetresPerPoint(camera)).toBeCloseTo(5, 1);

@@ -3,23 +3,29 @@ import { isHighlighted } from './views';
 
 // Half of the minimum touch target.
 const HIT_RADIUS_POINTS = 24;
+// A light is a candidate when it is at most this much further from the press than the nearest one.
+const AMBIGUITY_POINTS = 12;
+const AMBIGUITY_METRES = 2;
+const MAX_CANDIDATE_COUNT = 10;
 // Below this zoom, plain dots merge into lines and only highlighted ones can be aimed at.
 const MIN_DISTINCT_DOT_ZOOM = 15;
 
 /**
- * Returns the light that a press at `position` aims at, or null when none is within reach.
+ * Returns the lights that a press at `position` may aim at, nearest first.
  *
  * @param {import('@services/api/types').Light[]} lights
  * @param {{position: import('./projection').Position, zoom: number, view: import('./views').MapView}} press
  */
-export function findPressedLight(lights, { position, zoom, view }) {
+export function findPressedLights(lights, { position, zoom, view }) {
   const { getDistanceMetres } = createProjection(position);
   const getDistance = (light) => getDistanceMetres(light.lon, light.lat);
-  const radiusMetres = HIT_RADIUS_POINTS * getMetresPerPoint({ center: position, zoom });
+  const scale = getMetresPerPoint({ center: position, zoom });
   const hits = lights
-    .filter((light) => getDistance(light) <= radiusMetres)
+    .filter((light) => getDistance(light) <= HIT_RADIUS_POINTS * scale)
     .sort((first, second) => getDistance(first) - getDistance(second));
-  const highlightedHit =
-    zoom < MIN_DISTINCT_DOT_ZOOM ? hits.find((light) => isHighlighted(light, view)) : null;
-  return highlightedHit ?? hits[0] ?? null;
+  const highlightedHits =
+    zoom < MIN_DISTINCT_DOT_ZOOM ? hits.filter((light) => isHighlighted(light, view)) : [];
+  const candidates = (highlightedHits.length > 0 ? highlightedHits : hits).slice(0, MAX_CANDIDATE_COUNT);
+  const ambiguityMetres = Math.max(AMBIGUITY_METRES, AMBIGUITY_POINTS * scale);
+  return candidates.filter((light) => getDistance(light) - getDistance(candidates[0]) <= ambiguityMetres);
 }

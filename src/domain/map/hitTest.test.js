@@ -1,26 +1,40 @@
 import { createLight } from '@dev/fakes/server/createLight';
 
-import { findPressedLight } from './hitTest';
+import { findPressedLights } from './hitTest';
 import { createFaultsView } from './views';
 
-// The lights are 1.1 m and 3.3 m north of the press.
-const LIGHTS = [
-  createLight({ code: 'FAULTY', lon: 8, lat: 50.00003, faultState: 'open' }),
-  createLight({ code: 'NEAREST', lon: 8, lat: 50.00001 }),
-];
+const METRES_PER_DEGREE = 111_319;
 
-function pressAtZoom(zoom) {
-  return findPressedLight(LIGHTS, { position: [8, 50], zoom, view: createFaultsView() });
+/** Each light is `distance` metres north of the press, and has that distance as its code. */
+function pressNear(lightFields, zoom) {
+  const lights = lightFields.map(({ distance, faultState = 'none' }) =>
+    createLight({ code: `${distance} m`, lon: 8, lat: 50 + distance / METRES_PER_DEGREE, faultState }),
+  );
+  return findPressedLights(lights, { position: [8, 50], zoom, view: createFaultsView() }).map(
+    ({ code }) => code,
+  );
 }
 
-test('picks the nearest light when zoomed in', () => {
-  expect(pressAtZoom(17).code).toBe('NEAREST');
+test('lists the lights within 2 m of a press, nearest first', () => {
+  expect(pressNear([{ distance: 1.9 }, { distance: 0 }, { distance: -0.6 }], 19)).toEqual([
+    '0 m',
+    '-0.6 m',
+    '1.9 m',
+  ]);
+});
+
+test('picks one light when its neighbour is clearly further away', () => {
+  expect(pressNear([{ distance: 15 }, { distance: 1 }], 16)).toEqual(['1 m']);
 });
 
 test('prefers a highlighted light when zoomed out', () => {
-  expect(pressAtZoom(13).code).toBe('FAULTY');
+  expect(pressNear([{ distance: 1 }, { distance: 60, faultState: 'open' }], 13)).toEqual(['60 m']);
 });
 
 test('picks nothing when every light is more than 24 points away', () => {
-  expect(pressAtZoom(21)).toBeNull();
+  expect(pressNear([{ distance: 10 }], 17)).toEqual([]);
+});
+
+test('lists at most 10 lights', () => {
+  expect(pressNear(Array(30).fill({ distance: 1 }), 17)).toHaveLength(10);
 });

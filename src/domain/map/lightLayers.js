@@ -1,15 +1,15 @@
-// Sizes in screen points. Between two zoom levels they are interpolated.
-const DOT_SIZES = [
-  { zoom: 11, radius: 0.7, workRadius: 1.1, workRing: 0, sparseRadius: 3.5, sparseRing: 1.25 },
-  { zoom: 12.5, radius: 0.95, workRadius: 1.5, workRing: 0, sparseRadius: 4, sparseRing: 1.5 },
-  { zoom: 13.5, radius: 1.5, workRadius: 2.2, workRing: 0, sparseRadius: 4.5, sparseRing: 1.5 },
-  { zoom: 15.5, radius: 2.2, workRadius: 3.2, workRing: 1.1, sparseRadius: 5.5, sparseRing: 1.75 },
-  { zoom: 17, radius: 4, workRadius: 5.5, workRing: 1.75, sparseRadius: 7.5, sparseRing: 2.25 },
-  { zoom: 20, radius: 9, workRadius: 11, workRing: 3, sparseRadius: 12, sparseRing: 3.5 },
-];
+/** The lowest layer of the light source. */
+export const EXCLUDED_LIGHTS_LAYER_ID = 'excluded-lights';
 
-function interpolateByZoom(getValue) {
-  return ['interpolate', ['linear'], ['zoom'], ...DOT_SIZES.flatMap((size) => [size.zoom, getValue(size)])];
+// Sizes in screen points at each of ZOOMS. Between two zoom levels they are interpolated.
+const ZOOMS = [11, 12.5, 13.5, 15.5, 17, 20];
+const PLAIN_DOT = { radius: [0.7, 0.95, 1.5, 2.2, 4, 9], ring: [0, 0, 0.25, 0.75, 1.25, 2] };
+const WORK_DOT = { radius: [1.1, 1.5, 2.2, 3.2, 5.5, 11], ring: [0, 0, 0, 1.1, 1.75, 3] };
+const SPARSE_WORK_DOT = { radius: [3.5, 4, 4.5, 5.5, 7.5, 12], ring: [1.25, 1.5, 1.5, 1.75, 2.25, 3.5] };
+const SELECTED_DOT = { radius: [6, 6, 6, 7, 9, 14], haloRadius: [12, 12, 12, 14, 17, 23] };
+
+function interpolateByZoom(values) {
+  return ['interpolate', ['linear'], ['zoom'], ...ZOOMS.flatMap((zoom, index) => [zoom, values[index]])];
 }
 
 function buildColorExpression({ name, categories, categoryExpression }, colors) {
@@ -24,46 +24,81 @@ function buildEmphasisExpression(view, { warning, work, plain }) {
   return view.warningExpression ? ['case', view.warningExpression, warning, byCategory] : byCategory;
 }
 
+function buildHighlightSize(view, dimension) {
+  const workSizes = (view.isWorkSparse ? SPARSE_WORK_DOT : WORK_DOT)[dimension];
+  return interpolateByZoom(
+    SPARSE_WORK_DOT[dimension].map((warning, index) =>
+      buildEmphasisExpression(view, { warning, work: workSizes[index], plain: 0 }),
+    ),
+  );
+}
+
+function buildRingColor(view, colors, color) {
+  return buildEmphasisExpression(view, { warning: colors.warningRing, work: color, plain: color });
+}
+
+function buildCircleLayer(id, filter, { color, radius, opacity = 1, ringColor = color, ringWidth = 0 }) {
+  const paint = {
+    'circle-color': color,
+    'circle-radius': radius,
+    'circle-opacity': opacity,
+    'circle-stroke-color': ringColor,
+    'circle-stroke-width': ringWidth,
+  };
+  return { id, type: 'circle', filter, paint };
+}
+
+/** The selected light is drawn even when the filter excludes it. */
+function buildSelectionLayers({ view, selectedCode }, colors) {
+  const filter = ['==', ['get', 'code'], selectedCode ?? ''];
+  return [
+    buildCircleLayer('selection-halo', filter, {
+      color: colors.ring,
+      radius: interpolateByZoom(SELECTED_DOT.haloRadius),
+      opacity: 0.25,
+      ringWidth: 2,
+    }),
+    buildCircleLayer('selected-light', filter, {
+      color: buildColorExpression(view, colors),
+      radius: interpolateByZoom(SELECTED_DOT.radius),
+      ringColor: buildRingColor(view, colors, colors.ground),
+      ringWidth: 2.5,
+    }),
+  ];
+}
+
 /**
- * Builds the layers of the light source. Highlighted lights have a layer of their own above the rest,
- * because feature state cannot change the drawing order within a layer.
+ * Builds the layers of the light source, lowest first. Lights that `filter` excludes stay as faint dots for
+ * orientation. Highlighted lights have a layer of their own, because feature state cannot change the
+ * drawing order within a layer.
  *
- * @param {import('./views').MapView} view
+ * @param {object} options
+ * @param {import('./views').MapView} options.view
+ * @param {import('./lightFilter').LightFilter} options.filter
+ * @param {string} [options.selectedCode]
+ * @param {boolean} [options.hasOutline] Gives plain dots a dark outline, for contrast on imagery.
  * @param {typeof import('@themes/map').mapColors} colors
  */
-export function buildLightLayers(view, colors) {
+export function buildLightLayers({ view, filter, selectedCode, hasOutline }, colors) {
   const color = buildColorExpression(view, colors);
-
-  function buildHighlightSize(sparseKey, workKey) {
-    return interpolateByZoom((size) =>
-      buildEmphasisExpression(view, {
-        warning: size[sparseKey],
-        work: size[view.isWorkSparse ? sparseKey : workKey],
-        plain: 0,
-      }),
-    );
-  }
-
   return [
-    {
-      id: 'lights',
-      type: 'circle',
-      paint: { 'circle-color': color, 'circle-radius': interpolateByZoom((size) => size.radius) },
-    },
-    {
-      id: 'highlighted-lights',
-      type: 'circle',
-      paint: {
-        'circle-color': color,
-        'circle-opacity': buildEmphasisExpression(view, { warning: 1, work: 1, plain: 0 }),
-        'circle-radius': buildHighlightSize('sparseRadius', 'workRadius'),
-        'circle-stroke-width': buildHighlightSize('sparseRing', 'workRing'),
-        'circle-stroke-color': buildEmphasisExpression(view, {
-          warning: colors.warningRing,
-          work: colors.ring,
-          plain: colors.ring,
-        }),
-      },
-    },
+    buildCircleLayer(EXCLUDED_LIGHTS_LAYER_ID, ['!', filter.expression], {
+      color: colors.excludedDot,
+      radius: interpolateByZoom(PLAIN_DOT.radius.map((radius) => radius * 0.7)),
+    }),
+    buildCircleLayer('lights', filter.expression, {
+      color,
+      radius: interpolateByZoom(PLAIN_DOT.radius),
+      ringColor: colors.ground,
+      ringWidth: hasOutline ? interpolateByZoom(PLAIN_DOT.ring) : 0,
+    }),
+    buildCircleLayer('highlighted-lights', filter.expression, {
+      color,
+      radius: buildHighlightSize(view, 'radius'),
+      opacity: buildEmphasisExpression(view, { warning: 1, work: 1, plain: 0 }),
+      ringColor: buildRingColor(view, colors, colors.ring),
+      ringWidth: buildHighlightSize(view, 'ring'),
+    }),
+    ...buildSelectionLayers({ view, selectedCode }, colors),
   ];
 }

@@ -4,17 +4,25 @@ import { evaluatePaint } from '@dev/fakes/map/evaluatePaint';
 import { createLight } from '@dev/fakes/server/createLight';
 import { mapColors } from '@themes/map';
 
+import { IMAGERY_LAYER, buildImagerySource } from './imagery';
+import { createLightFilter } from './lightFilter';
 import { buildLightLayers } from './lightLayers';
 import { createLightSource } from './lightSource';
 import { buildBaseStyle, buildPlanLayers, serializePlan } from './planStyle';
-import { createFaultsView, createTorqueView } from './views';
+import { createFaultsView, createInspectionView, createTorqueView } from './views';
 
 const FAULTS_VIEW = createFaultsView();
 const TORQUE_VIEW = createTorqueView('2026-10-11T00:00:00.000Z');
+const INSPECTION_VIEW = createInspectionView({
+  overdueBefore: '2026-12-10T00:00:00.000Z',
+  dueSoonBefore: '2026-12-18T00:00:00.000Z',
+});
+const FILTER = createLightFilter({ searchText: 'L', circuitIds: ['C-1'] });
+const AIRPORT = { id: 'a1', imagery: { version: 'v1', minZoom: 12, maxZoom: 17, tileSize: 256 } };
 
 function getDotPaint(view, lightFields, state) {
   const [feature] = JSON.parse(createLightSource([createLight(lightFields)]).data).features;
-  const [dotLayer, highlightLayer] = buildLightLayers(view, mapColors);
+  const [, dotLayer, highlightLayer] = buildLightLayers({ view, filter: FILTER }, mapColors);
   const evaluate = (layer, name) => evaluatePaint(layer, name, { feature, state });
   const hasRing = evaluate(highlightLayer, 'circle-stroke-width') > 0;
   return {
@@ -23,16 +31,20 @@ function getDotPaint(view, lightFields, state) {
   };
 }
 
-test.each([FAULTS_VIEW, TORQUE_VIEW])('the style with the $name view is valid', (view) => {
+test.each([FAULTS_VIEW, TORQUE_VIEW, INSPECTION_VIEW])('the style with the $name view is valid', (view) => {
   const style = buildBaseStyle(mapColors);
   const sources = {
     plan: { type: 'geojson', data: JSON.parse(serializePlan(null)) },
+    imagery: { type: 'raster', ...buildImagerySource('https://flarepath.example', AIRPORT) },
     lights: { type: 'geojson', data: JSON.parse(createLightSource([createLight()]).data) },
   };
   const layers = [
     ...style.layers,
+    { ...IMAGERY_LAYER, source: 'imagery' },
     ...buildPlanLayers(mapColors).map((layer) => ({ ...layer, source: 'plan' })),
-    ...buildLightLayers(view, mapColors).map((layer) => ({ ...layer, source: 'lights' })),
+    ...buildLightLayers({ view, filter: FILTER, selectedCode: 'L-001', hasOutline: true }, mapColors).map(
+      (layer) => ({ ...layer, source: 'lights' }),
+    ),
   ];
 
   expect(validateStyleMin({ ...style, sources, layers })).toEqual([]);
@@ -54,6 +66,15 @@ test.each([
   ['a warning as a red ring', { torqueWarning: 'out_of_range' }, '#22D3EE', '#FF4D4F'],
 ])('Torque Status paints %s', (name, lightFields, color, ring) => {
   expect(getDotPaint(TORQUE_VIEW, lightFields)).toEqual({ color, ring });
+});
+
+test.each([
+  [null, { color: '#F759AB', ring: '#FFFFFF' }],
+  ['2026-12-09T23:59:59.999Z', { color: '#F759AB', ring: '#FFFFFF' }],
+  ['2026-12-10T00:00:00.000Z', { color: '#F5F5F5', ring: null }],
+  ['2026-12-18T00:00:00.000Z', { color: '#4C8DFF', ring: null }],
+])('Inspection Due paints lastInspectedAt %s as %j', (lastInspectedAt, expected) => {
+  expect(getDotPaint(INSPECTION_VIEW, { lastInspectedAt })).toEqual(expected);
 });
 
 test('feature state overrides the initial properties, also when it clears a value', () => {

@@ -1,3 +1,5 @@
+import { getSearchKey } from './lightFilter';
+
 /** @typedef {import('@services/api/types').Light} Light */
 
 /**
@@ -15,6 +17,7 @@ function getLightState(light) {
     torqueNever: light.torqueNever ? 'true' : '',
     lastTorqueAt: light.lastTorqueAt ?? '',
     torqueWarning: light.torqueWarning ?? '',
+    lastInspectedAt: light.lastInspectedAt ?? '',
   };
 }
 
@@ -31,6 +34,8 @@ export function createLightSource(lights, firstFeatureId = 1) {
   const features = lights.map((light, index) => {
     const properties = getLightState(light);
     properties.code = light.code;
+    properties.circuitId = light.circuitId ?? '';
+    properties.searchKey = getSearchKey(light);
     const geometry = { type: 'Point', coordinates: [light.lon, light.lat] };
     return { type: 'Feature', id: firstFeatureId + index, geometry, properties };
   });
@@ -44,7 +49,12 @@ function rebuildLightSource(source, lights) {
 }
 
 function isSameFeature(light, other) {
-  return light.code === other.code && light.lon === other.lon && light.lat === other.lat;
+  return (
+    light.code === other.code &&
+    light.circuitId === other.circuitId &&
+    light.lon === other.lon &&
+    light.lat === other.lat
+  );
 }
 
 function isSameState(state, other) {
@@ -53,7 +63,7 @@ function isSameState(state, other) {
 
 /**
  * Returns the source for `lights`. A change of state only adds to `featureStates`; `data` is rebuilt
- * only when a light is added, removed or moved.
+ * only when a light is added, removed, moved or put on another circuit.
  *
  * @param {LightSource} source
  * @param {Light[]} lights In a stable order, with unchanged lights keeping their identity.

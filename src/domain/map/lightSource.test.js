@@ -37,6 +37,12 @@ test('rebuilds the data when a light moves', () => {
   expect(getFeatures(updated)[1].geometry.coordinates).toEqual([8.5, 50]);
 });
 
+test('rebuilds the data when a light changes circuit, because layer filters cannot read feature state', () => {
+  const updated = changeSecondLight(createLightSource(LIGHTS), { circuitId: 'C-2' });
+
+  expect(getFeatures(updated)[1].properties.circuitId).toBe('C-2');
+});
+
 test('never reuses a feature id after a rebuild, so that no light inherits stale state', () => {
   const source = changeSecondLight(createLightSource(LIGHTS), { faultState: 'open' });
 

@@ -1,4 +1,5 @@
 import { getTorqueStatus } from '../torque';
+import { getInspectionStatus } from './inspectionDue';
 import { buildStateExpression } from './lightSource';
 
 /** @typedef {import('@services/api/types').Light} Light */
@@ -47,6 +48,24 @@ export function createTorqueView(sinceIso) {
     categoryExpression: ['case', isExempt, 'never', isTorqued, 'torqued', 'due'],
     hasWarning: (light) => light.torqueWarning !== null,
     warningExpression: ['!=', buildStateExpression('torqueWarning'), ''],
+  };
+}
+
+/**
+ * @param {{overdueBefore: string, dueSoonBefore: string}} thresholds
+ * @returns {MapView}
+ */
+export function createInspectionView(thresholds) {
+  const lastInspectedAt = buildStateExpression('lastInspectedAt');
+  const isOverdue = ['<', lastInspectedAt, thresholds.overdueBefore];
+  const isDueSoon = ['<', lastInspectedAt, thresholds.dueSoonBefore];
+  return {
+    name: 'inspection',
+    categories: ['overdue', 'due_soon', 'current'],
+    workCategories: ['overdue'],
+    isWorkSparse: false,
+    getCategory: (light) => getInspectionStatus(light, thresholds),
+    categoryExpression: ['case', isOverdue, 'overdue', isDueSoon, 'due_soon', 'current'],
   };
 }
 

@@ -12,10 +12,11 @@ import { useTheme } from '@context/ThemeContext';
 import { getScaleBar } from '@domain/map/scaleBar';
 import { useStyles } from '@hooks/useStyles';
 import { mapColors } from '@themes/map';
+import { sizes, spacing } from '@themes/tokens';
 
 import { createStyles } from './MapControls.styles';
 
-const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 260;
+const BUTTON_PITCH = sizes.touchTarget + spacing.xs;
 const ZOOM_STEP = 1.5;
 
 function Compass({ cameraStore, onPress }) {
@@ -37,15 +38,29 @@ function Compass({ cameraStore, onPress }) {
   );
 }
 
-function ScaleBar({ cameraStore }) {
+function MapCaption({ children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Text
+      variant="caption"
+      color={mapColors.text}
+      allowFontScaling={false}
+      numberOfLines={2}
+      style={styles.caption}
+    >
+      {children}
+    </Text>
+  );
+}
+
+function ScaleBar({ cameraStore, attribution }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const { metres, width } = useStore(cameraStore, useShallow(getScaleBar));
   return (
     <View aria-hidden style={styles.scale}>
-      <Text variant="caption" color={mapColors.secondaryText} allowFontScaling={false}>
-        {t('controls.scale', { metres })}
-      </Text>
+      {attribution ? <MapCaption>{attribution}</MapCaption> : null}
+      <MapCaption>{t('controls.scale', { metres })}</MapCaption>
       <View style={[styles.scaleRule, { width }]} />
     </View>
   );
@@ -56,26 +71,42 @@ function MapButton(props) {
   return <IconButton variant="brand" style={styles.button} {...props} />;
 }
 
-/** Lays the controls over a map, above its `bottomInset`. The zoom buttons replace pinching in gloves. */
-export function MapControls({ mapHeight, bottomInset, cameraStore, onMoveCamera, onFit }) {
+/**
+ * Lays the controls over a map, above its `bottomInset`. The zoom buttons replace pinching in gloves.
+ * Buttons that do not fit the visible height are left out.
+ *
+ * @param {object} props
+ * @param {ReturnType<typeof import('./useMapCamera').useMapCamera>} props.camera
+ */
+export function MapControls({
+  camera: { size, store, moveCamera, fitLights },
+  bottomInset,
+  actions,
+  attribution,
+}) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const insetStyle = useAnimatedStyle(() => ({ height: withTiming(bottomInset) }));
-  const zoomBy = (step) => onMoveCamera({ zoom: cameraStore.getState().zoom + step });
+  const zoomBy = (step) => moveCamera({ zoom: store.getState().zoom + step });
+  const slotCount = Math.floor((size.height - bottomInset - spacing.xs) / BUTTON_PITCH);
   return (
     <View style={styles.overlay}>
       <View style={styles.visibleArea}>
-        <ScaleBar cameraStore={cameraStore} />
+        {slotCount >= 2 && <ScaleBar cameraStore={store} attribution={attribution} />}
         <View style={styles.column}>
-          <Compass cameraStore={cameraStore} onPress={() => onMoveCamera({ bearing: 0 })} />
+          {slotCount >= 2 && <Compass cameraStore={store} onPress={() => moveCamera({ bearing: 0 })} />}
+          {slotCount >= actions.length + 2 &&
+            actions.map((action) => <MapButton key={action.label} {...action} />)}
           <View style={styles.spacer} />
-          {mapHeight - bottomInset >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
+          {slotCount >= actions.length + 4 && (
             <>
               <MapButton icon="plus" label={t('controls.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
               <MapButton icon="minus" label={t('controls.zoomOut')} onPress={() => zoomBy(-ZOOM_STEP)} />
             </>
           )}
-          <MapButton icon="fit-to-screen-outline" label={t('controls.fit')} onPress={onFit} />
+          {slotCount >= 1 && (
+            <MapButton icon="fit-to-screen-outline" label={t('controls.fit')} onPress={fitLights} />
+          )}
         </View>
       </View>
       <Animated.View style={[styles.inset, insetStyle]} />

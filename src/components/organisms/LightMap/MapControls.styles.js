@@ -7,12 +7,13 @@ export function createStyles({ colors, radius, spacing }) {
     visibleArea: {
       flex: 1,
       flexDirection: 'row',
-      justifyContent: 'space-between',
-      padding: spacing.sm,
+      gap: spacing.xs,
+      paddingHorizontal: spacing.sm,
+      paddingVertical: spacing.xs,
       pointerEvents: 'box-none',
     },
-    column: { gap: spacing.xs, pointerEvents: 'box-none' },
-    spacer: { flex: 1, pointerEvents: 'none' },
+    column: { marginLeft: 'auto', gap: spacing.xs, pointerEvents: 'box-none' },
+    spacer: { flex: 1, marginTop: -spacing.xs, pointerEvents: 'none' },
     button: { borderWidth: 1, borderColor: mapColors.controlOutline },
     compass: {
       alignItems: 'center',
@@ -21,12 +22,11 @@ export function createStyles({ colors, radius, spacing }) {
       backgroundColor: colors.brand,
     },
     needle: { position: 'absolute' },
-    scale: {
-      alignSelf: 'flex-end',
-      padding: spacing.xxs,
+    scale: { flexShrink: 1, alignSelf: 'flex-end', alignItems: 'flex-start', gap: 2, pointerEvents: 'none' },
+    caption: {
+      paddingHorizontal: spacing.xxs,
       borderRadius: spacing.xxs,
       backgroundColor: mapColors.backdrop,
-      pointerEvents: 'none',
     },
     scaleRule: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: mapColors.secondaryText },
   };

@@ -1,31 +1,37 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 
-import { fitCamera } from '@domain/map/camera';
+import { excludeOutliers, fitCamera, focusCamera } from '@domain/map/camera';
 
 // Leaves room for the buttons on the right, the scale bar at the bottom and runway designators on the left.
 const FIT_PADDING = { top: 16, right: 64, bottom: 32, left: 48 };
 
 /**
- * Tracks the size and camera of a map view, and opens it on `lights`.
+ * Tracks the size and camera of a map view. It opens on the selected light, or else on the lights that
+ * pass `filter`, and moves to the light of each new `selection`.
  *
- * `cameraStore` changes on every frame of a movement, and only its subscribers render then;
+ * `store` changes on every frame of a movement, and only its subscribers render then;
  * `idleCamera` changes when a movement ends. It and `size` are null until the first layout.
  */
-export function useMapCamera(lights, bottomInset) {
+export function useMapCamera({ lights, filter, selection, selectedLight, bottomInset }) {
   const mapRef = useRef(null);
   const [size, setSize] = useState(null);
   const [initialCamera, setInitialCamera] = useState(null);
   const [idleCamera, setIdleCamera] = useState(null);
-  const [cameraStore] = useState(() => createStore(() => null));
+  const [store] = useState(() => createStore(() => null));
 
-  function getFittedCamera({ width, height }) {
-    const padding = { ...FIT_PADDING, bottom: FIT_PADDING.bottom + bottomInset };
-    return fitCamera(lights, { width, height, padding });
+  function getViewport({ width, height }) {
+    return { width, height, padding: { ...FIT_PADDING, bottom: FIT_PADDING.bottom + bottomInset } };
+  }
+
+  function getFittedCamera(viewport) {
+    const airfieldLights = excludeOutliers(lights);
+    const matches = filter.filterLights(airfieldLights);
+    return fitCamera(matches.length > 0 ? matches : airfieldLights, viewport);
   }
 
   function handleCameraIdle(camera) {
-    cameraStore.setState(camera);
+    store.setState(camera);
     setIdleCamera(camera);
   }
 
@@ -34,27 +40,34 @@ export function useMapCamera(lights, bottomInset) {
     if (layout.height === 0) return;
     setSize(layout);
     if (initialCamera) return;
-    const camera = getFittedCamera(layout);
+    const viewport = getViewport(layout);
+    const fittedCamera = getFittedCamera(viewport);
+    const camera = selectedLight ? focusCamera(fittedCamera, selectedLight, viewport) : fittedCamera;
     setInitialCamera(camera);
     handleCameraIdle(camera);
   }
 
   /** @param {Partial<import('@domain/map/camera').Camera>} changes */
   function moveCamera(changes) {
-    mapRef.current.moveCamera({ ...cameraStore.getState(), ...changes });
+    mapRef.current.moveCamera({ ...store.getState(), ...changes });
   }
+
+  const showSelectedLight = useEffectEvent(() => {
+    if (size && selectedLight) moveCamera(focusCamera(store.getState(), selectedLight, getViewport(size)));
+  });
+  useEffect(() => showSelectedLight(), [selection]);
 
   return {
     size,
     idleCamera,
-    cameraStore,
+    store,
     moveCamera,
-    fitLights: () => moveCamera(getFittedCamera(size)),
+    fitLights: () => moveCamera(getFittedCamera(getViewport(size))),
     mapViewProps: {
       ref: mapRef,
       initialCamera,
       onLayout: handleLayout,
-      onCameraChange: cameraStore.setState,
+      onCameraChange: store.setState,
       onCameraIdle: handleCameraIdle,
     },
   };

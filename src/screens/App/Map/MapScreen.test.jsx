@@ -1,15 +1,11 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getLegend, getPastDate, pressMapAtLight, pressRole } from '@dev/testing/mapHelpers';
 import { pressButton } from '@dev/testing/pressButton';
 import { createScenario, renderMap, renderWithAirport, restartApp } from '@dev/testing/renderApp';
 
 const [RED, AMBER, GREEN] = ['#FF4D4F', '#FFA940', '#34D17B'];
 const [YELLOW, CYAN, GREY] = ['#FFE14D', '#22D3EE', '#8B95A1'];
-const DAY_MS = 86_400_000;
-
-function getPastDate(dayCount) {
-  return new Date(Date.now() - dayCount * DAY_MS);
-}
 
 function createTorqueScenario() {
   return createScenario({
@@ -25,14 +21,9 @@ function getColors({ adapters }) {
   return ['L-001', 'L-002', 'L-003'].map(adapters.map.getLightColor);
 }
 
-function getLegend() {
-  const entries = within(screen.getByTestId('map-legend')).getAllByRole('listitem');
-  return entries.map(({ props }) => props['aria-label']);
-}
-
 async function selectTorqueView() {
   await pressButton('Show map views');
-  await fireEvent.press(screen.getByRole('radio', { name: 'Torque Status' }));
+  await pressRole('radio', 'Torque Status');
 }
 
 async function pickDate(date) {
@@ -96,9 +87,20 @@ describe('colours', () => {
     const scenario = await renderMap(createTorqueScenario());
     await selectTorqueView();
 
-    await fireEvent.press(screen.getByRole('radio', { name: '30 d' }));
+    await pressRole('radio', '30 d');
 
     expect(getColors(scenario)).toEqual([CYAN, CYAN, GREY]);
+  });
+
+  test("Inspection Due follows the airport's inspection interval", async () => {
+    const lights = [62, 56, 40].map((dayCount) => ({ lastInspectedAt: getPastDate(dayCount).toISOString() }));
+    const scenario = await renderMap(createScenario({ lights, airport: { inspectionIntervalDays: 60 } }));
+
+    await pressButton('Show map views');
+    await pressRole('radio', 'Inspection Due');
+
+    expect(getColors(scenario)).toEqual(['#F759AB', '#F5F5F5', '#4C8DFF']);
+    expect(getLegend()).toEqual(['Overdue: 1', 'Due within 7 days: 1', 'Up to date: 1']);
   });
 });
 
@@ -143,9 +145,7 @@ describe('interaction', () => {
   });
 
   test('tapping a light opens its detail', async () => {
-    const { adapters } = await renderMap();
-
-    await fireEvent(screen.getByTestId('map'), 'mapPress', adapters.map.getLightPosition('L-002'));
+    await pressMapAtLight(await renderMap(), 'L-002');
 
     expect(await screen.findByRole('heading', { name: 'L-002' })).toBeOnTheScreen();
   });
@@ -164,7 +164,7 @@ describe('interaction', () => {
     await pressButton('Zoom in');
     expect(adapters.map.getCamera().zoom).toBe(19.5);
 
-    await pressButton('Show the whole airfield');
+    await pressButton('Fit the lights on screen');
 
     expect(adapters.map.getCamera().zoom).toBe(18);
   });

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,13 +7,12 @@ import { IconButton } from '@components/atoms/IconButton';
 import { Row } from '@components/atoms/Row';
 import { useBottomInset } from '@hooks/useBottomInset';
 import { useStyles } from '@hooks/useStyles';
-import { radius, spacing } from '@themes/tokens';
+import { radius, sizes, spacing } from '@themes/tokens';
 
 const HANDLE_HEIGHT = 20;
-// The height of the map that the open sheet always leaves visible.
-const MIN_MAP_HEIGHT = 140;
+const MAX_OPTIONS_HEIGHT = 260;
 // Replaced by measurements on the first layout.
-const ESTIMATED_HEIGHTS = { container: 700, summary: 126, options: 66 };
+const ESTIMATED_HEIGHTS = { container: 700, summary: 126, options: 122 };
 
 function createStyles({ colors }) {
   return {
@@ -43,35 +42,30 @@ function Handle() {
 
 /**
  * Places a map above its side bar: a bottom sheet that always shows `header` and `legend`, and whose
- * arrow reveals `options`.
+ * arrow reveals `children`.
  *
  * @param {object} props
  * @param {(bottomInset: number) => import('react').ReactNode} props.renderMap Receives the height of
  *   the map that the sheet covers.
  */
-export function SideBarLayout({ renderMap, header, legend, options }) {
+export function SideBarLayout({ isOpen, onOpenChange, renderMap, header, legend, children }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const sectionStyle = [styles.section, { paddingBottom: Math.max(spacing.sm, useBottomInset()) }];
   const sheetRef = useRef(null);
-  const [isOpen, setIsOpen] = useState(false);
   const [heights, setHeights] = useState(ESTIMATED_HEIGHTS);
 
   const closedHeight = HANDLE_HEIGHT + heights.summary;
-  const maxOptionsHeight = Math.max(
-    heights.container - MIN_MAP_HEIGHT - closedHeight,
-    ESTIMATED_HEIGHTS.options,
-  );
-  const optionsHeight = Math.min(heights.options, maxOptionsHeight);
+  const availableHeight = Math.max(heights.container - closedHeight, sizes.touchTarget);
+  const optionsHeight = Math.min(heights.options, MAX_OPTIONS_HEIGHT, availableHeight);
   const snapPoints = useMemo(
     () => [closedHeight, closedHeight + optionsHeight],
     [closedHeight, optionsHeight],
   );
 
-  function toggleSheet() {
-    setIsOpen(!isOpen);
-    sheetRef.current.snapToIndex(isOpen ? 0 : 1);
-  }
+  useEffect(() => {
+    sheetRef.current.snapToIndex(isOpen ? 1 : 0);
+  }, [isOpen]);
 
   function createLayoutHandler(name) {
     return ({ nativeEvent: { layout } }) => {
@@ -91,7 +85,7 @@ export function SideBarLayout({ renderMap, header, legend, options }) {
         accessibilityRole={null}
         accessibilityLabel={null}
         ref={sheetRef}
-        onChange={(index) => setIsOpen(index === 1)}
+        onChange={(index) => onOpenChange(index === 1)}
         snapPoints={snapPoints}
         animateOnMount={false}
         enableDynamicSizing={false}
@@ -107,18 +101,18 @@ export function SideBarLayout({ renderMap, header, legend, options }) {
               icon={isOpen ? 'chevron-down' : 'chevron-up'}
               label={t(isOpen ? 'hideOptions' : 'showOptions')}
               aria-expanded={isOpen}
-              onPress={toggleSheet}
+              onPress={() => onOpenChange(!isOpen)}
             />
           </Row>
           {legend}
         </View>
-        <BottomSheetScrollView>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             aria-hidden={!isOpen}
             onLayout={createLayoutHandler('options')}
             style={[sectionStyle, styles.options]}
           >
-            {options}
+            {children}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

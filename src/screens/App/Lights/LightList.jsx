@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '@components/molecules/EmptyState';
+import { SearchableList } from '@components/organisms/SearchableList';
+import { createCodeSorter, sortLights } from '@domain/map/lightOrder';
+import { useLightSearch } from '@hooks/useLightSearch';
+import { ActiveCircuitsChip } from '@screens/App/Map/ActiveCircuitsChip';
+import { LightCard } from '@screens/App/Map/LightCard';
+import { ViewOptions } from '@screens/App/Map/ViewOptions';
+
+import { SortControl } from './SortControl';
+
+const styles = StyleSheet.create({ circuitsChip: { alignSelf: 'flex-start', maxWidth: '100%' } });
+
+/** Lists an airport's lights with the map's view and circuit filter. */
+export function LightList({ lights, mapView, onOpenLight }) {
+  const { t } = useTranslation('lightList');
+  const { view, circuitIds, selectCircuits } = mapView;
+  const [order, setOrder] = useState({ field: 'code', isDescending: false });
+  const [sortByCode] = useState(createCodeSorter);
+  const lightsByCode = useMemo(() => sortByCode(lights), [sortByCode, lights]);
+  const { searchText, setSearchText, matches } = useLightSearch(lightsByCode, circuitIds);
+  const sortedLights = useMemo(() => sortLights(matches, { ...order, view }), [matches, order, view]);
+
+  function clearFilters() {
+    setSearchText('');
+    selectCircuits([]);
+  }
+
+  function renderHeader(showsOptions) {
+    return (
+      <>
+        {showsOptions ? (
+          <ViewOptions lights={lights} mapView={mapView} />
+        ) : (
+          <ActiveCircuitsChip mapView={mapView} style={styles.circuitsChip} />
+        )}
+        <SortControl lightCount={matches.length} order={order} onChange={setOrder} />
+      </>
+    );
+  }
+
+  return (
+    <SearchableList
+      items={sortedLights}
+      search={{ label: t('map:search.label'), value: searchText, onChangeText: setSearchText }}
+      optionsButton={{ icon: 'filter-variant', label: t('options') }}
+      renderHeader={renderHeader}
+      renderItem={(light) => <LightCard light={light} view={view} onPress={onOpenLight} />}
+      emptyState={
+        <EmptyState
+          icon="magnify"
+          title={t('map:search.noMatch')}
+          message={t(circuitIds.length > 0 ? 'map:search.checkCircuits' : 'map:search.checkText')}
+          action={{ label: t('showAll'), onPress: clearFilters }}
+        />
+      }
+    />
+  );
+}

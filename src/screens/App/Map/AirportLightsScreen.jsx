@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useLights } from '@hooks/useLights';
+import { useMapView } from '@hooks/useMapView';
+import { useSyncAction } from '@hooks/useSyncAction';
+import { joinParts } from '@i18n/joinParts';
+import { Screen } from '@screens/Screen';
+
+import { LightsPlaceholder } from './LightsPlaceholder';
+
+/**
+ * The frame of the Map and Lights tabs. Once the airport has lights, it renders `Content` with the props
+ * `airport`, `lights`, `mapView` and `onOpenLight`; until then it says why there are none.
+ */
+export function AirportLightsScreen({ airport, title, Content }) {
+  const { t } = useTranslation('map');
+  const navigation = useNavigation();
+  const { status, lights, error } = useLights(airport.id);
+  const mapView = useMapView(airport);
+  const syncAction = useSyncAction();
+  const hasLights = status === 'ready' && lights.length > 0;
+  const viewTitle = t('subtitle', { view: t(`views.${mapView.view.name}`) });
+
+  function openLight(light) {
+    Keyboard.dismiss();
+    const screen = mapView.view.name === 'torque' ? 'Torque' : 'Asset';
+    navigation.navigate('LightDetail', { airportId: airport.id, lightId: light.id, screen });
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={joinParts(airport.icao, hasLights && viewTitle)}
+      navigationIcon="menu"
+      actions={[syncAction]}
+      isScrollable={!hasLights}
+    >
+      {hasLights ? (
+        <Content airport={airport} lights={lights} mapView={mapView} onOpenLight={openLight} />
+      ) : (
+        <LightsPlaceholder airport={airport} status={status} error={error} />
+      )}
+    </Screen>
+  );
+}
