@@ -4,7 +4,10 @@ import { describeAirports } from './cases/airports';
 import { describeAuth } from './cases/auth';
 import { describeChanges } from './cases/changes';
 import { describeErrors } from './cases/errors';
+import { describeFaults } from './cases/faults';
 import { describeHistory } from './cases/history';
+import { describeLightRecords } from './cases/lightRecords';
+import { describePhotos } from './cases/photos';
 import { describeSchemas } from './cases/schemas';
 import { createFixture } from './createFixture';
 
@@ -26,6 +29,9 @@ describe.each([
   describeErrors(api);
   describeAirports(api);
   describeActions(api);
+  describeLightRecords(api);
+  describeFaults(api);
+  describePhotos(api);
   describeChanges(api);
   describeHistory(api);
   describeSchemas(api);

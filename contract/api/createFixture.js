@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { create as createAxios } from 'axios';
 
 export const ENGINEER = { email: 'engineer@northmoor.example', displayName: 'Demo Engineer' };
@@ -19,6 +17,7 @@ function createRegister(lightCount) {
     lon: -2 + index / 10_000,
     serial: `SN-${index + 1}`,
     installDate: '2020-05-01',
+    circuitId: `C-${index + 1}`,
     requiredTorqueNm: 40,
     boltCount: 6,
   }));
@@ -40,20 +39,6 @@ const ORGANIZATIONS = [
     lights: createRegister(1),
   },
 ];
-
-/** Returns a valid torque request for `light`. */
-export function createTorque(light, overrides) {
-  return {
-    id: randomUUID(),
-    lightId: light.id,
-    type: 'torque',
-    createdAt: '2025-01-06T02:14:00.000Z',
-    torqueNm: 41,
-    boltsChecked: 6,
-    note: '',
-    ...overrides,
-  };
-}
 
 /**
  * Seeds `backend`, and returns an HTTP client for each user. The clients resolve for every status.

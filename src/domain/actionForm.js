@@ -1,59 +1,109 @@
-import { number, object, string } from 'yup';
+import { lazy, number, object, string } from 'yup';
 
+import { MAX_SERIAL_LENGTH, isSameSerial, isTorqueAction } from './actions';
 import { noteSchema } from './notes';
 import { isValidTorque } from './torque';
-import { convertToNm, parseDecimal } from './units';
+import { convertToNm, formatTorqueInput, parseDecimal } from './units';
 
-/** @typedef {{type: string, torque: string, boltsChecked: number, note: string}} ActionFormValues */
-/** @typedef {{light: import('@services/api/types').Light, torqueUnit: string}} ActionFormContext */
+/**
+ * @typedef {object} ActionFormContext
+ * @property {import('@services/api/types').Light} light With the queue applied, `editedBody` included.
+ * @property {import('@services/api/types').Fault[]} faults The light's faults.
+ * @property {import('./units').TorqueUnit} torqueUnit
+ * @property {object} [editedBody] The request of the queued record that the form edits.
+ */
 
 /** Returns the N·m value of `text` typed in `torqueUnit`, or null when it cannot be recorded. */
-export function parseTorque(text, torqueUnit) {
+function parseTorque(text, torqueUnit) {
   const value = parseDecimal(text);
   if (value === null) return null;
   const torqueNm = convertToNm(value, torqueUnit);
   return isValidTorque(torqueNm) ? torqueNm : null;
 }
 
-/**
- * The torque is evidence, so it is never prefilled. Nor is a bolt count that the register lacks.
- * @returns {ActionFormValues}
- */
-export function getInitialActionValues(light) {
-  return { type: 'torque', torque: '', boltsChecked: light.boltCount ?? 0, note: '' };
+/** Returns the serial of the unit that a replace removes. */
+function getPreviousSerial({ light, editedBody }) {
+  return editedBody?.type === 'replace' ? editedBody.previousSerial : light.serial;
+}
+
+function suggestActionType(fault) {
+  if (!fault) return 'torque';
+  return fault.category === 'loose' ? 'retorque' : 'repair';
 }
 
 /**
- * Returns the yup schema of the form. Its error messages are keys of `records:validation`.
+ * A new form prefills no evidence: neither the torque, nor a bolt count that the register lacks.
+ * @param {ActionFormContext} context
+ * @param {string} [faultId] The fault from which the form was opened.
+ */
+export function getInitialActionValues({ light, faults, torqueUnit, editedBody = {} }, faultId) {
+  return {
+    type: editedBody.type ?? suggestActionType(faults.find((fault) => fault.id === faultId)),
+    torque: editedBody.torqueNm ? formatTorqueInput(editedBody.torqueNm, torqueUnit) : '',
+    boltsChecked: editedBody.boltsChecked ?? light.boltCount ?? 0,
+    newSerial: editedBody.newSerial ?? '',
+    faultId: editedBody.faultId ?? faultId ?? null,
+    resolvesFault: editedBody.resolvesFault ?? false,
+    note: editedBody.note ?? '',
+  };
+}
+
+function createTorqueSchema({ torqueUnit }) {
+  return string()
+    .trim()
+    .required('torqueRequired')
+    .test('torque', (text, { createError }) => {
+      if (!text || parseTorque(text, torqueUnit) !== null) return true;
+      return createError({ message: parseDecimal(text) === null ? 'torqueNotNumber' : 'torqueOutOfBounds' });
+    });
+}
+
+function createSerialSchema(context) {
+  return string()
+    .trim()
+    .required('serialRequired')
+    .max(MAX_SERIAL_LENGTH, 'serialTooLong')
+    .test(
+      'serial',
+      'serialUnchanged',
+      (serial) => !serial || !isSameSerial(serial, getPreviousSerial(context)),
+    );
+}
+
+/**
+ * Returns the yup schema of the fields that the selected type shows. Messages are keys of `records:validation`.
  * @param {ActionFormContext} context
  */
-export function createActionSchema({ torqueUnit }) {
-  return object({
-    torque: string()
-      .trim()
-      .required('torqueRequired')
-      .test('torque', (text, { createError }) => {
-        if (!text || parseTorque(text, torqueUnit) !== null) return true;
-        return createError({
-          message: parseDecimal(text) === null ? 'torqueNotNumber' : 'torqueOutOfBounds',
-        });
-      }),
-    boltsChecked: number().min(1, 'boltsRequired'),
-    note: noteSchema,
+export function createActionSchema(context) {
+  return lazy(({ type }) => {
+    if (type === 'replace') return object({ newSerial: createSerialSchema(context), note: noteSchema });
+    if (type === 'repair') return object({ note: noteSchema.required('repairNoteRequired') });
+    return object({
+      torque: createTorqueSchema(context),
+      boltsChecked: number().min(1, 'boltsRequired'),
+      note: noteSchema,
+    });
   });
 }
 
 /**
  * Returns the request body, without `id` and `createdAt`. `torqueNm` is null while its text is invalid.
- * @param {ActionFormValues} values
  * @param {ActionFormContext} context
  */
-export function createActionBody(values, { light, torqueUnit }) {
+export function createActionBody(values, context) {
+  const isTorque = isTorqueAction(values);
+  const isReplace = values.type === 'replace';
+  // A draft may name an unsent fault that was discarded since.
+  const isLinked = context.faults.some((fault) => fault.id === values.faultId);
   return {
-    lightId: light.id,
+    lightId: context.light.id,
     type: values.type,
-    torqueNm: parseTorque(values.torque, torqueUnit),
-    boltsChecked: values.boltsChecked,
+    torqueNm: isTorque ? parseTorque(values.torque, context.torqueUnit) : null,
+    boltsChecked: isTorque ? values.boltsChecked : null,
+    newSerial: isReplace ? values.newSerial.trim() : null,
+    previousSerial: isReplace ? getPreviousSerial(context) : null,
+    faultId: isLinked ? values.faultId : null,
+    resolvesFault: isLinked && values.resolvesFault,
     note: values.note.trim(),
   };
 }

@@ -16,6 +16,12 @@ export function convertToNm(value, unit) {
   return Number((value * NM_PER_UNIT[unit]).toFixed(3));
 }
 
+/** Returns the shortest decimal text in `unit` that converts back to `torqueNm`. */
+export function formatTorqueInput(torqueNm, unit) {
+  const candidates = [0, 1, 2, 3, 4].map((digitCount) => convertFromNm(torqueNm, unit).toFixed(digitCount));
+  return candidates.find((text) => convertToNm(Number(text), unit) === torqueNm);
+}
+
 /** Parses a number with a decimal point or comma. Returns null for any other `text`. */
 export function parseDecimal(text) {
   const trimmedText = text.trim();

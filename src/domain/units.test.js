@@ -1,4 +1,4 @@
-import { convertFromNm, convertToNm, parseDecimal } from './units';
+import { convertFromNm, convertToNm, formatTorqueInput, parseDecimal } from './units';
 
 describe('convertToNm', () => {
   it.each([
@@ -39,4 +39,14 @@ describe('parseDecimal', () => {
       expect(parseDecimal(text)).toBeNull();
     },
   );
+});
+
+describe('formatTorqueInput', () => {
+  it.each([
+    [40.125, 'Nm', '40.125'],
+    [40.675, 'lbfFt', '30'],
+    [20.902, 'lbfIn', '185'],
+  ])('gives back what was typed for %d N·m in %s', (torqueNm, unit, expected) => {
+    expect(formatTorqueInput(torqueNm, unit)).toBe(expected);
+  });
 });

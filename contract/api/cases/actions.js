@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createTorque } from '../createFixture';
+import { createTorque } from '../requests';
 
 export function describeActions(api) {
   const postTorque = (light, overrides, config) =>

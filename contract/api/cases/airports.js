@@ -13,6 +13,7 @@ export function describeAirports(api) {
           lightCount: 200,
           inspectionIntervalDays: 30,
           planUpdatedAt: null,
+          imagery: null,
         },
       ]);
     });
@@ -26,6 +27,16 @@ export function describeAirports(api) {
 
     it('are returned by id', async () => {
       expect((await api.engineer.get(api.airportPath)).data).toMatchObject({ icao: 'EGXX', lightCount: 200 });
+    });
+
+    it('have an empty map style until imagery is imported', async () => {
+      const { data } = await api.engineer.get(`${api.airportPath}/map-style`);
+
+      expect(data).toEqual({ version: 8, sources: {}, layers: [] });
+    });
+
+    it('answer a missing tile with no content', async () => {
+      expect((await api.engineer.get(`${api.airportPath}/tiles/0/0/0`)).status).toBe(204);
     });
 
     it('have an empty plan until one is imported', async () => {

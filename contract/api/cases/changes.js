@@ -1,6 +1,6 @@
 import { waitUntil } from '@dev/stack/waitUntil';
 
-import { createTorque } from '../createFixture';
+import { createTorque } from '../requests';
 
 const EVENT_TIMEOUT_MS = 10_000;
 

@@ -1,4 +1,4 @@
-import { createTorque } from '../createFixture';
+import { createInspection, createTorque, storeFault } from '../requests';
 
 export function describeHistory(api) {
   async function getHistoryPage(light, cursor) {
@@ -12,7 +12,7 @@ export function describeHistory(api) {
 
     it('holds each stored record with its author', async () => {
       const { data } = await api.supervisor.post('/actions', createTorque(api.takeLight()));
-      const { light, ...record } = data;
+      const { light, fault, ...record } = data;
 
       expect((await getHistoryPage(light)).items).toEqual([
         {
@@ -52,6 +52,56 @@ export function describeHistory(api) {
 
       expect(firstPage.hasMore).toBe(true);
       expect(secondPage).toMatchObject({ items: [{ id: items[0].id }], hasMore: false });
+    });
+  });
+
+  describe("an airport's history", () => {
+    let light;
+    let supervisorId;
+
+    beforeAll(async () => {
+      const { lightId } = await storeFault(api, 'closed');
+      await api.engineer.post(
+        '/inspections',
+        createInspection({ id: lightId }, { createdAt: '2025-01-07T00:00:00.000Z' }),
+      );
+      const torque = createTorque(
+        { id: lightId },
+        { createdAt: '2025-01-08T00:00:00.000Z', note: 'New washers' },
+      );
+      ({ light, userId: supervisorId } = (await api.supervisor.post('/actions', torque)).data);
+    });
+
+    it.each([
+      ['circuit', () => ({}), 6],
+      ['the faults category', () => ({ category: 'faults' }), 4],
+      ['the torques category', () => ({ category: 'torques' }), 1],
+      ['the inspections category', () => ({ category: 'inspections' }), 1],
+      ['person', () => ({ userId: supervisorId }), 2],
+      ['an inclusive start', () => ({ from: '2025-01-07T00:00:00.000Z' }), 2],
+      ['an exclusive end', () => ({ to: '2025-01-07T00:00:00.000Z' }), 4],
+      ['text in a note', () => ({ search: 'WASHER' }), 1],
+    ])('is filtered by %s', async (_name, getFilters, expected) => {
+      const params = { circuitId: light.circuitId, ...getFilters() };
+
+      const { data } = await api.supervisor.get(`${api.airportPath}/history`, { params });
+
+      expect(data.items).toHaveLength(expected);
+      expect(data.totalCount).toBe(expected);
+    });
+
+    it("offers the organisation's users as a filter", async () => {
+      const { data } = await api.supervisor.get('/users');
+
+      expect(data.items.map((user) => user.displayName)).toEqual([
+        'Demo Engineer',
+        'Demo Supervisor',
+        'Second Engineer',
+      ]);
+    });
+
+    it('is refused to an engineer', async () => {
+      expect((await api.engineer.get(`${api.airportPath}/history`)).status).toBe(403);
     });
   });
 }

@@ -1,17 +1,30 @@
 import openApi from '../../../server/openapi.json';
-import { createTorque } from '../createFixture';
+import { createFaultReport, createInspection, createRequest, createTorque, storeFault } from '../requests';
 
 function getFieldNames(object) {
   return Object.keys(object).sort();
 }
 
 export function describeSchemas(api) {
-  const postRecord = async (path, body) => (await api.engineer.post(path, body)).data;
+  const postRecord = async (path, body) => (await api.supervisor.post(path, body)).data;
 
   describe('a response', () => {
     it.each([
       ['Light', () => api.takeLight()],
       ['ActionReply', () => postRecord('/actions', createTorque(api.takeLight()))],
+      ['InspectionReply', () => postRecord('/inspections', createInspection(api.takeLight()))],
+      ['FaultReply', () => postRecord('/faults', createFaultReport(api.takeLight()))],
+      ['Fault', () => storeFault(api, 'open')],
+      ['FaultEvent', async () => (await storeFault(api, 'resolved')).events[1]],
+      [
+        'FaultTransitionReply',
+        async () => postRecord(`/faults/${(await storeFault(api, 'resolved')).id}/close`),
+      ],
+      [
+        'TorqueExemptionReply',
+        () =>
+          postRecord(`/lights/${api.takeLight().id}/torque-exemptions`, createRequest({ torqueNever: true })),
+      ],
     ])('has exactly the fields of the OpenAPI schema %s', async (schemaName, getBody) => {
       const { properties } = openApi.components.schemas[schemaName];
 

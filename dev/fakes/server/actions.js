@@ -1,12 +1,19 @@
-import { array, number, object, string } from 'yup';
+import { array, boolean, number, object, string } from 'yup';
 
-import { ACTION_TYPES, MAX_BOLT_COUNT, isActionComplete } from '@domain/actions';
-import { noteSchema } from '@domain/notes';
+import {
+  ACTION_TYPES,
+  MAX_BOLT_COUNT,
+  MAX_SERIAL_LENGTH,
+  isActionComplete,
+  isSameSerial,
+  isTorqueAction,
+} from '@domain/actions';
 import { isValidTorque } from '@domain/torque';
 
 import { RequestError, catchRequestError, parseBody } from './errors';
+import { requireFault } from './faults';
 import { requireLight } from './lights';
-import { createRecordSchema, writeRecord } from './records';
+import { createRecordSchema, textSchema, writeRecord } from './records';
 
 const MAX_BATCH_SIZE = 500;
 
@@ -15,15 +22,35 @@ const actionSchema = createRecordSchema({
   type: string().required().oneOf(ACTION_TYPES),
   torqueNm: number().nullable().default(null),
   boltsChecked: number().integer().min(1).max(MAX_BOLT_COUNT).nullable().default(null),
-  note: noteSchema.default(''),
+  newSerial: string().trim().max(MAX_SERIAL_LENGTH).nullable().default(null),
+  previousSerial: string().nullable().default(null),
+  faultId: string().nullable().default(null),
+  resolvesFault: boolean().default(false),
+  note: textSchema,
 });
 
 const batchSchema = object({ items: array().required().max(MAX_BATCH_SIZE) });
 
+function checkTypeRules(request, light) {
+  const { type, torqueNm, newSerial, previousSerial, note } = request;
+  if (isTorqueAction(request) && !isValidTorque(torqueNm)) {
+    throw new RequestError('invalid_torque', `torqueNm=${torqueNm} is outside (0, 500].`);
+  }
+  if (type === 'replace' && !newSerial) throw new RequestError('serial_required', '`newSerial` is blank.');
+  if (type === 'replace' && isSameSerial(newSerial, previousSerial ?? light.serial)) {
+    throw new RequestError('serial_unchanged', `newSerial=${newSerial} equals the previous serial.`);
+  }
+  if (type === 'repair' && !note.trim()) throw new RequestError('note_required', '`note` is blank.');
+}
+
 function checkAction(context, request) {
   const light = requireLight(context, request.lightId);
-  if (!isValidTorque(request.torqueNm)) {
-    throw new RequestError('invalid_torque', `torqueNm=${request.torqueNm} is outside (0, 500].`);
+  checkTypeRules(request, light);
+  if (request.faultId && requireFault(context, request.faultId).lightId !== light.id) {
+    throw new RequestError(
+      'fault_on_other_light',
+      `faultId=${request.faultId} is not on lightId=${light.id}.`,
+    );
   }
   return { light, computedFields: { complete: isActionComplete(request, light) } };
 }

@@ -1,7 +1,5 @@
 import { RequestError } from './errors';
 
-const EMPTY_PLAN = { type: 'FeatureCollection', features: [] };
-
 export function canAccessAirport({ database, user }, airportId) {
   return database.orgIdsByTenantId.get(database.airports.get(airportId)?.tenantId) === user.orgId;
 }
@@ -27,9 +25,4 @@ export function listAirports(context) {
 
 export function getAirport(context, airportId) {
   return { status: 200, body: requireAirport(context, airportId) };
-}
-
-export function getPlan(context, airportId) {
-  requireAirport(context, airportId);
-  return { status: 200, body: context.database.plansByAirportId.get(airportId) ?? EMPTY_PLAN };
 }

@@ -17,6 +17,20 @@ export function authenticateToken(database, token) {
   return user;
 }
 
+export function requireSupervisor({ user }) {
+  if (!user.isSupervisor)
+    throw new RequestError('supervisor_required', `User id=${user.id} is not a supervisor.`);
+}
+
+export function listUsers(context) {
+  requireSupervisor(context);
+  const items = [...context.database.usersByEmail.values()]
+    .filter(({ orgId }) => orgId === context.user.orgId)
+    .map(({ id, displayName }) => ({ id, displayName }))
+    .sort((first, second) => first.displayName.localeCompare(second.displayName));
+  return { status: 200, body: { items } };
+}
+
 export function startSignIn({ database, body }) {
   const { email } = parseBody(startSchema, body);
   if (database.usersByEmail.has(email)) {

@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import axios, { AxiosError } from 'axios';
 
 /**
@@ -8,12 +10,22 @@ import axios, { AxiosError } from 'axios';
  * @property {Record<string, string>} query
  * @property {string | null} token The bearer token.
  * @property {string | null} deviceTime The X-Device-Time header.
- * @property {object | undefined} body
+ * @property {object | Uint8Array | undefined} body JSON, or the bytes of the multipart field `file`.
  */
 
-/** @typedef {{status: number, body?: object | string, headers?: object}} Response A string body is HTML. */
+/**
+ * @typedef {object} Response
+ * @property {number} status
+ * @property {object | string | Uint8Array} [body] JSON, HTML or a JPEG.
+ * @property {object} [headers]
+ */
 
-function parseRequest(config) {
+async function readBody(data) {
+  if (!data) return undefined;
+  return typeof data === 'string' ? JSON.parse(data) : new Uint8Array(await data.get('file').arrayBuffer());
+}
+
+async function parseRequest(config) {
   const url = new URL(axios.getUri(config));
   return {
     method: config.method.toUpperCase(),
@@ -22,16 +34,21 @@ function parseRequest(config) {
     query: Object.fromEntries(url.searchParams),
     token: config.headers.get('Authorization')?.replace('Bearer ', '') ?? null,
     deviceTime: config.headers.get('X-Device-Time') ?? null,
-    body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+    body: await readBody(config.data),
   };
 }
 
 function serializeResponse({ status, body, headers }) {
   if (typeof body === 'string') return { status, data: body, headers: { 'content-type': 'text/html' } };
+  const isJpeg = ArrayBuffer.isView(body);
   return {
     status,
-    data: JSON.stringify(body) ?? '',
-    headers: { 'content-type': 'application/json', 'x-server-time': new Date().toISOString(), ...headers },
+    data: isJpeg ? body : (JSON.stringify(body) ?? ''),
+    headers: {
+      'content-type': isJpeg ? 'image/jpeg' : 'application/json',
+      'x-server-time': new Date().toISOString(),
+      ...headers,
+    },
   };
 }
 
@@ -41,8 +58,10 @@ function serializeResponse({ status, body, headers }) {
  */
 export function createHttpAdapter(sendRequest) {
   return async (config) => {
-    const response = await sendRequest(parseRequest(config));
+    const response = await sendRequest(await parseRequest(config));
     if (response === null) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    return { ...serializeResponse(response), config };
+    const { status, headers, data } = serializeResponse(response);
+    const isBinary = config.responseType === 'arraybuffer';
+    return { status, headers, config, data: isBinary ? Uint8Array.from(Buffer.from(data)).buffer : data };
   };
 }

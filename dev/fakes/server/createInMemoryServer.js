@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createTransport } from './createTransport';
 import { createDatabase } from './database';
+import { createRecordSeeder } from './recordSeeding';
 import { createSeeder } from './seeding';
 
 /**
@@ -13,6 +14,8 @@ export function createInMemoryServer({ feedPageSize = 2000, historyPageSize = 50
 
   return {
     ...createSeeder(database),
+    ...createRecordSeeder(database),
+    ...database.photoFiles,
     createTransport: () => createTransport(database),
     /** Returns the active code that the real server would have e-mailed, if there is one. */
     getSignInCode: (email) => database.signInCodesByEmail.get(email)?.code,
@@ -22,6 +25,7 @@ export function createInMemoryServer({ feedPageSize = 2000, historyPageSize = 50
       return JSON.stringify({ v: 1, icao, name, systemUrl, tenantId });
     },
     getLight: (lightId) => database.lights.get(lightId),
+    getFault: (faultId) => database.faults.get(faultId),
     /** Returns the stored records of `kind`, such as 'action', in insertion order. */
     getRecords(kind) {
       return [...database.records.values()]

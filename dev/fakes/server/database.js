@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createPhotoFiles } from './photoFiles';
+
 /** The server's whole state. Rows have their wire shape; maps are keyed by id unless named otherwise. */
 export function createDatabase({ feedPageSize, historyPageSize }) {
   return {
@@ -14,7 +16,9 @@ export function createDatabase({ feedPageSize, historyPageSize }) {
     plansByAirportId: new Map(),
     changeTimesByAirportId: new Map(),
     lights: new Map(),
-    /** `{kind, lightId, request, record}` in insertion order. */
+    faults: new Map(),
+    photoFiles: createPhotoFiles(),
+    /** `{kind, lightId, faultId, request, record}` in insertion order. */
     records: new Map(),
     /** `{airportId, notify}` for each authenticated WebSocket. */
     subscriptions: new Set(),

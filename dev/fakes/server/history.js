@@ -1,26 +1,43 @@
+import { isTorqueAction } from '@domain/actions';
+
+import { requireAirport } from './airports';
+import { requireSupervisor } from './auth';
 import { compareTimestamps } from './database';
 import { requireLight } from './lights';
+import { findFaultEventRecord } from './records';
 
-function createHistoryItem(database, { kind, lightId, record }) {
-  const { id, occurredAt, userId, userName } = record;
-  return {
-    id,
-    kind,
-    occurredAt,
-    lightId,
-    lightCode: database.lights.get(lightId).code,
-    userId,
-    userName,
-    record,
-  };
+const CATEGORY_PREDICATES = {
+  faults: ({ kind, record }) => kind === 'fault_event' || (kind === 'action' && !isTorqueAction(record)),
+  torques: ({ kind, record }) => kind === 'torque_exemption' || (kind === 'action' && isTorqueAction(record)),
+  inspections: ({ kind }) => kind === 'inspection',
+};
+
+/** A fault's own records appear as its events. A linked action appears as itself and as its event. */
+function createHistoryItems(database, stored) {
+  const { id: lightId, code: lightCode } = database.lights.get(stored.lightId);
+  const entries = [
+    { kind: stored.kind, record: stored.kind.startsWith('fault') ? null : stored.record },
+    { kind: 'fault_event', record: findFaultEventRecord(database, stored) },
+  ];
+  return entries
+    .filter(({ record }) => record !== null)
+    .map(({ kind, record }) => {
+      const { id, occurredAt, userId, userName } = record;
+      return { id, kind, occurredAt, lightId, lightCode, userId, userName, record };
+    });
 }
 
-/** Newest first, ties by reverse insertion order. The cursor is the id of the last item returned. */
-function createHistoryPage({ database, query }, storedRecords) {
-  const allItems = storedRecords
-    .map((stored) => createHistoryItem(database, stored))
+/** Newest first, ties by reverse insertion order. */
+function listHistoryItems(database, matchesLight) {
+  return [...database.records.values()]
+    .filter((stored) => matchesLight(database.lights.get(stored.lightId)))
+    .flatMap((stored) => createHistoryItems(database, stored))
     .sort((first, second) => compareTimestamps(first.occurredAt, second.occurredAt))
     .reverse();
+}
+
+/** The cursor is the id of the last item returned. */
+function createHistoryPage({ database, query }, allItems) {
   const remainingItems = allItems.slice(allItems.findIndex((item) => item.id === query.cursor) + 1);
   const items = remainingItems.slice(0, database.historyPageSize);
   return { items, cursor: items.at(-1)?.id ?? null, hasMore: items.length < remainingItems.length };
@@ -28,6 +45,27 @@ function createHistoryPage({ database, query }, storedRecords) {
 
 export function getLightHistory(context, lightId) {
   requireLight(context, lightId);
-  const storedRecords = [...context.database.records.values()].filter((stored) => stored.lightId === lightId);
-  return { status: 200, body: createHistoryPage(context, storedRecords) };
+  const items = listHistoryItems(context.database, (light) => light.id === lightId);
+  return { status: 200, body: createHistoryPage(context, items) };
+}
+
+function containsText(database, { lightId, lightCode, record }, search) {
+  const texts = [lightCode, database.lights.get(lightId).circuitId, record.note, record.description];
+  return texts.some((text) => text?.toLowerCase().includes(search.toLowerCase()));
+}
+
+export function getAirportHistory(context, airportId) {
+  requireAirport(context, airportId);
+  requireSupervisor(context);
+  const { from, to, category, circuitId, userId, search = '' } = context.query;
+  const matchesLight = (light) =>
+    light.airportId === airportId && (!circuitId || light.circuitId === circuitId);
+  const matchesItem = (item) =>
+    (!from || item.occurredAt >= from) &&
+    (!to || item.occurredAt < to) &&
+    (!category || CATEGORY_PREDICATES[category](item)) &&
+    (!userId || item.userId === userId) &&
+    containsText(context.database, item, search);
+  const items = listHistoryItems(context.database, matchesLight).filter(matchesItem);
+  return { status: 200, body: { ...createHistoryPage(context, items), totalCount: items.length } };
 }

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { object, string } from 'yup';
 
 import { applyRecords } from '@domain/applyRecords';
+import { findEventOfRecord } from '@domain/faults';
+import { MAX_NOTE_LENGTH } from '@domain/notes';
 
 import { publishChange } from './changes';
 import { RequestError, parseBody } from './errors';
@@ -11,13 +14,28 @@ const CLOCK_TOLERANCE_MS = 60_000;
 const MAX_CORRECTED_AGE_MS = 7 * 24 * 3_600_000;
 const IGNORED_FIELDS = ['userId', 'complete', 'syncState'];
 
+export const textSchema = string().max(MAX_NOTE_LENGTH).default('');
+
 /** Returns the schema of a record with `fields`. It refuses any other field. */
 export function createRecordSchema(fields) {
   return object({ id: string().required(), createdAt: string().required().datetime(), ...fields }).exact();
 }
 
-function createReply(database, { record, lightId }) {
-  return { ...record, light: database.lights.get(lightId) };
+/** Returns the fault event that a stored record caused, with its fault's report, or null. */
+export function findFaultEventRecord(database, { faultId, record }) {
+  const fault = database.faults.get(faultId);
+  const event = fault && findEventOfRecord(fault, record.id);
+  if (!event) return null;
+  const { lightId, category, severity, description, photoKeys } = fault;
+  return { ...event, faultId, lightId, category, severity, description, photoKeys };
+}
+
+function createReply(database, stored) {
+  const { kind, record, lightId, faultId } = stored;
+  const currentState = { light: database.lights.get(lightId), fault: database.faults.get(faultId) ?? null };
+  if (kind === 'fault') return { ...currentState.fault, ...record, ...currentState };
+  if (kind.startsWith('fault_')) return { ...findFaultEventRecord(database, stored), ...currentState };
+  return { ...record, ...currentState };
 }
 
 /** A future `createdAt` is corrected by the device's clock skew, to `receivedAt` at the latest. */
@@ -45,29 +63,49 @@ function answerRepeatedUpload({ database, user }, { schema, body }) {
   throw new RequestError('record_conflict', detail, isAuthor ? { record: reply } : {});
 }
 
-/** Stores a new record with `computedFields`, applies it to `light`, and returns the 201 response. */
-function storeRecord({ database, user, deviceTime }, { kind, request, light, computedFields }) {
-  const author = { userId: user.id, userName: user.displayName };
-  const record = { ...request, ...computedFields, ...author, ...resolveTimes(request.createdAt, deviceTime) };
-  const stored = { kind, lightId: light.id, request, record };
-  database.records.set(request.id, stored);
+/** Adds what only a server knows to the event that `record` has just caused. */
+function completeLatestEvent(fault, { createdAt, receivedAt, isFutureDated }) {
+  const event = fault.events.at(-1);
+  const id = event.actionId ? randomUUID() : event.id;
+  return { ...fault, events: fault.events.with(-1, { ...event, id, createdAt, receivedAt, isFutureDated }) };
+}
 
-  const body = { ...request, createdAt: record.occurredAt };
-  const state = applyRecords({ light, faults: [] }, [{ kind, body, ...author }]);
-  database.lights.set(light.id, { ...state.light, updatedAt: publishChange(database, light.airportId) });
-  return { status: 201, body: createReply(database, stored) };
+function deriveState(database, { kind, lightId, record }) {
+  const light = database.lights.get(lightId);
+  const faults = [...database.faults.values()].filter((fault) => fault.lightId === lightId);
+  const { userId, userName, occurredAt } = record;
+  const state = applyRecords({ light, faults }, [
+    { kind, userId, userName, body: { ...record, createdAt: occurredAt } },
+  ]);
+
+  const updatedAt = publishChange(database, light.airportId);
+  database.lights.set(lightId, { ...state.light, updatedAt });
+  for (const fault of state.faults) {
+    if (!faults.includes(fault))
+      database.faults.set(fault.id, { ...completeLatestEvent(fault, record), updatedAt });
+  }
 }
 
 /**
  * Handles the upload in `context.body`. A repeated id is checked before any other rule.
  * @param {object} writer
- * @param {(context: object, request: object) => {light: object, computedFields?: object}} writer.checkRequest
+ * @param {(context: object, request: object, occurredAt: string) => object} writer.checkRequest Throws a
+ *   refusal, or returns the record's `light` and any `computedFields`.
  */
 export function writeRecord(context, { kind, schema, checkRequest }) {
   const body = Object.fromEntries(
     Object.entries(context.body).filter(([name, value]) => value !== null && !IGNORED_FIELDS.includes(name)),
   );
-  if (context.database.records.has(body.id)) return answerRepeatedUpload(context, { schema, body });
+  const { database, user, deviceTime } = context;
+  if (database.records.has(body.id)) return answerRepeatedUpload(context, { schema, body });
+
   const request = parseBody(schema, body);
-  return storeRecord(context, { kind, request, ...checkRequest(context, request) });
+  const times = resolveTimes(request.createdAt, deviceTime);
+  const { light, computedFields } = checkRequest(context, request, times.occurredAt);
+  const record = { ...request, ...computedFields, ...times, userId: user.id, userName: user.displayName };
+  const faultId = kind === 'fault' ? request.id : request.faultId;
+  const stored = { kind, lightId: light.id, faultId, request, record };
+  database.records.set(request.id, stored);
+  deriveState(database, stored);
+  return { status: 201, body: createReply(database, stored) };
 }

@@ -1,9 +1,21 @@
 import { createAction, createActionBatch } from './actions';
-import { getAirport, getPlan, listAirports } from './airports';
-import { authenticateToken, getCurrentUser, revokeSession, startSignIn, verifySignIn } from './auth';
+import { getAirport, listAirports } from './airports';
+import {
+  authenticateToken,
+  getCurrentUser,
+  listUsers,
+  revokeSession,
+  startSignIn,
+  verifySignIn,
+} from './auth';
 import { RequestError, catchRequestError } from './errors';
-import { getLightHistory } from './history';
+import { closeFault, getFaultFeed, reopenFault, reportFault } from './faults';
+import { getAirportHistory, getLightHistory } from './history';
+import { createInspection } from './inspections';
 import { getLightFeed } from './lights';
+import { getMapStyle, getPlan, getTile } from './maps';
+import { downloadPhoto, uploadPhoto } from './photos';
+import { createTorqueExemption } from './torqueExemptions';
 
 /** `handle` receives the request context, then the value of each `{parameter}` in `template`. */
 function defineRoute(template, handle, { isPublic = false } = {}) {
@@ -16,13 +28,25 @@ const ROUTES = [
   defineRoute('POST /auth/verify', verifySignIn, { isPublic: true }),
   defineRoute('GET /auth/me', getCurrentUser),
   defineRoute('POST /auth/sign-out', revokeSession),
+  defineRoute('GET /users', listUsers),
   defineRoute('GET /airports', listAirports),
   defineRoute('GET /airports/{id}', getAirport),
   defineRoute('GET /airports/{id}/plan', getPlan),
   defineRoute('GET /airports/{id}/lights', getLightFeed),
+  defineRoute('GET /airports/{id}/faults', getFaultFeed),
+  defineRoute('GET /airports/{id}/history', getAirportHistory),
+  defineRoute('GET /airports/{id}/map-style', getMapStyle),
+  defineRoute('GET /airports/{id}/tiles/{z}/{x}/{y}', getTile),
+  defineRoute('POST /lights/{id}/torque-exemptions', createTorqueExemption),
   defineRoute('GET /lights/{id}/history', getLightHistory),
   defineRoute('POST /actions', createAction),
   defineRoute('POST /actions/batch', createActionBatch),
+  defineRoute('POST /inspections', createInspection),
+  defineRoute('POST /faults', reportFault),
+  defineRoute('POST /faults/{id}/close', closeFault),
+  defineRoute('POST /faults/{id}/reopen', reopenFault),
+  defineRoute('PUT /photos/{key}', uploadPhoto),
+  defineRoute('GET /photos/{key}', downloadPhoto),
 ];
 
 /**

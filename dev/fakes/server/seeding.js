@@ -35,6 +35,7 @@ export function createSeeder(database) {
       lightCount: 0,
       inspectionIntervalDays: 30,
       planUpdatedAt: null,
+      imagery: null,
       ...overrides,
     };
     ensureOrganization(airport.tenantId);

@@ -46,9 +46,10 @@ export function Dropdown({ label, options, value, onChange, children }) {
           doneText={t('done')}
           fixAndroidTouchableBug
           pickerProps={{ 'aria-label': label, accessibilityLabel: label }}
-          touchableDoneProps={{ role: 'button', style: DONE_BUTTON_STYLE }}
+          // These reach a TouchableOpacity, which ignores `role`.
+          touchableDoneProps={{ accessibilityRole: 'button', style: DONE_BUTTON_STYLE }}
           touchableWrapperProps={{
-            role: 'combobox',
+            accessibilityRole: 'combobox',
             'aria-label': `${label}: ${options[selectedIndex]?.label ?? ''}`,
             style: FILL,
           }}

@@ -7,12 +7,12 @@ import { Text } from '@components/atoms/Text';
 import { FieldError } from './FieldError';
 
 const styles = StyleSheet.create({
-  inlineHeading: { flexGrow: 1, minWidth: 96 },
-  inlineControl: { flexGrow: 4, flexBasis: 160 },
+  inlineHeading: { flexGrow: 1, minWidth: 104 },
+  inlineControl: { flexGrow: 4, flexBasis: 200 },
 });
 
-/** One question of a form. `isInline` puts the control beside the title while both fit. */
-export function FormCard({ title, hint, error, isInline = false, style, children }) {
+/** One question of a form. `isInline` puts the control beside the title while both fit, above `footer`. */
+export function FormCard({ title, hint, error, isInline = false, footer, style, children }) {
   const heading = (
     <>
       <Text weight="bold">{title}</Text>
@@ -37,6 +37,7 @@ export function FormCard({ title, hint, error, isInline = false, style, children
         </>
       )}
       <FieldError message={error} />
+      {footer}
     </Card>
   );
 }

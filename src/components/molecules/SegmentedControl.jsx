@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
@@ -8,7 +8,9 @@ import { useStyles } from '@hooks/useStyles';
 
 import { createStyles } from './JoinedControl.styles';
 
-function Segment({ option, isSelected, onPress }) {
+const EQUAL_SEGMENT_WIDTH = 64;
+
+function Segment({ option, isSelected, onPress, style }) {
   const styles = useStyles(createStyles);
   const { colors, tones } = useTheme();
   const { label, icon, tone, figure } = option;
@@ -20,7 +22,12 @@ function Segment({ option, isSelected, onPress }) {
       aria-label={figure ? `${label}: ${figure}` : label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.cell, figure && styles.stackedCell, isSelected && { backgroundColor: selection.tint }]}
+      style={[
+        styles.cell,
+        style,
+        figure && styles.stackedCell,
+        isSelected && { backgroundColor: selection.tint },
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={isSelected ? color : option.iconColor} />}
       {figure && (
@@ -41,9 +48,11 @@ function Segment({ option, isSelected, onPress }) {
  * @param {object} props
  * @param {object[]} props.options Each has `value` and `label`, and optionally `icon`, `iconColor`, the `tone`
  *   that it takes when selected, and a `figure` (a formatted count) above the label.
+ * @param {boolean} [props.hasEqualWidths] For short labels: the segments keep their width when an icon appears.
  */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+export function SegmentedControl({ label, options, value, onChange, hasEqualWidths = false, style }) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map((option) => (
@@ -52,6 +61,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
           option={option}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={hasEqualWidths && { flexBasis: EQUAL_SEGMENT_WIDTH * fontScale }}
         />
       ))}
     </View>

@@ -1,73 +1,67 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormCard } from '@components/molecules/FormCard';
-import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { createActionBody, createActionSchema, getInitialActionValues } from '@domain/actionForm';
-import { ACTION_TYPES, isActionComplete } from '@domain/actions';
+import { ACTION_TYPES, isActionComplete, isTorqueAction } from '@domain/actions';
 import { useFeedback } from '@hooks/useFeedback';
-import { useLight } from '@hooks/useLight';
+import { useLightFaults } from '@hooks/useLightFaults';
 import { usePreferences } from '@hooks/usePreferences';
-import { MissingLightScreen } from '@screens/App/LightDetail/MissingLightScreen';
 
-import { BoltsField } from './BoltsField';
-import { NoteField } from './NoteField';
-import { RecordForm } from './RecordForm';
-import { TorqueField } from './TorqueField';
-import { useFormField } from './useFormField';
-import { useRecordForm } from './useRecordForm';
+import { BoltsField } from './fields/BoltsField';
+import { LinkedFaultField } from './fields/LinkedFaultField';
+import { NoteField } from './fields/NoteField';
+import { SegmentedField } from './fields/SegmentedField';
+import { SerialField } from './fields/SerialField';
+import { TorqueField } from './fields/TorqueField';
+import { RecordForm } from './form/RecordForm';
+import { RecordFormLoader } from './form/RecordFormLoader';
+import { useRecordForm } from './form/useRecordForm';
 
-function ActionTypeField() {
-  const { t } = useTranslation('records');
-  const { value, setValue } = useFormField('type');
-  const options = ACTION_TYPES.map((type) => ({ value: type, label: t(`actionType.${type}`) }));
-  return (
-    <FormCard title={t('action.type')}>
-      <SegmentedControl label={t('action.type')} options={options} value={value} onChange={setValue} />
-    </FormCard>
-  );
-}
-
-function ActionForm({ light }) {
+function ActionForm({ source, params }) {
   const { t } = useTranslation('records');
   const { showSuccess, showWarning } = useFeedback();
-  const context = { light, torqueUnit: usePreferences().torqueUnit };
+  const { light, editedRecord } = source;
+  const faults = useLightFaults(light.airportId, light.id);
+  const context = { light, faults, torqueUnit: usePreferences().torqueUnit, editedBody: editedRecord?.body };
+  const getTypeLabel = (type) => t(`history:actionType.${type}`);
 
-  function announceSave(savedAction) {
-    if (isActionComplete(savedAction, light)) {
-      showSuccess(t('action.saved', { type: t(`actionType.${savedAction.type}`) }));
-    } else {
-      showWarning(t('action.savedIncomplete'));
-    }
-  }
-
-  const form = useRecordForm({
-    kind: 'action',
-    airportId: light.airportId,
-    initialValues: getInitialActionValues(light),
+  const form = useRecordForm(source, {
+    initialValues: getInitialActionValues(context, params.faultId),
     validationSchema: createActionSchema(context),
     createBody: (values) => createActionBody(values, context),
-    onSaved: announceSave,
+    onSaved: (body) =>
+      isActionComplete(body, light)
+        ? showSuccess(t('action.saved', { type: getTypeLabel(body.type) }))
+        : showWarning(t('action.savedIncomplete')),
   });
   const action = createActionBody(form.formik.values, context);
   const isIncomplete = action.torqueNm !== null && !isActionComplete(action, light);
+  const saveButton = isIncomplete
+    ? { label: t('action.saveIncomplete'), icon: 'content-save-outline' }
+    : undefined;
+  const typeOptions = ACTION_TYPES.map((value) => ({ value, label: getTypeLabel(value) }));
+  const hideErrors = () => form.formik.setTouched({}, false);
 
   return (
-    <RecordForm
-      form={form}
-      title={t('action.title')}
-      subtitle={light.code}
-      saveLabel={t(isIncomplete ? 'action.saveIncomplete' : 'action.save')}
-      saveIcon={isIncomplete ? 'content-save-outline' : 'check'}
-    >
-      <ActionTypeField />
-      <TorqueField light={light} outOfRangeTorqueNm={isIncomplete ? action.torqueNm : null} />
-      <BoltsField light={light} />
-      <NoteField />
+    <RecordForm form={form} saveButton={saveButton}>
+      <SegmentedField name="type" label={t('action.type')} options={typeOptions} onChange={hideErrors} />
+      {isTorqueAction(action) && (
+        <>
+          <TorqueField
+            light={light}
+            outOfRangeTorqueNm={isIncomplete ? action.torqueNm : null}
+            isEdit={Boolean(editedRecord)}
+          />
+          <BoltsField light={light} />
+        </>
+      )}
+      {action.type === 'replace' && <SerialField previousSerial={action.previousSerial} />}
+      {action.type === 'repair' && <NoteField isRequired placeholder={t('action.repairNote')} />}
+      <LinkedFaultField faults={faults} actionId={form.recordId} isIncomplete={isIncomplete} />
+      {action.type !== 'repair' && <NoteField />}
     </RecordForm>
   );
 }
 
-export function ActionFormScreen({ route }) {
-  const light = useLight(route.params.airportId, route.params.lightId);
-  return light ? <ActionForm key={light.id} light={light} /> : <MissingLightScreen />;
+export function ActionFormScreen() {
+  return <RecordFormLoader kind="action" Form={ActionForm} />;
 }

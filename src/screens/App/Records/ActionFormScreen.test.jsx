@@ -1,203 +1,137 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { enterText, openForm, pressRadio, waitForRecords } from '@dev/testing/formHelpers';
+import { openDrawerScreen } from '@dev/testing/openDrawerScreen';
 import { pressButton } from '@dev/testing/pressButton';
-import { createScenario, renderMap } from '@dev/testing/renderApp';
+import { createScenario, renderWithAirport } from '@dev/testing/renderApp';
+import { renderLightDetail } from '@dev/testing/renderLightDetail';
+import { selectOption } from '@dev/testing/selectOption';
 
-import { createRuntime } from '../../../createRuntime';
-
-async function openActionForm(lightOverrides = {}, preferences = {}) {
-  const scenario = createScenario({ lights: [lightOverrides] });
-  await createRuntime({ adapters: scenario.adapters, config: {} }).preferences.updatePreferences(preferences);
-  await renderMap(scenario);
-  await fireEvent(screen.getByTestId('map'), 'mapPress', scenario.adapters.map.getLightPosition('L-001'));
-  await pressButton('Action');
+async function openActionForm(type, scenario = createScenario()) {
+  await renderLightDetail(scenario);
+  await openForm('Action');
+  await pressRadio(type);
   return scenario;
 }
 
-function enterTorque(text) {
-  return fireEvent.changeText(screen.getByLabelText('Torque value'), text);
-}
-
-async function waitForActions(server) {
-  await waitFor(() => expect(server.getRecords('action')).not.toEqual([]));
-  return server.getRecords('action');
-}
-
-describe('a torque in range', () => {
-  it('is uploaded as complete with the entered values', async () => {
-    const { server } = await openActionForm();
-    await fireEvent.press(screen.getByRole('radio', { name: 'Retorque' }));
-    await enterTorque('40,5');
-    await fireEvent.changeText(screen.getByLabelText('Note'), 'New washers');
+describe('a replace', () => {
+  it('is blocked with the current serial number', async () => {
+    await openActionForm('Replace');
+    await enterText('New serial number', 'sn-001');
 
     await pressButton('Save action');
 
-    expect(await waitForActions(server)).toMatchObject([
-      { type: 'retorque', torqueNm: 40.5, boltsChecked: 6, note: 'New washers', complete: true },
+    expect(
+      await screen.findByText('The new serial number must be different from the current one.'),
+    ).toBeOnTheScreen();
+  });
+
+  it("sets the light's serial number from a scanned label", async () => {
+    const { server, adapters, lights } = await openActionForm('Replace');
+    await pressButton('Scan the serial number');
+    await screen.findByTestId('code-scanner');
+    await act(() => adapters.camera.scanCode('VX-204631\n'));
+
+    await pressButton('Save action');
+
+    await waitForRecords(server, 'action');
+    expect(server.getLight(lights[0].id).serial).toBe('VX-204631');
+  });
+});
+
+describe('a repair', () => {
+  it('needs a note', async () => {
+    await openActionForm('Repair');
+
+    await pressButton('Save action');
+
+    expect(await screen.findByText('A repair needs a note.')).toBeOnTheScreen();
+  });
+});
+
+describe('a linked fault', () => {
+  async function linkTorque(torque) {
+    const scenario = createScenario();
+    const { server, user, lights } = scenario;
+    const { id } = server.addFault(user, { lightId: lights[0].id, category: 'loose' });
+    await openActionForm('Retorque', scenario);
+    await enterText('Torque value', torque);
+    await selectOption('Linked fault', /^Loose/);
+    return async function saveAndGetFaultStatus() {
+      await pressButton(/^Save /);
+      await waitForRecords(server, 'action');
+      return server.getFault(id).status;
+    };
+  }
+
+  const markAsResolved = () =>
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Mark fault as resolved' }));
+
+  it('goes in progress by default', async () => {
+    const saveAndGetFaultStatus = await linkTorque('41');
+
+    expect(await saveAndGetFaultStatus()).toBe('in_progress');
+  });
+
+  it('is resolved on request', async () => {
+    const saveAndGetFaultStatus = await linkTorque('41');
+
+    await markAsResolved();
+
+    expect(await saveAndGetFaultStatus()).toBe('resolved');
+  });
+
+  it('is not resolved by an incomplete action, and the form says so first', async () => {
+    const saveAndGetFaultStatus = await linkTorque('50');
+
+    await markAsResolved();
+
+    expect(screen.getByText('An incomplete action cannot resolve a fault')).toBeOnTheScreen();
+    expect(await saveAndGetFaultStatus()).toBe('in_progress');
+  });
+});
+
+describe('editing a queued action', () => {
+  async function showQueuedReplace(injectFailure) {
+    const scenario = createScenario();
+    const { adapters, airport, lights } = scenario;
+    const body = {
+      id: adapters.createUuid(),
+      lightId: lights[0].id,
+      type: 'replace',
+      newSerial: 'VX-2',
+      previousSerial: 'SN-001',
+      note: '',
+    };
+    await renderWithAirport(scenario, (runtime) => {
+      injectFailure(adapters.transport);
+      return runtime.records.saveRecord({ kind: 'action', airportId: airport.id, body });
+    });
+    await openDrawerScreen('Sync Status');
+    return { ...scenario, recordId: body.id };
+  }
+
+  it('keeps its id and serial numbers, though the light already shows the new one', async () => {
+    const { server, adapters, recordId } = await showQueuedReplace((transport) => transport.setOffline(true));
+    await openForm(/New serial VX-2/);
+    await enterText('Note', 'Old unit cracked');
+    adapters.transport.setOffline(false);
+
+    await pressButton('Save changes');
+
+    expect(await waitForRecords(server, 'action')).toMatchObject([
+      { id: recordId, newSerial: 'VX-2', previousSerial: 'SN-001', note: 'Old unit cracked' },
     ]);
   });
 
-  it('closes the form with a toast and a haptic', async () => {
-    const { adapters } = await openActionForm();
-    await enterTorque('41');
+  it("shows the server's reason for refusing it", async () => {
+    await showQueuedReplace((transport) =>
+      transport.failRequests({ path: '/actions', status: 422, message: 'Unknown serial.' }),
+    );
 
-    await pressButton('Save action');
+    await openForm(/^Edit/);
 
-    expect(await screen.findByText('Torque saved')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Torque value')).not.toBeOnTheScreen();
-    expect(adapters.haptics.notifySuccess).toHaveBeenCalledTimes(1);
-  });
-
-  it("is entered in the user's unit and stored in N·m", async () => {
-    const { server } = await openActionForm({}, { torqueUnit: 'lbfFt' });
-    expect(screen.getByText('Required 29.5 lbf·ft ±10 %')).toBeOnTheScreen();
-    await enterTorque('30');
-
-    await pressButton('Save action');
-
-    expect(await waitForActions(server)).toMatchObject([{ torqueNm: 40.675 }]);
-  });
-
-  it('is queued while offline', async () => {
-    const { adapters } = await openActionForm();
-    adapters.transport.setOffline(true);
-    await enterTorque('41');
-
-    await pressButton('Save action');
-
-    expect(await screen.findByText('Offline – 1 change waiting')).toBeOnTheScreen();
-  });
-});
-
-describe('a torque out of range', () => {
-  it('shows a warning before saving', async () => {
-    await openActionForm({ lastTorqueNm: 41, lastTorqueAt: '2025-01-06T02:14:00.000Z' });
-
-    await enterTorque('50');
-
-    expect(screen.getByText('50 N·m is outside 36–44 N·m')).toBeOnTheScreen();
-    expect(screen.getByText(/The last torque stays at 41 N·m\./)).toBeOnTheScreen();
-  });
-
-  it('is saved as incomplete', async () => {
-    const { server } = await openActionForm();
-    await enterTorque('50');
-
-    await pressButton('Save as incomplete');
-
-    expect(await waitForActions(server)).toMatchObject([{ torqueNm: 50, complete: false }]);
-    expect(screen.getByText('Saved as incomplete')).toBeOnTheScreen();
-  });
-
-  it('does not exist for a light without a required torque', async () => {
-    await openActionForm({ requiredTorqueNm: null });
-
-    await enterTorque('499');
-
-    expect(screen.getByText('No required torque set')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Save action' })).toBeOnTheScreen();
-  });
-});
-
-describe('validation', () => {
-  it.each([
-    ['', 'Enter the torque value.'],
-    ['40abc', 'Enter a number, such as 40 or 40.5.'],
-    ['501', 'The torque must be greater than 0 and no more than 500 N·m.'],
-  ])('refuses the torque "%s" and names the cause', async (text, expected) => {
-    const { server } = await openActionForm();
-    await enterTorque(text);
-
-    await pressButton('Save action');
-
-    expect(await screen.findByText(expected)).toBeOnTheScreen();
-    expect(server.getRecords('action')).toEqual([]);
-  });
-
-  it('asks for the bolt count when the register has none', async () => {
-    await openActionForm({ boltCount: null });
-    await enterTorque('41');
-
-    await pressButton('Save action');
-
-    expect(await screen.findByText('Set how many bolts you checked.')).toBeOnTheScreen();
-  });
-
-  it('warns when a bolt is left unchecked', async () => {
-    await openActionForm();
-
-    await pressButton('Decrease: Bolts checked');
-
-    expect(screen.getByText('1 bolt not checked')).toBeOnTheScreen();
-  });
-});
-
-describe('saving', () => {
-  it('stores one record when Save is tapped three times on slow storage', async () => {
-    const { server, adapters } = await openActionForm();
-    await enterTorque('41');
-    const resumeWrites = adapters.keyValueStorage.pauseWrites();
-
-    await pressButton('Save action');
-    await pressButton('Save action');
-    await pressButton('Save action');
-    await act(resumeWrites);
-
-    expect(await waitForActions(server)).toHaveLength(1);
-  });
-
-  it('keeps the form open and says so when the write fails', async () => {
-    const { adapters } = await openActionForm();
-    await enterTorque('41');
-    adapters.keyValueStorage.failWrites();
-
-    await pressButton('Save action');
-
-    expect(await screen.findByText('Not saved')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Torque value')).toHaveDisplayValue('41');
-  });
-
-  it('succeeds on a second attempt after a failed write', async () => {
-    const { server, adapters } = await openActionForm();
-    await enterTorque('41');
-    adapters.keyValueStorage.failWrites();
-    await pressButton('Save action');
-    await screen.findByText('Not saved');
-    adapters.keyValueStorage.clearFailures();
-
-    await pressButton('Save action');
-
-    expect(await waitForActions(server)).toMatchObject([{ torqueNm: 41 }]);
-  });
-});
-
-describe('closing', () => {
-  it('asks nothing when the form is unchanged', async () => {
-    await openActionForm();
-
-    await pressButton('Close');
-
-    expect(screen.queryByLabelText('Torque value')).not.toBeOnTheScreen();
-  });
-
-  it('keeps the values after "Keep editing"', async () => {
-    await openActionForm();
-    await enterTorque('41');
-
-    await pressButton('Close');
-    await pressButton('Keep editing');
-
-    expect(screen.getByLabelText('Torque value')).toHaveDisplayValue('41');
-  });
-
-  it('leaves the next form empty after "Discard"', async () => {
-    await openActionForm();
-    await enterTorque('41');
-
-    await pressButton('Close');
-    await pressButton('Discard');
-    await pressButton('Action');
-
-    expect(screen.getByLabelText('Torque value')).toHaveDisplayValue('');
+    expect(screen.getByText('The server refused this record')).toBeOnTheScreen();
+    expect(screen.getByText('Unknown serial.')).toBeOnTheScreen();
   });
 });

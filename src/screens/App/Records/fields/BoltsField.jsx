@@ -12,17 +12,15 @@ export function BoltsField({ light }) {
   const { value, setValue, error } = useFormField('boltsChecked');
   const label = t('torque.boltsChecked');
   const hint = light.boltCount === null ? undefined : t('torque.boltCount', { count: light.boltCount });
+  const warning = hasUncheckedBolts({ boltsChecked: value }, light) && (
+    <Notice
+      title={t('torque.uncheckedBolts', { count: light.boltCount - value })}
+      message={t('torque.uncheckedBoltsEffect')}
+    />
+  );
   return (
-    <>
-      <FormCard isInline title={label} hint={hint} error={error}>
-        <Stepper label={label} value={value} min={1} max={MAX_BOLT_COUNT} onChange={setValue} />
-      </FormCard>
-      {hasUncheckedBolts({ boltsChecked: value }, light) && (
-        <Notice
-          title={t('torque.uncheckedBolts', { count: light.boltCount - value })}
-          message={t('torque.uncheckedBoltsEffect')}
-        />
-      )}
-    </>
+    <FormCard isInline title={label} hint={hint} error={error} footer={warning}>
+      <Stepper label={label} value={value} min={1} max={MAX_BOLT_COUNT} onChange={setValue} />
+    </FormCard>
   );
 }

@@ -6,15 +6,17 @@ import { MAX_NOTE_LENGTH } from '@domain/notes';
 
 import { useFormField } from './useFormField';
 
-export function NoteField() {
+/** A record's free text: by default its optional `note`. */
+export function NoteField({ name = 'note', label, placeholder, isRequired = false }) {
   const { t } = useTranslation('records');
-  const { value, setValue, error } = useFormField('note', { max: MAX_NOTE_LENGTH });
+  const { value, setValue, error } = useFormField(name, { max: MAX_NOTE_LENGTH });
+  const title = label ?? t('note');
   return (
-    <FormCard title={t('note')} hint={t('common:optional')}>
+    <FormCard title={title} hint={isRequired ? undefined : t('common:optional')}>
       <TextField
         multiline
-        label={t('note')}
-        placeholder={t('notePlaceholder')}
+        label={title}
+        placeholder={placeholder ?? t('notePlaceholder')}
         value={value}
         error={error}
         onChangeText={setValue}

@@ -8,7 +8,7 @@ import { Keyboard } from 'react-native';
  *
  * @returns {{confirm: () => void, dismiss: () => void} | null} The open prompt, if any.
  */
-export function useDiscardPrompt({ hasUnsavedChanges, isSaving }) {
+export function useDiscardPrompt({ hasUnsavedChanges, isSaving, onDiscard }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -22,6 +22,7 @@ export function useDiscardPrompt({ hasUnsavedChanges, isSaving }) {
   const dismiss = () => setBlockedAction(null);
   function confirm() {
     dismiss();
+    onDiscard?.();
     navigation.dispatch(blockedAction);
   }
   return { confirm, dismiss };

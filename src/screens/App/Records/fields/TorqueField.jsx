@@ -18,12 +18,13 @@ const styles = StyleSheet.create({
   },
 });
 
-function OutOfRangeNotice({ light, torqueNm }) {
+function OutOfRangeNotice({ light, torqueNm, isEdit }) {
   const { t } = useTranslation('records');
   const { formatTorque, formatTorqueValue } = useFormat();
   const { minNm, maxNm } = getTorqueRange(light.requiredTorqueNm);
   const sentences = [t('torque.willBeIncomplete')];
-  if (light.lastTorqueNm !== null) {
+  // During an edit, the light's last torque may be the very value that is being changed.
+  if (!isEdit && light.lastTorqueNm !== null) {
     sentences.push(t('torque.lastTorqueStays', { torque: formatTorque(light.lastTorqueNm) }));
   }
   const title = t('torque.outOfRange', {
@@ -35,7 +36,7 @@ function OutOfRangeNotice({ light, torqueNm }) {
 }
 
 /** The torque in the user's unit. `outOfRangeTorqueNm` is the entered value while it is out of range. */
-export function TorqueField({ light, outOfRangeTorqueNm }) {
+export function TorqueField({ light, outOfRangeTorqueNm, isEdit }) {
   const { t } = useTranslation('records');
   const { formatTorque, torqueUnitLabel } = useFormat();
   const { value, setValue, error } = useFormField('torque', { max: formatTorque(MAX_TORQUE_NM) });
@@ -59,7 +60,9 @@ export function TorqueField({ light, outOfRangeTorqueNm }) {
         onChangeText={setValue}
         inputStyle={styles.input}
       />
-      {outOfRangeTorqueNm !== null && <OutOfRangeNotice light={light} torqueNm={outOfRangeTorqueNm} />}
+      {outOfRangeTorqueNm !== null && (
+        <OutOfRangeNotice light={light} torqueNm={outOfRangeTorqueNm} isEdit={isEdit} />
+      )}
       {light.torqueNever && <Notice tone="neutral" message={t('torque.exempt')} />}
     </FormCard>
   );

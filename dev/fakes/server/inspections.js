@@ -1,0 +1,17 @@
+import { string } from 'yup';
+
+import { inspectionSchema } from '@domain/inspectionForm';
+
+import { checkRecordWithPhotos, photoKeysSchema } from './photos';
+import { createRecordSchema, textSchema, writeRecord } from './records';
+
+const schema = createRecordSchema({
+  lightId: string().required(),
+  items: inspectionSchema.fields.items,
+  note: textSchema,
+  photoKeys: photoKeysSchema,
+});
+
+export function createInspection(context) {
+  return writeRecord(context, { kind: 'inspection', schema, checkRequest: checkRecordWithPhotos });
+}
