@@ -1,0 +1,67 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton } from '@dev/testing/pressButton';
+import { renderFaults } from '@dev/testing/renderFaults';
+
+const FAULTS = [
+  { category: 'lamp_out', severity: 'high', createdAt: '2025-03-01T12:00:00.000Z' },
+  { category: 'water_ingress', severity: 'low', createdAt: '2025-03-02T12:00:00.000Z' },
+  { category: 'dim', status: 'resolved' },
+];
+
+const getListedCodes = () => screen.queryAllByText(/^L-\d$/).map((element) => element.props.children);
+const selectOption = (name) => fireEvent.press(screen.getByRole('radio', { name }));
+const enterSearch = (text) => fireEvent.changeText(screen.getByLabelText('Light ID or category'), text);
+
+test('starts with the open faults, newest first', async () => {
+  await renderFaults(FAULTS);
+
+  expect(screen.getByRole('radio', { name: 'Open: 2' })).toBeChecked();
+  expect(getListedCodes()).toEqual(['L-2', 'L-1']);
+});
+
+test('lists only the chosen status', async () => {
+  await renderFaults(FAULTS);
+
+  await selectOption('Resolved: 1');
+
+  expect(getListedCodes()).toEqual(['L-3']);
+});
+
+test('explains a status without faults', async () => {
+  await renderFaults(FAULTS);
+
+  await selectOption('In progress: 0');
+
+  expect(screen.getByText('No faults in progress')).toBeOnTheScreen();
+});
+
+test('searches by category', async () => {
+  await renderFaults(FAULTS);
+
+  await enterSearch('water');
+
+  expect(getListedCodes()).toEqual(['L-2']);
+});
+
+test('says when a search matches only another status', async () => {
+  await renderFaults(FAULTS);
+
+  await enterSearch('l 3');
+
+  expect(screen.getByText('There are matches with another status. Choose it above.')).toBeOnTheScreen();
+});
+
+test("opens the airport's history for a supervisor", async () => {
+  await renderFaults(FAULTS, { user: { isSupervisor: true } });
+
+  await pressButton('Airport history');
+
+  expect(await screen.findByRole('heading', { name: 'History' })).toBeOnTheScreen();
+});
+
+test('offers an engineer no airport history', async () => {
+  await renderFaults(FAULTS);
+
+  expect(screen.queryByRole('button', { name: 'Airport history' })).toBeNull();
+});
