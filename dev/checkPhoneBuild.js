@@ -12,7 +12,11 @@ const { createExpoEnvironment } = require('./stack/expoEnvironment');
 const PLATFORMS = ['ios', 'android'];
 const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'];
 // expo-dev-client adds the local network text, and a build phase that removes it from a release.
-const EXPECTED_IOS_USAGE_DESCRIPTIONS = ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription'];
+const EXPECTED_IOS_USAGE_DESCRIPTIONS = [
+  'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 const DEV_SOURCE_PATTERN = /^\/?dev\/|node_modules\/(react-native-web|maplibre-gl|idb-keyval)\//;
 
 function runExpo(args) {

@@ -28,7 +28,13 @@ function PreferenceCard({ name, options }) {
   const update = useCommand((value) => preferences.updatePreferences({ [name]: value }));
   return (
     <FormCard title={t(name)} hint={t(`${name}Hint`)} error={update.error && getErrorMessage(update.error)}>
-      <SegmentedControl label={t(name)} options={options} value={selectedValue} onChange={update.run} />
+      <SegmentedControl
+        hasEqualWidths
+        label={t(name)}
+        options={options}
+        value={selectedValue}
+        onChange={update.run}
+      />
     </FormCard>
   );
 }

@@ -31,7 +31,9 @@ export function UserCard({ user }) {
           <Text color="textSecondary">{t(user.isSupervisor ? 'supervisor' : 'engineer')}</Text>
         </View>
       </Row>
-      <CardLine icon="email-outline">{user.email}</CardLine>
+      <CardLine icon="email-outline" numberOfLines={1} ellipsizeMode="middle">
+        {user.email}
+      </CardLine>
     </Card>
   );
 }
