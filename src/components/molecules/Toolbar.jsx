@@ -47,7 +47,7 @@ export function Toolbar({ title, subtitle, navigationAction, children }) {
             <Text
               variant="label"
               color="onBrandSecondary"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
             >
               {subtitle}
