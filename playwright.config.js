@@ -12,4 +12,5 @@ module.exports = defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: { ...PHONE_CONTEXT_OPTIONS, actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  projects: [{ name: 'acceptance' }, { name: 'screenshots', testMatch: 'screenshots.capture.js' }],
 });

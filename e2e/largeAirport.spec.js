@@ -1,7 +1,9 @@
 const { addAndOpenAirport, openAirport } = require('./support/airports');
 const { expect, test } = require('./support/fixtures');
 const { getDrawnLightCount, getLightColor, getMapCallCounts, selectMapView } = require('./support/map');
+const { selectRadio } = require('./support/navigation');
 const { BLOCKED_REQUEST_ERROR, blockApi, blockWebSocket, getOfflineBanner } = require('./support/network');
+const { openActionForm, openForm, saveForm } = require('./support/records');
 const { generateRegister } = require('./support/register');
 const { postTorque } = require('./support/serverState');
 
@@ -57,6 +59,25 @@ test('a changed light is recoloured by one feature-state call and no source relo
 
   await expect.poll(() => getLightColor(page, light)).toBe('yellow');
   expect(await getMapCallCounts(page)).toEqual({ setFeatureState: 1, sourceLoad });
+});
+
+test('Fault colours on a large airport: red, then green, with no reload', async () => {
+  await addAndOpenAirport(page, airport);
+  await expect.poll(() => getLightColor(page, light)).toBe('green');
+  const { sourceLoad } = await getMapCallCounts(page);
+
+  await openForm(page, light, 'Report Fault');
+  await selectRadio(page, 'Lamp out');
+  await saveForm(page, light);
+  await expect.poll(() => getLightColor(page, light)).toBe('red');
+
+  await openActionForm(page, light, 'Repair');
+  await page.getByLabel('Note', { exact: true }).fill('Fitted a new lamp');
+  await page.getByRole('combobox', { name: 'Linked fault' }).selectOption({ index: 1 });
+  await page.getByRole('checkbox', { name: 'Mark fault as resolved' }).check();
+  await saveForm(page, light);
+  await expect.poll(() => getLightColor(page, light)).toBe('green');
+  expect(await getMapCallCounts(page)).toMatchObject({ sourceLoad });
 });
 
 test.describe('with the API unreachable', () => {

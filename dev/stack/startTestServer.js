@@ -13,6 +13,7 @@ const {
   createServerEnvironment,
   generateSecretKey,
   runServerCommand,
+  seedDemo,
 } = require('./serverCommands');
 const { waitUntil } = require('./waitUntil');
 
@@ -68,6 +69,7 @@ async function startServices({ corsOrigins, addCleanup }) {
     url: await startServerProcess({ environment, logPath, addCleanup }),
     directory,
     runCommand: (...args) => runServerCommand(args, environment),
+    seedDemo: () => seedDemo(environment),
     takeSignInCode: mailCatcher.takeSignInCode,
     logPath,
   };
@@ -78,6 +80,7 @@ async function startServices({ corsOrigins, addCleanup }) {
  * @property {string} url Base URL of the API.
  * @property {string} directory Temporary directory for input files; `stop` deletes it.
  * @property {(...args: string[]) => Promise<string>} runCommand Runs `flarepath ...args`; returns stdout.
+ * @property {() => Promise<unknown>} seedDemo Adds the demo organisation, unless it exists.
  * @property {(email: string) => Promise<string>} takeSignInCode Waits for the next code sent to `email`.
  * @property {string} logPath File that receives the server's output.
  * @property {() => Promise<void>} stop Stops the processes and drops the database.

@@ -1,13 +1,15 @@
+const { pressButton } = require('./navigation');
+
 /** Opens Scan QR from Airports, and answers the camera permission prompt with the button `promptAnswer`. */
 async function openScanner(page, promptAnswer = 'Allow') {
-  await page.getByRole('button', { name: /^Scan/ }).click();
-  await page.getByRole('button', { name: promptAnswer, exact: true }).click();
+  await pressButton(page, /^Scan/);
+  await pressButton(page, promptAnswer);
 }
 
 async function scanQrCode(page, text) {
   await openScanner(page);
   await page.getByLabel('Text to scan').fill(text);
-  await page.getByRole('button', { name: 'Simulate scan' }).click();
+  await pressButton(page, 'Simulate scan');
 }
 
 function getAirportCard(page, airport) {

@@ -29,9 +29,8 @@ async function unblockApi(page) {
   await page.unroute(isApiUrl);
 }
 
-/** Each screen on the navigation stack has its own banner; only the top one is visible. */
 function getOfflineBanner(page) {
-  return page.getByText(/^Offline – /).filter({ visible: true });
+  return page.getByRole('alert').getByText(/^Offline – /);
 }
 
 module.exports = {

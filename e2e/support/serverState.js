@@ -19,15 +19,45 @@ async function fetchRecords(api, light) {
   return data.items.map((item) => item.record);
 }
 
-async function postTorque(api, light, torqueNm) {
-  await api.post('/actions', {
-    id: randomUUID(),
-    lightId: light.id,
-    type: 'torque',
-    torqueNm,
-    boltsChecked: 6,
-    createdAt: new Date().toISOString(),
-  });
+async function postRecord(api, path, fields) {
+  const { data } = await api.post(path, { id: randomUUID(), createdAt: new Date().toISOString(), ...fields });
+  return data;
 }
 
-module.exports = { fetchLightsByCode, fetchRecords, postTorque };
+function postTorque(api, light, torqueNm) {
+  return postRecord(api, '/actions', { lightId: light.id, type: 'torque', torqueNm, boltsChecked: 6 });
+}
+
+function postFault(api, light) {
+  return postRecord(api, '/faults', { lightId: light.id, category: 'lamp_out', severity: 'high' });
+}
+
+/** Reports a fault and resolves it with a repair. */
+async function postResolvedFault(api, light) {
+  const { id: faultId } = await postFault(api, light);
+  const repair = { lightId: light.id, type: 'repair', note: 'Fitted a new lamp' };
+  await postRecord(api, '/actions', { ...repair, faultId, resolvesFault: true });
+}
+
+async function fetchFaults(api, airportId) {
+  return (await api.get(`/airports/${airportId}/faults`)).data.items;
+}
+
+/** Returns the photo's bytes, or null while the server does not have it. */
+async function fetchPhoto(api, photoKey) {
+  const { status, data } = await api.get(`/photos/${photoKey}`, {
+    responseType: 'arraybuffer',
+    validateStatus: (code) => code === 200 || code === 404,
+  });
+  return status === 200 ? data : null;
+}
+
+module.exports = {
+  fetchFaults,
+  fetchLightsByCode,
+  fetchPhoto,
+  fetchRecords,
+  postFault,
+  postResolvedFault,
+  postTorque,
+};

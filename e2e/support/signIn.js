@@ -1,6 +1,8 @@
+const { pressButton, waitForHeading } = require('./navigation');
+
 async function requestSignInCode(page, email) {
   await page.getByLabel('Organisation e-mail').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await pressButton(page, 'Send code');
   await page.getByLabel('Six-digit code').waitFor();
 }
 
@@ -13,7 +15,7 @@ async function enterSignInCode(page, code) {
 async function signIn(page, email, takeSignInCode) {
   await requestSignInCode(page, email);
   await enterSignInCode(page, await takeSignInCode(email));
-  await page.getByRole('heading', { name: 'Airports' }).waitFor();
+  await waitForHeading(page, 'Airports');
 }
 
 module.exports = { enterSignInCode, requestSignInCode, signIn };
