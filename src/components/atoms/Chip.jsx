@@ -17,6 +17,7 @@ function createStyles({ colors, radius, sizes, spacing }) {
       borderRadius: radius.full,
     },
     withTrailingIcon: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
+    label: { flexShrink: 1 },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   };
 }
@@ -28,7 +29,7 @@ export function ChipLabel({ label, icon, trailingIcon, isSelected }) {
   return (
     <Row style={[styles.chip, trailingIcon && styles.withTrailingIcon, isSelected && styles.selected]}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text weight="medium" color={color} numberOfLines={1}>
+      <Text weight="medium" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

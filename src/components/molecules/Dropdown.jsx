@@ -6,6 +6,7 @@ import { useTheme } from '@context/ThemeContext';
 import { sizes } from '@themes/tokens';
 
 const FILL = { width: '100%', height: '100%' };
+const CONTAINER_STYLE = { maxWidth: '100%' };
 
 // The platform's picker lies invisibly over the caller's own rendering of the value.
 const pickerStyles = {
@@ -29,7 +30,7 @@ export function Dropdown({ label, options, value, onChange, children }) {
   const { isDark } = useTheme();
   const selectedIndex = options.findIndex((option) => option.value === value);
   return (
-    <View>
+    <View style={CONTAINER_STYLE}>
       <View aria-hidden>{children}</View>
       <View style={StyleSheet.absoluteFill}>
         <PickerSelect

@@ -4,7 +4,7 @@ import { Row } from '@components/atoms/Row';
 import { StatusPill } from '@components/atoms/StatusPill';
 import { Text } from '@components/atoms/Text';
 
-const styles = StyleSheet.create({ title: { flexShrink: 1 } });
+const styles = StyleSheet.create({ title: { maxWidth: '100%' } });
 
 /** A bold title with a StatusPill (`pill` holds its props) or a `caption` opposite. */
 export function TitleRow({ title, pill, caption }) {
