@@ -1,7 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { applyRecords } from '@domain/applyRecords';
-import { isFaultUnresolved } from '@domain/faults';
 
 import { getFeedItem } from './feed';
 
@@ -14,7 +13,8 @@ const MAX_SAMPLE_POINT_COUNT = 1500;
  * @property {{items: object[], indexById: Map<string, number>}} allLights Includes decommissioned lights.
  * @property {import('@services/api/types').Light[]} lights The lights in service.
  * @property {import('@services/api/types').Fault[]} faults
- * @property {number} openFaultCount Faults that are open or in progress, on lights in service.
+ * @property {number} openFaultCount On lights in service.
+ * @property {number} inProgressFaultCount On lights in service.
  * @property {[number, number][]} samplePoints Longitude and latitude of an even sample of the lights.
  */
 
@@ -63,9 +63,9 @@ function getMergedFaults(cachedFaults, merges) {
   return cachedFaults.filter(({ lightId }) => !merges.has(lightId)).concat(mergedFaults);
 }
 
-function countOpenFaults(faults, allLights) {
+function countFaults(faults, allLights, status) {
   return faults.filter(
-    (fault) => isFaultUnresolved(fault) && !getFeedItem(allLights, fault.lightId)?.decommissionedAt,
+    (fault) => fault.status === status && !getFeedItem(allLights, fault.lightId)?.decommissionedAt,
   ).length;
 }
 
@@ -99,7 +99,8 @@ export function deriveAirportView({ feeds, records }, previousView) {
     allLights,
     lights,
     faults,
-    openFaultCount: countOpenFaults(faults, allLights),
+    openFaultCount: countFaults(faults, allLights, 'open'),
+    inProgressFaultCount: countFaults(faults, allLights, 'in_progress'),
     samplePoints: hasSameLightCount ? previousView.samplePoints : getSamplePoints(lights),
   };
 }

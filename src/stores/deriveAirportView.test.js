@@ -49,6 +49,7 @@ test('leaves a decommissioned light and its faults out of the counts', () => {
   expect(deriveAirportView({ feeds, records: [] })).toMatchObject({
     lights: [{ id: 'a' }],
     openFaultCount: 0,
+    inProgressFaultCount: 0,
   });
 });
 
@@ -58,7 +59,10 @@ test('counts open and in-progress faults', () => {
     lightId: 'a',
     status,
   }));
-  expect(deriveAirportView({ feeds: createFeeds({ faults }), records: [] }).openFaultCount).toBe(2);
+  expect(deriveAirportView({ feeds: createFeeds({ faults }), records: [] })).toMatchObject({
+    openFaultCount: 1,
+    inProgressFaultCount: 1,
+  });
 });
 
 test('samples 1,500 points evenly from a large airport', () => {

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@components/atoms/IconButton';
 import { Row } from '@components/atoms/Row';
-import { Text } from '@components/atoms/Text';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { LoadingState } from '@components/molecules/LoadingState';
 import { Toolbar } from '@components/molecules/Toolbar';
@@ -21,7 +20,6 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: darkTheme.colors.page },
   unavailable: { marginHorizontal: spacing.md, marginVertical: 'auto' },
   controls: { padding: spacing.md },
-  hint: { flex: 1 },
 });
 
 function FullSizePhoto({ airportId, photoKey, label }) {
@@ -81,11 +79,8 @@ export function PhotoViewer({ airportId, photoKeys, initialIndex, onClose }) {
         <GestureHandlerRootView style={[styles.page, { paddingBottom: insets.bottom }]}>
           <Toolbar title={title} navigationAction={{ icon: 'close', label: t('close'), onPress: onClose }} />
           <FullSizePhoto key={index} airportId={airportId} photoKey={photoKeys[index]} label={title} />
-          <Row style={styles.controls}>
+          <Row isSpread style={styles.controls}>
             {renderStepButton(-1, 'chevron-left', t('previous'))}
-            <Text variant="label" color="textSecondary" align="center" style={styles.hint}>
-              {t('zoomHint')}
-            </Text>
             {renderStepButton(1, 'chevron-right', t('next'))}
           </Row>
         </GestureHandlerRootView>

@@ -29,6 +29,16 @@ test('a card shows the ICAO code, light count, last sync time and open fault cou
   expect(screen.getByText('Synced just now')).toBeOnTheScreen();
 });
 
+test('a card counts faults in progress apart from open ones', async () => {
+  const scenario = createScenario();
+  ['open', 'open', 'in_progress'].forEach((status, index) => {
+    scenario.server.addFault(scenario.user, { lightId: scenario.lights[index].id, status });
+  });
+  await renderWithAirport(scenario);
+  expect(await screen.findByText('2 open faults')).toBeOnTheScreen();
+  expect(screen.getByText('1 in progress')).toBeOnTheScreen();
+});
+
 test('tapping a card opens its map', async () => {
   await renderWithAirport();
   await pressButton(/Northmoor International/);

@@ -7,24 +7,29 @@ import { Text } from '@components/atoms/Text';
 import { useFormat } from '@hooks/useFormat';
 import { usePeriodicRender } from '@hooks/usePeriodicRender';
 import { useStyles } from '@hooks/useStyles';
+import { getFaultStatusPill } from '@i18n/describeFault';
 
 const ELAPSED_TIME_REFRESH_INTERVAL_MS = 60_000;
 
 function createStyles({ colors, spacing }) {
   return {
-    summary: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+    summary: {
+      rowGap: spacing.xs,
+      paddingTop: spacing.sm,
+      borderTopWidth: 1,
+      borderTopColor: colors.divider,
+    },
     shrinkable: { flexShrink: 1 },
   };
 }
 
-/** The airport's last sync time and its open fault count. */
-export function SyncSummary({ airport: { lastSyncAt, openFaultCount, error } }) {
+/** The airport's last sync time and its unresolved fault counts. */
+export function SyncSummary({ airport: { lastSyncAt, openFaultCount, inProgressFaultCount, error } }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation('airports');
   const { formatElapsed } = useFormat();
   usePeriodicRender(ELAPSED_TIME_REFRESH_INTERVAL_MS);
   const isSynced = lastSyncAt !== null && !error;
-  const hasOpenFaults = openFaultCount > 0;
 
   return (
     <Row isSpread style={styles.summary}>
@@ -39,11 +44,18 @@ export function SyncSummary({ airport: { lastSyncAt, openFaultCount, error } }) 
         </Text>
       </Row>
       {openFaultCount !== null && (
-        <StatusPill
-          tone={hasOpenFaults ? 'danger' : 'success'}
-          icon={hasOpenFaults ? 'alert' : 'check'}
-          label={t('openFaultCount', { count: openFaultCount })}
-        />
+        <Row isSpread style={styles.shrinkable}>
+          <StatusPill
+            {...getFaultStatusPill(t, openFaultCount > 0 ? 'open' : 'resolved')}
+            label={t('openFaultCount', { count: openFaultCount })}
+          />
+          {inProgressFaultCount > 0 && (
+            <StatusPill
+              {...getFaultStatusPill(t, 'in_progress')}
+              label={t('inProgressFaultCount', { count: inProgressFaultCount })}
+            />
+          )}
+        </Row>
       )}
     </Row>
   );
