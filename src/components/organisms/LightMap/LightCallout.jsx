@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 0,
     backgroundColor: mapColors.ring,
   },
-  code: { flexShrink: 1 },
+  code: { flexShrink: 1, minWidth: 0 },
 });
 
 /** Points at `light` with its code. */
