@@ -1,9 +1,10 @@
 import { getPhotoKeys, isOwnRecord, isShareable } from './queueStore';
-import { isBlocked } from './recordDependencies';
+import { findBlocker } from './recordDependencies';
 
 /**
  * @typedef {import('./queueStore').QueuedRecord & {isUploading: boolean, isEditable: boolean,
- *   isBlocked: boolean, photoCount: number, uploadedPhotoCount: number}} DescribedRecord
+ *   blocker: import('./recordDependencies').Blocker | null, photoCount: number,
+ *   uploadedPhotoCount: number}} DescribedRecord
  */
 
 /**
@@ -24,7 +25,7 @@ function describeOwnRecords({ records, uploadingRecords }, sessions) {
       ...record,
       isUploading: uploadingIds.has(record.id),
       isEditable: !record.isAcknowledged && !uploadingIds.has(record.id),
-      isBlocked: isBlocked(record, records),
+      blocker: findBlocker(record, records),
       photoCount: getPhotoKeys(record).length,
       uploadedPhotoCount: record.uploadedPhotoKeys.length,
     }));

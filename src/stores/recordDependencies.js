@@ -1,27 +1,35 @@
+import { isPending } from './queueStore';
+
 /** @typedef {import('./queueStore').QueuedRecord} QueuedRecord */
 
 function isPrerequisite(candidate, record) {
   if (candidate.isAcknowledged) return false;
   if (candidate.id === record.body.faultId) return true;
-  const resolvesSameFault = candidate.body.resolvesFault && candidate.body.faultId === record.body.faultId;
-  return record.kind !== 'action' && resolvesSameFault && candidate.sequence < record.sequence;
+  if (candidate.body.faultId !== record.body.faultId || candidate.sequence >= record.sequence) return false;
+  // A refused reopen will never apply, and the action is evidence of work regardless.
+  if (record.kind === 'action') return candidate.kind === 'fault_reopen' && isPending(candidate);
+  return Boolean(candidate.body.resolvesFault);
 }
 
 /**
- * Returns the records that the server must store before `record`: the report of its fault and, for a close
- * or a reopen, the actions that resolve that fault.
+ * Returns the records that the server must store before `record`: the report of its fault; for an action,
+ * the earlier reopens of that fault; and for a close or a reopen, the earlier actions that resolve it.
  * @returns {QueuedRecord[]}
  */
 export function findPrerequisites(record, records) {
   return record.body.faultId ? records.filter((candidate) => isPrerequisite(candidate, record)) : [];
 }
 
-/** Whether `record` waits for one that will not upload unaided: a rejected one, or another user's. */
-export function isBlocked(record, records) {
-  return findPrerequisites(record, records).some(
-    (prerequisite) =>
-      prerequisite.syncState === 'failed' ||
-      prerequisite.userId !== record.userId ||
-      isBlocked(prerequisite, records),
-  );
+/** @typedef {{reason: 'other_user' | 'rejected', kind: string, userName: string}} Blocker */
+
+/** @returns {Blocker | null} The record that `record` waits for, directly or not, and that cannot upload now. */
+export function findBlocker(record, records) {
+  for (const prerequisite of findPrerequisites(record, records)) {
+    const { kind, userId, userName } = prerequisite;
+    if (userId !== record.userId) return { reason: 'other_user', kind, userName };
+    if (!isPending(prerequisite)) return { reason: 'rejected', kind, userName };
+    const blocker = findBlocker(prerequisite, records);
+    if (blocker) return blocker;
+  }
+  return null;
 }

@@ -28,6 +28,13 @@ test("another light's form has no draft", async () => {
   expect(await device.runtime.drafts.readDraft({ ...reference, lightId: lights[1].id })).toBeNull();
 });
 
+test.each([{ faultId: 'other-fault' }, { category: 'dim' }])(
+  'a form opened for %j has its own draft',
+  async (fields) => {
+    expect(await device.runtime.drafts.readDraft({ ...reference, ...fields })).toBeNull();
+  },
+);
+
 test('a removal wins over a write that is still in progress', async () => {
   const { writeDraft, removeDraft, readDraft } = device.runtime.drafts;
   await Promise.all([writeDraft(reference, { note: 'Late' }), removeDraft(reference)]);

@@ -1,49 +1,70 @@
 import { uploadPhoto } from '@services/api/photos';
-import { AppError } from '@services/AppError';
+import { AppError, isUnreachableError } from '@services/AppError';
 import { getPhotoKeys, isAuthoredBy, isPending } from '@stores/queueStore';
 
 import { isRejectionStatus } from './retryPolicy';
 
+function isPermanentFailure({ code, status }) {
+  return code === 'photo_missing' || isRejectionStatus(status);
+}
+
+function affectsEveryPhoto(error) {
+  return isUnreachableError(error) || [401, 429].includes(error.status) || error.retryAfterMs > 0;
+}
+
 /** Uploads the photos of acknowledged records, in a task of its own so that they delay no later record. */
 export function createPhotoUploader({ repositories, sessions, connections, scheduler, queue, photos }) {
-  /** @returns {Promise<AppError | null>} A permanent failure. A transient one is thrown. */
   async function sendPhoto(session, record, key) {
     const uploadBody = await repositories.photos.createUploadBody(key);
-    if (uploadBody === null) return new AppError('photo_missing', `No file for photo key=${key}.`);
-    try {
-      await uploadPhoto(connections.createClient(session), { key, formData: uploadBody.formData });
-    } catch (error) {
-      if (isRejectionStatus(error.status)) return error;
-      throw error;
-    }
+    if (uploadBody === null) throw new AppError('photo_missing', `No file for photo key=${key}.`);
+    await uploadPhoto(connections.createClient(session), { key, formData: uploadBody.formData });
     await photos.cachePhoto(record.airportId, key);
     await queue.updateRecord(record.id, ({ uploadedPhotoKeys }) => ({
       uploadedPhotoKeys: [...uploadedPhotoKeys, key],
     }));
-    return null;
   }
 
-  /** A rejected photo fails the record, but only after its other photos have been sent. */
+  /**
+   * Tries every outstanding photo. A permanent failure fails the record once nothing else can be sent.
+   * @returns {Promise<AppError | null>} A transient failure, which leaves the record pending.
+   */
   async function sendRecordPhotos(session, record) {
-    let rejection = null;
+    const errors = [];
     for (const key of getPhotoKeys(record)) {
-      if (!record.uploadedPhotoKeys.includes(key))
-        rejection = (await sendPhoto(session, record, key)) ?? rejection;
+      if (record.uploadedPhotoKeys.includes(key)) continue;
+      try {
+        await sendPhoto(session, record, key);
+      } catch (error) {
+        if (affectsEveryPhoto(error)) throw error;
+        errors.push(error);
+      }
     }
-    if (rejection) await queue.markRecordFailed(record.id, rejection);
+
+    const transientError = errors.find((error) => !isPermanentFailure(error));
+    if (transientError) return transientError;
+    if (errors.length > 0) await queue.markRecordFailed(record.id, errors[0]);
     else await queue.markRecordsSynced([record.id]);
+    return null;
   }
 
   async function uploadPendingPhotos(serverUrl) {
     const session = sessions.getSession(serverUrl);
+    const deferredIds = new Set();
     const isCandidate = (record) =>
-      record.isAcknowledged && isPending(record) && isAuthoredBy(record, session);
+      record.isAcknowledged &&
+      isPending(record) &&
+      isAuthoredBy(record, session) &&
+      !deferredIds.has(record.id);
+    let transientError = null;
 
     while (sessions.isActive(session)) {
       const [record] = await queue.claimRecords((records) => records.filter(isCandidate).slice(0, 1));
       if (!record) break;
-      await sendRecordPhotos(session, record).finally(() => queue.releaseRecords([record]));
+      const error = await sendRecordPhotos(session, record).finally(() => queue.releaseRecords([record]));
+      if (error) deferredIds.add(record.id);
+      transientError ??= error;
     }
+    if (transientError) throw transientError;
   }
 
   /** The promise never rejects. */

@@ -69,3 +69,14 @@ test('photos still upload after their airport is removed', async () => {
   await device.reconnect();
   expect(getUploadFlags()).toEqual([true, true, true]);
 });
+
+test.each([
+  ['keeps getting status 500', (key) => device.transport.failRequests({ path: key, status: 500 })],
+  ['cannot be read', (key) => device.adapters.files.failReads((path) => path.includes(key))],
+])('a photo that %s holds back no other photo', async (_, injectFailure) => {
+  injectFailure(photoKeys[0]);
+  const { id } = await device.saveRecord('inspection', { photoKeys: photoKeys.slice(0, 2) });
+  await device.saveRecord('inspection', { photoKeys: photoKeys.slice(2) });
+  expect(getUploadFlags()).toEqual([false, true, true]);
+  expect(device.getQueuedRecords()).toMatchObject([{ id, syncState: 'pending' }]);
+});

@@ -74,7 +74,10 @@ describe('dependencies', () => {
     await device.saveTorque({ torqueNm: 39 });
     await reconnectAndRejectReport();
     expect(server.getRecords('action')).toMatchObject([{ torqueNm: 39 }]);
-    expect(getQueue()).toMatchObject([{ syncState: 'failed' }, { syncState: 'pending', isBlocked: true }]);
+    expect(getQueue()).toMatchObject([
+      { syncState: 'failed' },
+      { syncState: 'pending', blocker: { reason: 'rejected', kind: 'fault' } },
+    ]);
   });
 
   test('retrying the report releases the action', async () => {
@@ -104,7 +107,7 @@ describe('dependencies', () => {
     await device.reconnect();
     expect(getQueue()).toMatchObject([
       { syncState: 'failed' },
-      { kind: 'fault_reopen', isBlocked: true, error: null },
+      { kind: 'fault_reopen', blocker: { reason: 'rejected', kind: 'action' }, error: null },
     ]);
   });
 
@@ -114,5 +117,34 @@ describe('dependencies', () => {
     await device.editRecord(action, { faultId });
     await device.reconnect();
     expect(server.getRecords('action')).toMatchObject([{ faultId }]);
+  });
+});
+
+describe('a repair after an unsent reopen', () => {
+  let faultId;
+
+  beforeEach(async () => {
+    faultId = server.addFault(user, { lightId: lights[0].id, status: 'resolved' }).id;
+    await device.reconnect();
+    device.transport.dropRequests({ path: '/reopen' });
+    await device.saveRecord('fault_reopen', { faultId });
+  });
+
+  test("waits for another user's reopen, and then resolves the fault", async () => {
+    const secondUser = server.addUser({ email: 'second@airport.example', displayName: 'Second Engineer' });
+    await device.switchUser(secondUser);
+    await resolveFault(faultId);
+    expect(getQueue()).toMatchObject([{ blocker: { reason: 'other_user', userName: 'Demo Engineer' } }]);
+    await device.reconnect();
+    await device.switchUser(user);
+    await device.switchUser(secondUser);
+    expect(getEventTypes(faultId)).toEqual(['reported', 'resolved', 'reopened', 'resolved']);
+  });
+
+  test('is still uploaded when the reopen is refused', async () => {
+    await resolveFault(faultId);
+    device.transport.failRequests({ path: '/reopen', status: 409 });
+    await device.syncNow();
+    expect(getQueue()).toMatchObject([{ kind: 'fault_reopen', syncState: 'failed' }]);
   });
 });
