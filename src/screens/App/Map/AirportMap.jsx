@@ -19,6 +19,8 @@ import { SearchResults } from './SearchResults';
 import { SideBarLayout } from './SideBarLayout';
 import { ViewOptions } from './ViewOptions';
 
+const MIN_MAP_HEIGHT = 160;
+
 const styles = StyleSheet.create({
   circuitsChip: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '70%' },
 });
@@ -103,6 +105,8 @@ export function AirportMap({ airport, lights, mapView, onOpenLight }) {
       <SideBarLayout
         isOpen={isSideBarOpen}
         onOpenChange={setIsSideBarOpen}
+        // Search results need the space that the keyboard leaves.
+        minMapHeight={filter.hasSearch ? 0 : MIN_MAP_HEIGHT}
         renderMap={renderMap}
         header={
           <SearchField label={t('search.label')} value={searchText} onChangeText={handleSearchChange} />

@@ -45,10 +45,11 @@ function Handle() {
  * arrow reveals `children`.
  *
  * @param {object} props
+ * @param {number} props.minMapHeight The open sheet leaves this much of the map visible; `children` scroll.
  * @param {(bottomInset: number) => import('react').ReactNode} props.renderMap Receives the height of
  *   the map that the sheet covers.
  */
-export function SideBarLayout({ isOpen, onOpenChange, renderMap, header, legend, children }) {
+export function SideBarLayout({ isOpen, onOpenChange, minMapHeight, renderMap, header, legend, children }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const sectionStyle = [styles.section, { paddingBottom: Math.max(spacing.sm, useBottomInset()) }];
@@ -56,7 +57,7 @@ export function SideBarLayout({ isOpen, onOpenChange, renderMap, header, legend,
   const [heights, setHeights] = useState(ESTIMATED_HEIGHTS);
 
   const closedHeight = HANDLE_HEIGHT + heights.summary;
-  const availableHeight = Math.max(heights.container - closedHeight, sizes.touchTarget);
+  const availableHeight = Math.max(heights.container - closedHeight - minMapHeight, sizes.touchTarget);
   const optionsHeight = Math.min(heights.options, MAX_OPTIONS_HEIGHT, availableHeight);
   const snapPoints = useMemo(
     () => [closedHeight, closedHeight + optionsHeight],
