@@ -11,6 +11,7 @@ import { useStyles } from '@hooks/useStyles';
 function createStyles({ colors, radius, spacing }) {
   return {
     avatar: { padding: spacing.xs, borderRadius: radius.full, backgroundColor: colors.primary },
+    email: { flex: 1, minWidth: 0 },
     identity: { flex: 1, paddingLeft: spacing.xxs },
   };
 }
@@ -31,7 +32,7 @@ export function UserCard({ user }) {
           <Text color="textSecondary">{t(user.isSupervisor ? 'supervisor' : 'engineer')}</Text>
         </View>
       </Row>
-      <CardLine icon="email-outline" numberOfLines={1} ellipsizeMode="middle">
+      <CardLine icon="email-outline" style={styles.email}>
         {user.email}
       </CardLine>
     </Card>

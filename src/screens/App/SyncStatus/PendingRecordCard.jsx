@@ -9,7 +9,7 @@ import { useRecordEditor } from './useRecordEditor';
 export function PendingRecordCard({ record }) {
   const { t } = useTranslation('syncStatus');
   const openEditor = useRecordEditor(record);
-  const { isUploading, isBlocked, photoCount, uploadedPhotoCount } = record;
+  const { isUploading, blocker, photoCount, uploadedPhotoCount } = record;
   return (
     <RecordCard
       record={record}
@@ -28,9 +28,9 @@ export function PendingRecordCard({ record }) {
           {t('photoProgress', { uploadedCount: uploadedPhotoCount, totalCount: photoCount })}
         </CardLine>
       )}
-      {isBlocked && (
+      {blocker && (
         <CardLine icon="pause-circle-outline" iconColor="warning">
-          {t('blocked')}
+          {t(`blocked.${blocker.reason}`, { context: blocker.kind, name: blocker.userName })}
         </CardLine>
       )}
     </RecordCard>

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openDrawerScreen } from '@dev/testing/openDrawerScreen';
 import { pressButton } from '@dev/testing/pressButton';
-import { renderMap, renderSignedIn } from '@dev/testing/renderApp';
+import { createScenario, renderMap, renderSignedIn, renderWithAirport } from '@dev/testing/renderApp';
 import { renderWithQueuedTorque } from '@dev/testing/renderWithQueuedTorque';
 
 async function renderPendingRecord() {
@@ -96,7 +96,52 @@ test('an edit after a lost reply shows its values until dismissed', async () => 
   expect(await screen.findByText(/^This edit came too late/)).toBeOnTheScreen();
   expect(screen.getByText('Torque · 42 N·m · 6 bolts')).toBeOnTheScreen();
   await pressButton('Dismiss');
+  await pressButton('Dismiss edit');
   expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
+});
+
+test('a late edit shows the photo that it added, and warns before deleting it', async () => {
+  const scenario = createScenario();
+  const { adapters, airport, lights } = scenario;
+  const id = adapters.createUuid();
+  const body = {
+    id,
+    lightId: lights[0].id,
+    category: 'dim',
+    severity: 'low',
+    description: '',
+    photoKeys: [],
+  };
+  await renderWithAirport(scenario, async ({ records, photos, sync }) => {
+    adapters.transport.loseReplies({ method: 'POST' });
+    await records.saveRecord({ kind: 'fault', airportId: airport.id, body });
+    await sync.syncNow();
+    const photoKeys = [await photos.addPhoto({ source: 'camera' })];
+    await records.updateRecord({ id, body: { ...body, photoKeys } });
+    adapters.transport.clearFailures();
+  });
+  await openDrawerScreen('Sync Status');
+
+  await pressButton('Photo 1 of 1');
+  expect(screen.queryByText('Photo not downloaded')).toBeNull();
+  await pressButton('Close photo');
+  await pressButton('Dismiss');
+  expect(screen.getByText(/any photo that it added, will be deleted/)).toBeOnTheScreen();
+});
+
+test('an action says that it waits for its refused fault report', async () => {
+  const scenario = createScenario();
+  const { adapters, airport, lights } = scenario;
+  const lightId = lights[0].id;
+  const fault = { id: adapters.createUuid(), lightId, category: 'dim', severity: 'low', photoKeys: [] };
+  const repair = { id: adapters.createUuid(), lightId, type: 'repair', note: 'Cleaned', faultId: fault.id };
+  adapters.transport.failRequests({ method: 'POST', path: '/faults', status: 422 });
+  await renderWithAirport(scenario, async ({ records }) => {
+    await records.saveRecord({ kind: 'fault', airportId: airport.id, body: fault });
+    await records.saveRecord({ kind: 'action', airportId: airport.id, body: repair });
+  });
+  await openDrawerScreen('Sync Status');
+  expect(screen.getByText('Waits for its fault report, which the server refused')).toBeOnTheScreen();
 });
 
 describe('a refused record', () => {
