@@ -3,13 +3,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { Notice } from '@components/molecules/Notice';
+import { lightColors } from '@themes/colors';
 import { sizes, spacing } from '@themes/tokens';
 
-const VISIBILITY_DURATION_MS = 3000;
+const VISIBILITY_DURATION_MS = 2500;
 
 const styles = StyleSheet.create({
-  // The toast covers the toolbar's title and leaves its buttons free.
-  toast: { alignSelf: 'stretch', marginHorizontal: sizes.touchTarget + spacing.xxs },
+  toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.xs,
+    boxShadow: `0 2px 12px ${lightColors.scrim}`,
+    pointerEvents: 'none',
+  },
 });
 
 const toastRenderers = {
@@ -17,14 +22,15 @@ const toastRenderers = {
     isVisible && <Notice tone={props.tone} title={text1} message={text2} style={styles.toast} />,
 };
 
-/** Renders the toasts of `useFeedback`. */
+/** Renders the toasts of `useFeedback` below the toolbar, which names the light. Taps pass through them. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
     <Toast
       type="status"
+      swipeable={false}
       config={toastRenderers}
-      topOffset={insets.top + spacing.xxs}
+      topOffset={insets.top + sizes.toolbar + spacing.xs}
       visibilityTime={VISIBILITY_DURATION_MS}
     />
   );

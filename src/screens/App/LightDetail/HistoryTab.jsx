@@ -25,21 +25,28 @@ function HistoryStatus({ history }) {
   return <EmptyState icon="history" title={t('emptyTitle')} message={t('emptyMessage')} />;
 }
 
+/** A fault's report appears in the history as an event, and in the upload queue as a fault. */
+function getQueueReference({ id, kind, lightId, record }, airportId) {
+  const isReport = kind === 'fault_event' && record.type === 'reported';
+  return { airportId, lightId, ...(isReport ? { id: record.faultId, kind: 'fault' } : { id, kind }) };
+}
+
 function LightHistoryEntry({ airportId, entry, isLast }) {
   const { t } = useTranslation('lightDetail');
   const navigation = useNavigation();
   const openFault = () => navigation.navigate('FaultDetail', { airportId, faultId: entry.record.faultId });
+  const reference = getQueueReference(entry, airportId);
   const editAction = {
     icon: 'pencil-outline',
     label: t('history.edit'),
-    onPress: () => openRecordEditor(navigation, { ...entry, airportId }),
+    onPress: () => openRecordEditor(navigation, reference),
   };
   return (
     <HistoryEntry
       airportId={airportId}
       entry={entry}
       isLast={isLast}
-      action={entry.isEditable && hasRecordEditor(entry) ? editAction : undefined}
+      action={entry.isEditable && hasRecordEditor(reference) ? editAction : undefined}
       onPress={entry.kind === 'fault_event' && entry.syncState !== 'failed' ? openFault : undefined}
     />
   );

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@dev/testing/pressButton';
-import { createScenario } from '@dev/testing/renderApp';
+import { createScenario, renderMap } from '@dev/testing/renderApp';
 import { renderLightDetail, selectTab } from '@dev/testing/renderLightDetail';
 
 async function renderTab(tabName, lightOverrides = {}) {
@@ -65,6 +65,12 @@ describe('the Photometric tab', () => {
     expect(screen.getByLabelText('Result: No data')).toBeOnTheScreen();
   });
 
+  it('labels a reading from before a replacement', async () => {
+    const reading = { lastIntensityCd: 900, photometricDate: '2026-03-01' };
+    await renderTab('Photometric', { ...reading, lastReplacedAt: '2026-04-01T02:00:00.000Z' });
+    expect(screen.getByText('This reading is from the previous unit')).toBeOnTheScreen();
+  });
+
   it('fails a reading below the minimum', async () => {
     await renderTab('Photometric', { lastIntensityCd: 2499, photometricMinCd: 2500 });
     expect(screen.getByLabelText('Result: Fail')).toBeOnTheScreen();
@@ -94,6 +100,28 @@ describe('the History tab', () => {
   it('has an empty state', async () => {
     await renderTab('History');
     expect(await screen.findByText('Nothing recorded yet')).toBeOnTheScreen();
+  });
+
+  it('says offline that older entries need a connection', async () => {
+    const { adapters } = await renderMap(createScenario({ lights: 1 }));
+    adapters.transport.setOffline(true);
+    await fireEvent(screen.getByTestId('map'), 'mapPress', adapters.map.getLightPosition('L-001'));
+
+    await selectTab('History');
+
+    expect(await screen.findByText('Older entries need a connection.')).toBeOnTheScreen();
+  });
+
+  it('opens a queued fault report for editing', async () => {
+    const { adapters } = await renderTab('History');
+    adapters.transport.setOffline(true);
+    await pressButton('Report Fault');
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Dim' }));
+    await pressButton('Save fault');
+
+    await pressButton('Edit');
+
+    expect(await screen.findByRole('radio', { name: 'Dim' })).toBeChecked();
   });
 
   it('opens a queued record for editing', async () => {
