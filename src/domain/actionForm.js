@@ -11,6 +11,7 @@ import { convertToNm, formatTorqueInput, parseDecimal } from './units';
  * @property {import('@services/api/types').Fault[]} faults The light's faults.
  * @property {import('./units').TorqueUnit} torqueUnit
  * @property {object} [editedBody] The request of the queued record that the form edits.
+ * @property {object[]} [laterBodies] The light's requests that were queued after `editedBody`.
  */
 
 /** Returns the N·m value of `text` typed in `torqueUnit`, or null when it cannot be recorded. */
@@ -21,9 +22,10 @@ function parseTorque(text, torqueUnit) {
   return isValidTorque(torqueNm) ? torqueNm : null;
 }
 
-/** Returns the serial of the unit that a replace removes. */
-function getPreviousSerial({ light, editedBody }) {
-  return editedBody?.type === 'replace' ? editedBody.previousSerial : light.serial;
+/** Returns the serial of the unit that a replace removes: the light's, before the edited record applied. */
+function getPreviousSerial({ light, editedBody, laterBodies = [] }) {
+  const nextReplace = [editedBody, ...laterBodies].find((body) => body?.type === 'replace');
+  return nextReplace ? nextReplace.previousSerial : light.serial;
 }
 
 function suggestActionType(fault) {
@@ -40,12 +42,20 @@ export function getInitialActionValues({ light, faults, torqueUnit, editedBody =
   return {
     type: editedBody.type ?? suggestActionType(faults.find((fault) => fault.id === faultId)),
     torque: editedBody.torqueNm ? formatTorqueInput(editedBody.torqueNm, torqueUnit) : '',
+    torqueUnit,
     boltsChecked: editedBody.boltsChecked ?? light.boltCount ?? 0,
     newSerial: editedBody.newSerial ?? '',
     faultId: editedBody.faultId ?? faultId ?? null,
     resolvesFault: editedBody.resolvesFault ?? false,
     note: editedBody.note ?? '',
   };
+}
+
+/** Returns `draft` with its torque converted to `torqueUnit`, which may have changed since it was typed. */
+export function convertActionDraft(draft, torqueUnit) {
+  if (draft === null || draft.torqueUnit === torqueUnit) return draft;
+  const torqueNm = parseTorque(draft.torque, draft.torqueUnit);
+  return { ...draft, torqueUnit, torque: torqueNm === null ? '' : formatTorqueInput(torqueNm, torqueUnit) };
 }
 
 function createTorqueSchema({ torqueUnit }) {

@@ -1,6 +1,11 @@
 import { createLight } from '@dev/fakes/server/createLight';
 
-import { createActionBody, createActionSchema, getInitialActionValues } from './actionForm';
+import {
+  convertActionDraft,
+  createActionBody,
+  createActionSchema,
+  getInitialActionValues,
+} from './actionForm';
 
 const light = createLight({ id: 'light-1' });
 const CONTEXT = { light, faults: [{ id: 'fault-1', category: 'loose' }], torqueUnit: 'Nm' };
@@ -82,6 +87,19 @@ describe('createActionBody', () => {
     ).toMatchObject({ torqueNm: null, boltsChecked: null, newSerial: 'VX-2', previousSerial: 'SN-001' });
   });
 
+  it('takes the previous serial from before a replace that was queued later', () => {
+    const context = {
+      ...CONTEXT,
+      light: createLight({ serial: 'C' }),
+      editedBody: { type: 'repair' },
+      laterBodies: [{ type: 'replace', previousSerial: 'A', newSerial: 'C' }],
+    };
+
+    expect(
+      createActionBody({ ...VALID_VALUES, type: 'replace', newSerial: 'B' }, context).previousSerial,
+    ).toBe('A');
+  });
+
   it('drops a link to a fault that no longer exists', () => {
     expect(
       createActionBody({ ...VALID_VALUES, faultId: 'fault-2', resolvesFault: true }, CONTEXT),
@@ -97,6 +115,19 @@ describe('createActionBody', () => {
       torqueNm: 40.675,
       boltsChecked: 4,
       note: 'New washers',
+    });
+  });
+});
+
+describe('convertActionDraft', () => {
+  it.each([
+    ['30', 'lbfFt', '22.127'],
+    ['30,', 'Nm', '30,'],
+    ['600', 'lbfIn', ''],
+  ])('turns "%s" typed in N·m into %s as "%s"', (torque, torqueUnit, expected) => {
+    expect(convertActionDraft({ torque, torqueUnit: 'Nm' }, torqueUnit)).toEqual({
+      torque: expected,
+      torqueUnit,
     });
   });
 });

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { createActionBody, createActionSchema, getInitialActionValues } from '@domain/actionForm';
+import {
+  convertActionDraft,
+  createActionBody,
+  createActionSchema,
+  getInitialActionValues,
+} from '@domain/actionForm';
 import { ACTION_TYPES, isActionComplete, isTorqueAction } from '@domain/actions';
 import { useFeedback } from '@hooks/useFeedback';
-import { useLightFaults } from '@hooks/useLightFaults';
-import { usePreferences } from '@hooks/usePreferences';
 
 import { BoltsField } from './fields/BoltsField';
 import { LinkedFaultField } from './fields/LinkedFaultField';
@@ -15,16 +18,17 @@ import { TorqueField } from './fields/TorqueField';
 import { RecordForm } from './form/RecordForm';
 import { RecordFormLoader } from './form/RecordFormLoader';
 import { useRecordForm } from './form/useRecordForm';
+import { useActionFormContext } from './useActionFormContext';
 
 function ActionForm({ source, params }) {
   const { t } = useTranslation('records');
   const { showSuccess, showWarning } = useFeedback();
   const { light, editedRecord } = source;
-  const faults = useLightFaults(light.airportId, light.id);
-  const context = { light, faults, torqueUnit: usePreferences().torqueUnit, editedBody: editedRecord?.body };
+  const context = useActionFormContext(source);
+  const convertedSource = { ...source, draft: convertActionDraft(source.draft, context.torqueUnit) };
   const getTypeLabel = (type) => t(`history:actionType.${type}`);
 
-  const form = useRecordForm(source, {
+  const form = useRecordForm(convertedSource, {
     initialValues: getInitialActionValues(context, params.faultId),
     validationSchema: createActionSchema(context),
     createBody: (values) => createActionBody(values, context),
@@ -56,7 +60,7 @@ function ActionForm({ source, params }) {
       )}
       {action.type === 'replace' && <SerialField previousSerial={action.previousSerial} />}
       {action.type === 'repair' && <NoteField isRequired placeholder={t('action.repairNote')} />}
-      <LinkedFaultField faults={faults} actionId={form.recordId} isIncomplete={isIncomplete} />
+      <LinkedFaultField faults={context.faults} actionId={form.recordId} isIncomplete={isIncomplete} />
       {action.type !== 'repair' && <NoteField />}
     </RecordForm>
   );

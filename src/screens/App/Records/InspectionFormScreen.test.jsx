@@ -63,7 +63,8 @@ describe('an inspection', () => {
       { category: 'loose', description: 'Two bolts turn by hand.' },
     ]);
     expect(await screen.findByText('L-001 · 4 of 4 checked')).toBeOnTheScreen();
-    expect(screen.getByText('Already reported: Loose')).toBeOnTheScreen();
+    expect(screen.getByText('Fault reported: Loose')).toBeOnTheScreen();
+    expect(screen.queryByText('Report fault now')).not.toBeOnTheScreen();
   });
 });
 

@@ -9,9 +9,9 @@ export function hasRecordEditor({ kind }) {
   return kind in ROUTES_BY_KIND;
 }
 
-/** Opens the form that a draft reference names. `recordId` is set when the form edits a queued record. */
-export function openDraft(navigation, { kind, airportId, lightId, recordId }) {
-  navigation.navigate(ROUTES_BY_KIND[kind], { airportId, lightId, recordId });
+/** Opens the form that a draft reference names. */
+export function openDraft(navigation, { kind, ...params }) {
+  navigation.navigate(ROUTES_BY_KIND[kind], params);
 }
 
 export function openRecordEditor(navigation, { id, kind, airportId, lightId }) {

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/atoms/Button';
 import { FormCard } from '@components/molecules/FormCard';
+import { Notice } from '@components/molecules/Notice';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { useTheme } from '@context/ThemeContext';
 import { FAULT_CATEGORIES_BY_ITEM, INSPECTION_RESULTS } from '@domain/inspections';
+import { useLightFaults } from '@hooks/useLightFaults';
+import { describeFaultCategory } from '@i18n/describeFault';
 
 import { ExistingFaultNotice } from './ExistingFaultNotice';
 import { useFormField } from './useFormField';
@@ -15,16 +19,36 @@ const SELECTED_APPEARANCES = {
   fail: { tone: 'danger', icon: 'close' },
 };
 
-/** The fault form opens on top of the inspection, which keeps its values. */
+/** Opens the fault form on top of the inspection, and notes the fault that was saved there, if any. */
+function useFaultReport(light) {
+  const navigation = useNavigation();
+  const faults = useLightFaults(light.airportId, light.id);
+  const [earlierFaultIds, setEarlierFaultIds] = useState(null);
+  const [reportedFault, setReportedFault] = useState(undefined);
+
+  const handleReturn = useEffectEvent(() => {
+    if (earlierFaultIds === null) return;
+    setReportedFault(faults.find((fault) => !earlierFaultIds.includes(fault.id)));
+    setEarlierFaultIds(null);
+  });
+  useEffect(() => navigation.addListener('focus', () => handleReturn()), [navigation]);
+
+  function openFaultForm(prefilledValues) {
+    setEarlierFaultIds(faults.map((fault) => fault.id));
+    navigation.navigate('FaultForm', { airportId: light.airportId, lightId: light.id, ...prefilledValues });
+  }
+
+  return { reportedFault, openFaultForm };
+}
+
 function ReportFaultOffer({ light, category }) {
   const { t } = useTranslation('records');
-  const navigation = useNavigation();
-  const params = {
-    airportId: light.airportId,
-    lightId: light.id,
-    category,
-    description: useFormField('note').value,
-  };
+  const { reportedFault, openFaultForm } = useFaultReport(light);
+  const description = useFormField('note').value;
+  if (reportedFault) {
+    const { label } = describeFaultCategory(t, reportedFault.category);
+    return <Notice tone="success" title={t('inspection.faultReported', { category: label })} />;
+  }
   return (
     <>
       <ExistingFaultNotice light={light} category={category} tone="neutral" />
@@ -33,7 +57,7 @@ function ReportFaultOffer({ light, category }) {
         size="compact"
         icon="alert-outline"
         label={t('inspection.reportFault')}
-        onPress={() => navigation.navigate('FaultForm', params)}
+        onPress={() => openFaultForm({ category, description })}
       />
     </>
   );

@@ -38,7 +38,10 @@ export function LinkedFaultField({ faults, actionId, isIncomplete }) {
   const listedFaults = faults.filter(
     (fault) => fault === linkedFault || (fault.isLinkable && acceptsAction(fault)),
   );
-  if (listedFaults.length === 0) return <FormCard title={label} hint={t('linkedFault.noOpenFault')} />;
+  const discardedNotice = faultId !== null && !linkedFault && <Notice message={t('linkedFault.discarded')} />;
+  if (listedFaults.length === 0) {
+    return <FormCard title={label} hint={t('linkedFault.noOpenFault')} footer={discardedNotice} />;
+  }
 
   const options = [
     { value: null, label: t('linkedFault.none') },
@@ -49,8 +52,9 @@ export function LinkedFaultField({ faults, actionId, isIncomplete }) {
   ];
   const hint = linkedFault ? undefined : t('linkedFault.openCount', { count: listedFaults.length });
   return (
-    <FormCard title={label} hint={hint}>
+    <FormCard title={label} hint={hint} footer={discardedNotice}>
       <SelectField label={label} options={options} value={linkedFault?.id ?? null} onChange={setValue} />
+      {linkedFault?.isRefused && <Notice message={t('linkedFault.refused')} />}
       {linkedFault &&
         (acceptsAction(linkedFault) ? (
           <ResolutionChoice isIncomplete={isIncomplete} />

@@ -12,7 +12,7 @@ import { Screen } from '@screens/Screen';
 /**
  * @typedef {object} FormSource What a record form starts from.
  * @property {import('@services/api/types').Light} light
- * @property {{kind: string, airportId: string, lightId: string, recordId?: string}} draftReference
+ * @property {import('@sync/createDrafts').DraftReference} draftReference
  * @property {object | null} draft The values of a form that was interrupted.
  * @property {object | null} editedRecord The queued record as it was when the form opened.
  */
@@ -45,7 +45,7 @@ function UploadedRecordScreen() {
 function FormSourceLoader({ kind, params, Form }) {
   const { t } = useTranslation('records');
   const { airportId, lightId, recordId } = params;
-  const [draftReference] = useState({ kind, airportId, lightId, recordId });
+  const [draftReference] = useState({ ...params, kind });
   const [editedRecord] = useState(useQueuedRecord(recordId));
   const draft = useStoredDraft(draftReference);
   const light = useLight(airportId, lightId);
@@ -59,5 +59,5 @@ function FormSourceLoader({ kind, params, Form }) {
 /** Renders `<Form source params>` for the current route, once its FormSource is loaded. */
 export function RecordFormLoader({ kind, Form }) {
   const { params } = useRoute();
-  return <FormSourceLoader key={params.recordId ?? params.lightId} kind={kind} params={params} Form={Form} />;
+  return <FormSourceLoader key={JSON.stringify(params)} kind={kind} params={params} Form={Form} />;
 }

@@ -17,14 +17,20 @@ import { useSaveRecord } from './useSaveRecord';
 export function useRecordForm(source, { initialValues, validationSchema, createBody, onSaved }) {
   const navigation = useNavigation();
   const [isRestored, setIsRestored] = useState(source.draft !== null);
-  const { id, saveRecord, isSaving, isSaved, error: saveError } = useSaveRecord(source, { onSaved });
+  const {
+    id,
+    saveRecord,
+    isSaving,
+    isSaved,
+    error: saveError,
+  } = useSaveRecord(source, { createBody, onSaved });
   const formik = useFormik({
     initialValues: { ...initialValues, ...source.draft },
     validationSchema,
-    onSubmit: (values) => saveRecord(createBody(values)),
+    onSubmit: saveRecord,
   });
   const hasUnsavedChanges = (formik.dirty || isRestored) && !isSaved;
-  const draft = useDraft(source.draftReference, hasUnsavedChanges ? formik.values : null);
+  const draft = useDraft(source.draftReference, hasUnsavedChanges && !isSaving ? formik.values : null);
   const discardPrompt = useDiscardPrompt({ hasUnsavedChanges, isSaving, onDiscard: draft.removeDraft });
 
   useEffect(() => {
