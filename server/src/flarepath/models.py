@@ -9,6 +9,7 @@ import flarepath.inspections.models
 import flarepath.lights.models
 import flarepath.maps.models
 import flarepath.organizations.models
+import flarepath.photometry.models
 import flarepath.photos.models  # noqa: F401
 from flarepath.database import Base
 

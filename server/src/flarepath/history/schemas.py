@@ -8,12 +8,14 @@ from flarepath.api.schemas import ApiModel, Page, ShortText, Timestamp, TrimmedT
 from flarepath.exemptions.schemas import TorqueExemption
 from flarepath.faults.schemas import FaultEventRecord
 from flarepath.inspections.schemas import Inspection
+from flarepath.photometry.schemas import PhotometricReading
 
 
 class HistoryKind(StrEnum):
     ACTION = auto()
     FAULT_EVENT = auto()
     INSPECTION = auto()
+    PHOTOMETRIC_READING = auto()
     TORQUE_EXEMPTION = auto()
 
 
@@ -41,9 +43,9 @@ class HistoryItem(ApiModel):
     occurred_at: Timestamp
     light_id: UUID
     light_code: str
-    user_id: UUID
-    user_name: str
-    record: Action | FaultEventRecord | Inspection | TorqueExemption
+    user_id: UUID | None = Field(description="Null for an imported reading, as is `userName`.")
+    user_name: str | None
+    record: Action | FaultEventRecord | Inspection | PhotometricReading | TorqueExemption
 
 
 class HistoryPage(Page[HistoryItem]):

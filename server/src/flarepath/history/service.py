@@ -20,7 +20,7 @@ from sqlalchemy.orm import Session
 from flarepath.airports.service import find_owning_airports, get_accessible_airport
 from flarepath.auth.sessions import AuthenticatedUser, require_supervisor
 from flarepath.history.cursor import format_history_cursor, parse_history_cursor
-from flarepath.history.schemas import AirportHistoryQuery
+from flarepath.history.schemas import AirportHistoryQuery, HistoryKind
 from flarepath.history.sources import HISTORY_SOURCES, HistorySource
 from flarepath.lights.models import Light
 from flarepath.lights.service import LightNotFoundError
@@ -31,14 +31,13 @@ _ConditionsBySource = Mapping[HistorySource, ColumnElement[bool]]
 
 
 def read_light_history(
-    session: Session, *, user: AuthenticatedUser, light_id: UUID, cursor: str | None
+    session: Session, *, user: AuthenticatedUser, light_id: UUID, kind: HistoryKind | None, cursor: str | None
 ) -> dict[str, object]:
     """Return the body of a `HistoryPage`."""
     if not find_owning_airports(session, user=user, model=Light, ids=[light_id]):
         raise LightNotFoundError(light_id)
-    return _read_page(
-        session, {source: source.model.light_id == light_id for source in HISTORY_SOURCES}, cursor
-    )
+    sources = [source for source in HISTORY_SOURCES if kind in {None, source.kind}]
+    return _read_page(session, {source: source.model.light_id == light_id for source in sources}, cursor)
 
 
 def read_airport_history(

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, select, true
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, null, select, true
 
 from flarepath.actions import schemas as action_schemas
 from flarepath.actions.models import TORQUE_ACTION_TYPES, Action
@@ -19,14 +19,16 @@ from flarepath.history.schemas import HistoryCategory, HistoryItem, HistoryKind
 from flarepath.inspections import schemas as inspection_schemas
 from flarepath.inspections.models import Inspection
 from flarepath.lights.models import Light
-from flarepath.records.models import LightRecord
+from flarepath.photometry import schemas as photometry_schemas
+from flarepath.photometry.models import PhotometricReading
+from flarepath.records.models import LightEntry, Record
 from flarepath.records.serialization import build_record_json, select_author_name
 
 
 @dataclass(frozen=True, eq=False)
 class HistorySource:
     kind: HistoryKind
-    model: type[LightRecord]
+    model: type[LightEntry]
     record_json: ColumnElement[Any]
     conditions_by_category: Mapping[HistoryCategory, ColumnElement[bool]]
     searchable_texts: Sequence[SQLColumnExpression[str]]
@@ -39,7 +41,8 @@ class HistorySource:
             self.model,
             kind=literal(self.kind.value),
             light_code=select_related(Light.code, Light.id, self.model.light_id),
-            user_name=select_author_name(self.model),
+            user_id=self.model.user_id if issubclass(self.model, Record) else null(),
+            user_name=select_author_name(self.model) if issubclass(self.model, Record) else null(),
             record=self.record_json,
         )
         return select(
@@ -78,5 +81,12 @@ HISTORY_SOURCES = [
         record_json=build_record_json(exemption_schemas.TorqueExemption, TorqueExemption),
         conditions_by_category={HistoryCategory.TORQUES: true()},
         searchable_texts=[TorqueExemption.note],
+    ),
+    HistorySource(
+        kind=HistoryKind.PHOTOMETRIC_READING,
+        model=PhotometricReading,
+        record_json=build_json_object(photometry_schemas.PhotometricReading, PhotometricReading),
+        conditions_by_category={},
+        searchable_texts=[],
     ),
 ]

@@ -16,7 +16,8 @@ from flarepath.exemptions.models import TorqueExemption
 from flarepath.faults.models import FaultProgress, FaultStatus
 from flarepath.inspections.models import Inspection
 from flarepath.lights.models import FaultState, Light, TorqueWarning
-from flarepath.records.models import LightRecord
+from flarepath.photometry.models import PhotometricReading
+from flarepath.records.models import LightEntry
 
 
 def derive_light_states(session: Session, *, light_ids: Iterable[UUID], changed_at: datetime) -> None:
@@ -44,11 +45,16 @@ def _select_states() -> Select[*tuple[Any, ...]]:
     supersedes_register_torque = Action.type.in_(TORQUE_ACTION_TYPES) & (
         Light.register_last_torque_at.is_(None) | (Action.occurred_at >= Light.register_last_torque_at)
     )
-    attempt = _select_latest_record(Action, supersedes_register_torque)
-    torque = _select_latest_record(Action, supersedes_register_torque & Action.complete)
-    replacement = _select_latest_record(Action, Action.type == ActionType.REPLACE)
-    inspection = _select_latest_record(Inspection)
-    exemption = _select_latest_record(TorqueExemption)
+    attempt = _select_latest_entry(Action, supersedes_register_torque)
+    torque = _select_latest_entry(Action, supersedes_register_torque & Action.complete)
+    replacement = _select_latest_entry(Action, Action.type == ActionType.REPLACE)
+    inspection = _select_latest_entry(Inspection)
+    exemption = _select_latest_entry(TorqueExemption)
+    reading = _select_latest_entry(
+        PhotometricReading,
+        Light.register_photometric_date.is_(None)
+        | (PhotometricReading.measured_on >= Light.register_photometric_date),
+    )
     attempted_at = func.coalesce(attempt.c.occurred_at, Light.register_last_torque_at)
     statement = select(
         Light.id,
@@ -65,15 +71,15 @@ def _select_states() -> Select[*tuple[Any, ...]]:
         replacement.c.occurred_at.label("last_replaced_at"),
         func.greatest(inspection.c.occurred_at, Light.register_last_inspected_at).label("last_inspected_at"),
         _select_fault_state().label("fault_state"),
-        Light.register_last_intensity_cd.label("last_intensity_cd"),
-        Light.register_photometric_date.label("photometric_date"),
+        func.coalesce(reading.c.intensity_cd, Light.register_last_intensity_cd).label("last_intensity_cd"),
+        func.coalesce(reading.c.measured_on, Light.register_photometric_date).label("photometric_date"),
     ).select_from(Light)
-    for latest_record in (attempt, torque, replacement, inspection, exemption):
-        statement = statement.outerjoin(latest_record, true())
+    for latest_entry in (attempt, torque, replacement, inspection, exemption, reading):
+        statement = statement.outerjoin(latest_entry, true())
     return statement
 
 
-def _select_latest_record(model: type[LightRecord], *conditions: ColumnElement[bool]) -> LateralFromClause:
+def _select_latest_entry(model: type[LightEntry], *conditions: ColumnElement[bool]) -> LateralFromClause:
     return (
         select(model)
         .where(model.light_id == Light.id, *conditions)

@@ -12,27 +12,22 @@ from flarepath.organizations.models import User
 RECORD_SEQUENCE = Sequence("record_sequence", metadata=Base.metadata)
 
 
-class Record(Base):
-    """The columns of every record table. Rows are immutable."""
+class Entry(Base):
+    """An immutable row of an airport's history."""
 
     __abstract__ = True
 
-    # Chosen by the device, so that a repeated upload is recognised.
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
     airport_id: Mapped[UUID] = mapped_column(ForeignKey(Airport.id))
-    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
-    # The device's timestamp, as sent.
-    created_at: Mapped[datetime]
     received_at: Mapped[datetime]
-    # `created_at`, corrected if it is in the future. Records are ordered by this, then `sequence_number`.
+    # Entries are ordered by this, then `sequence_number`. It is never after `received_at`.
     occurred_at: Mapped[datetime]
-    is_future_dated: Mapped[bool]
-    # Insertion order across all record tables.
+    # Insertion order across all tables of entries.
     sequence_number: Mapped[int] = mapped_column(BigInteger, server_default=RECORD_SEQUENCE.next_value())
 
 
-class LightRecord(Record):
-    """A record about one light, indexed for the light's history and the airport's."""
+class LightEntry(Entry):
+    """An entry about one light, indexed for the light's history and the airport's."""
 
     __abstract__ = True
 
@@ -44,3 +39,18 @@ class LightRecord(Record):
         return tuple(
             Index(None, owner, "occurred_at", "sequence_number") for owner in ("light_id", "airport_id")
         )
+
+
+class Record(Entry):
+    """An entry that a user uploads. The device chooses `id`, so that a repeated upload is recognised."""
+
+    __abstract__ = True
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    # The device's timestamp, as sent. `occurred_at` is this, corrected if it is in the future.
+    created_at: Mapped[datetime]
+    is_future_dated: Mapped[bool]
+
+
+class LightRecord(Record, LightEntry):
+    __abstract__ = True
