@@ -78,6 +78,17 @@ function describeTorqueExemption({ t }, { torqueNever }) {
   };
 }
 
+/** A reading has no author and no time of day. */
+function describePhotometricReading({ t, format }, { intensityCd, measuredOn }) {
+  return {
+    icon: 'brightness-6',
+    tone: 'neutral',
+    title: t('history:reading.title'),
+    detail: t('lightDetail:photometric.candela', { value: intensityCd }),
+    attribution: joinParts(format.formatDay(measuredOn), t('history:reading.source')),
+  };
+}
+
 const DESCRIBERS = {
   action: describeAction,
   inspection: describeInspection,
@@ -85,15 +96,27 @@ const DESCRIBERS = {
   fault: createEventDescriber('reported', 'open'),
   fault_close: createEventDescriber('closed', 'closed'),
   fault_reopen: createEventDescriber('reopened', 'open'),
+  photometric_reading: describePhotometricReading,
   torque_exemption: describeTorqueExemption,
 };
 
 /**
  * Returns the texts and appearance of a history item's `record`, or of a queued record's `body`.
  *
- * @returns {{ icon: string, tone: string, title: string, detail: string, note?: string, outcome?: string }}
+ * @returns {{ icon: string, tone: string, title: string, detail: string, note?: string, outcome?: string,
+ *   attribution?: string }} `attribution` replaces the time and author.
  */
 export function describeRecord(localization, { kind, record }) {
+  // A newer server may have kinds that this version of the app lacks.
+  if (!(kind in DESCRIBERS)) {
+    const { t } = localization;
+    return {
+      icon: 'file-question-outline',
+      tone: 'neutral',
+      title: t('history:unknownKind.title'),
+      detail: t('history:unknownKind.detail'),
+    };
+  }
   return { note: record.note, ...DESCRIBERS[kind](localization, record) };
 }
 

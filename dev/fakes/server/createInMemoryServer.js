@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createBackup } from './createBackup';
 import { createTransport } from './createTransport';
 import { createDatabase } from './database';
 import { createRecordSeeder } from './recordSeeding';
@@ -32,6 +33,7 @@ export function createInMemoryServer({ feedPageSize = 2000, historyPageSize = 50
         .filter((stored) => stored.kind === kind)
         .map(({ record }) => record);
     },
+    createBackup: () => createBackup(database),
     expireSessions: () => database.usersByToken.clear(),
     rotateDatasetId() {
       database.datasetId = randomUUID();

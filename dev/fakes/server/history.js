@@ -22,7 +22,7 @@ function createHistoryItems(database, stored) {
   return entries
     .filter(({ record }) => record !== null)
     .map(({ kind, record }) => {
-      const { id, occurredAt, userId, userName } = record;
+      const { id, occurredAt, userId = null, userName = null } = record;
       return { id, kind, occurredAt, lightId, lightCode, userId, userName, record };
     });
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { isLatest } from '@domain/timestamps';
+
 import { publishChange } from './changes';
 import { createLight } from './createLight';
 
@@ -73,5 +75,19 @@ export function createSeeder(database) {
     });
   }
 
-  return { addUser, addAirport, setPlan, addLights, updateLight };
+  function decommissionLight(lightId) {
+    updateLight(lightId, { decommissionedAt: new Date().toISOString() });
+    database.airports.get(database.lights.get(lightId).airportId).lightCount -= 1;
+  }
+
+  /** Stores a photometric reading. `measuredOn` is a date, which is ordered as noon UTC. */
+  function addReading(lightId, { measuredOn, intensityCd }) {
+    const times = { occurredAt: `${measuredOn}T12:00:00.000Z`, receivedAt: new Date().toISOString() };
+    const record = { id: randomUUID(), lightId, measuredOn, intensityCd, ...times };
+    database.records.set(record.id, { kind: 'photometric_reading', lightId, request: {}, record });
+    const isNewest = isLatest(measuredOn, database.lights.get(lightId).photometricDate);
+    updateLight(lightId, isNewest ? { lastIntensityCd: intensityCd, photometricDate: measuredOn } : {});
+  }
+
+  return { addUser, addReading, decommissionLight, addAirport, setPlan, addLights, updateLight };
 }

@@ -47,14 +47,15 @@ function EntryFooter({ entry, airportId, action }) {
 export function HistoryEntry({ entry, airportId, isLast, showsLightCode = false, action, onPress }) {
   const { t } = useTranslation('history');
   const format = useFormat();
-  const { icon, tone, title, detail, note, outcome } = describeRecord({ t, format }, entry);
+  const { icon, tone, title, detail, note, outcome, attribution } = describeRecord({ t, format }, entry);
   const formatTime = showsLightCode ? format.formatTime : format.formatDayAndTime;
-  const summary = showsLightCode ? joinParts(title, detail) : detail;
+  const lightCode = showsLightCode ? entry.lightCode : null;
+  const summary = lightCode ? joinParts(title, detail) : detail;
   return (
     <TimelineEntry
       icon={icon}
       tone={tone}
-      title={showsLightCode ? entry.lightCode : title}
+      title={lightCode ?? title}
       pill={getSyncStatePill(t, entry.syncState) ?? (outcome ? { tone, label: outcome } : null)}
       isLast={isLast}
       onPress={onPress}
@@ -63,7 +64,7 @@ export function HistoryEntry({ entry, airportId, isLast, showsLightCode = false,
       {summary ? <Text>{summary}</Text> : null}
       {note ? <Text>{t('quotedNote', { note })}</Text> : null}
       <Text variant="label" color="textSecondary">
-        {joinParts(formatTime(entry.occurredAt), entry.userName)}
+        {attribution ?? joinParts(formatTime(entry.occurredAt), entry.userName)}
       </Text>
       {entry.record.isFutureDated && (
         <Text variant="label" color="warning">

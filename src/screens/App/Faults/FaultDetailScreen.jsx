@@ -7,6 +7,7 @@ import { useLight } from '@hooks/useLight';
 import { useQueue } from '@hooks/useQueue';
 import { showLightOnMap } from '@navigation/routes';
 import { FailedRecordCard } from '@screens/App/SyncStatus/FailedRecordCard';
+import { DecommissionedNotice } from '@screens/App/LightDetail/DecommissionedNotice';
 import { Screen } from '@screens/Screen';
 
 import { FaultButtons } from './FaultButtons';
@@ -46,12 +47,13 @@ export function FaultDetailScreen({ navigation, route }) {
     label: t('lightDetail:showOnMap'),
     onPress: () => showLightOnMap(navigation, { airportId, lightId: light.id }),
   };
+  const buttons = fault.isLinkable && <FaultButtons airportId={airportId} fault={fault} />;
   return (
     <Screen
       title={t('detail.title')}
       subtitle={light.code}
       actions={light.decommissionedAt ? [] : [mapAction]}
-      footer={fault.isLinkable && <FaultButtons airportId={airportId} fault={fault} />}
+      footer={light.decommissionedAt ? <DecommissionedNotice light={light} /> : buttons}
     >
       <RefusedRecords faultId={faultId} />
       <FaultSummary airportId={airportId} fault={fault} />

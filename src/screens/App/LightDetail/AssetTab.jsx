@@ -13,8 +13,11 @@ export function AssetTab({ light }) {
   const formatCoordinate = (degrees, positiveKey, negativeKey) =>
     t(`asset.${degrees < 0 ? negativeKey : positiveKey}`, { degrees: Math.abs(degrees).toFixed(6) });
 
+  const statusPill = light.decommissionedAt
+    ? { tone: 'neutral', icon: 'archive-outline', label: t('decommissioned.status') }
+    : getFaultStatePill(t, light.faultState);
   const assetRows = [
-    { icon: 'list-status', label: t('asset.status'), pill: getFaultStatePill(t, light.faultState) },
+    { icon: 'list-status', label: t('asset.status'), pill: statusPill },
     { icon: 'lightbulb-on-outline', label: t('asset.type'), value: light.type },
     { icon: 'factory', label: t('asset.manufacturer'), value: light.manufacturer },
     { icon: 'tag-outline', label: t('asset.model'), value: light.model },

@@ -58,7 +58,12 @@ export function LightDetailScreen({ navigation, route }) {
     onPress: () => showLightOnMap(navigation, { airportId, lightId }),
   };
   return (
-    <Screen title={light.code} subtitle={describeLight(t, light)} actions={[mapAction]} isScrollable={false}>
+    <Screen
+      title={light.code}
+      subtitle={describeLight(t, light)}
+      actions={light.decommissionedAt ? [] : [mapAction]}
+      isScrollable={false}
+    >
       <LightTabs light={light} />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { ReadingCard } from './ReadingCard';
 
 // The minimum is half of a new unit's intensity, so this scale leaves room above a new unit.
 const SCALE_TO_MINIMUM_RATIO = 2.5;
+const MAX_EARLIER_READING_COUNT = 5;
 
 const RESULT_APPEARANCES = {
   pass: { tone: 'success', icon: 'check' },
@@ -33,7 +34,26 @@ function IntensityGauge({ intensityCd, minimumCd }) {
   );
 }
 
-export function PhotometricTab({ light }) {
+function EarlierReadingsSection({ light, entries }) {
+  const { t } = useTranslation('lightDetail', { keyPrefix: 'photometric' });
+  const { formatDate } = useFormat();
+  const readings = entries.filter(({ kind }) => kind === 'photometric_reading').map(({ record }) => record);
+  const currentReading = readings.find(({ measuredOn }) => measuredOn === light.photometricDate);
+  const rows = readings
+    .filter((reading) => reading !== currentReading)
+    .slice(0, MAX_EARLIER_READING_COUNT)
+    .map(({ measuredOn, intensityCd }) => {
+      const isFailed = getPhotometricResult({ ...light, lastIntensityCd: intensityCd }) === 'fail';
+      return {
+        icon: isFailed ? 'alert-outline' : 'brightness-6',
+        label: formatDate(measuredOn),
+        value: t(isFailed ? 'belowMinimum' : 'candela', { value: intensityCd }),
+      };
+    });
+  return rows.length > 0 && <DetailSection icon="history" title={t('earlierReadings')} rows={rows} />;
+}
+
+export function PhotometricTab({ light, history }) {
   const { t } = useTranslation('lightDetail', { keyPrefix: 'photometric' });
   const { formatDate } = useFormat();
   const { lastIntensityCd, photometricMinCd, photometricDate } = light;
@@ -62,6 +82,7 @@ export function PhotometricTab({ light }) {
         )}
       </ReadingCard>
       <DetailSection icon="brightness-6" title={t('title')} rows={rows} />
+      <EarlierReadingsSection light={light} entries={history.entries} />
     </ScrollContent>
   );
 }

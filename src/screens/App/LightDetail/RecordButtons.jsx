@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { useStyles } from '@hooks/useStyles';
 
+import { DecommissionedNotice } from './DecommissionedNotice';
+
 const BUTTONS = [
   { routeName: 'InspectionForm', labelKey: 'inspect', icon: 'clipboard-check-outline', variant: 'outline' },
   { routeName: 'FaultForm', labelKey: 'reportFault', icon: 'alert-outline', variant: 'outline' },
@@ -21,7 +23,7 @@ function createStyles({ colors, spacing }) {
       borderTopWidth: 1,
       borderTopColor: colors.divider,
     },
-    button: { flex: 1 },
+    item: { flex: 1 },
   };
 }
 
@@ -29,6 +31,13 @@ export function RecordButtons({ light }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation('lightDetail');
   const navigation = useNavigation();
+  if (light.decommissionedAt) {
+    return (
+      <View style={styles.bar}>
+        <DecommissionedNotice light={light} style={styles.item} />
+      </View>
+    );
+  }
   return (
     <View style={styles.bar}>
       {BUTTONS.map(({ routeName, labelKey, ...appearance }) => (
@@ -37,7 +46,7 @@ export function RecordButtons({ light }) {
           size="stacked"
           label={t(labelKey)}
           onPress={() => navigation.navigate(routeName, { airportId: light.airportId, lightId: light.id })}
-          style={styles.button}
+          style={styles.item}
           {...appearance}
         />
       ))}

@@ -9,7 +9,7 @@ export function TorqueExemptionButton({ light }) {
   const { t } = useTranslation('records', { keyPrefix: 'torque_exemption' });
   const navigation = useNavigation();
   const user = useAirportUser(light.airportId);
-  if (!user?.isSupervisor) return null;
+  if (!user?.isSupervisor || light.decommissionedAt) return null;
 
   const params = { airportId: light.airportId, lightId: light.id, torqueNever: !light.torqueNever };
   return (
