@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import text
 
 pytestmark = pytest.mark.usefixtures("server_environment")
 
@@ -46,8 +45,16 @@ def test_reports_an_unavailable_database_in_one_line(run_command, database_url, 
     assert line.startswith("Error: the database at DATABASE_URL is unavailable: ")
 
 
-def test_refuses_a_database_that_is_not_migrated(run_command, engine):
-    with engine.begin() as connection:
-        connection.execute(text("DROP TABLE alembic_version"))
+def test_refuses_a_database_that_is_not_migrated(run_command, monkeypatch):
+    monkeypatch.setenv("PGOPTIONS", "-c search_path=schema_without_tables")
 
     assert run_command("serve").stderr.endswith("run `flarepath db upgrade`\n")
+
+
+def test_refuses_a_media_directory_that_it_cannot_write(run_command, monkeypatch, tmp_path):
+    (tmp_path / "file").touch()
+    monkeypatch.setenv("FLAREPATH_MEDIA_DIRECTORY", f"{tmp_path}/file/media")
+
+    assert run_command("serve").stderr.endswith(
+        f"FLAREPATH_MEDIA_DIRECTORY={tmp_path}/file/media: Not a directory\n"
+    )

@@ -8,6 +8,12 @@ from tests.support.records import get_refusal
 CODE_REQUEST = {"email": "engineer@airport.example"}
 
 
+@pytest.fixture
+def client(start_app):
+    """A new application, which has not probed the mail server yet."""
+    return start_app()
+
+
 @pytest.fixture(autouse=True)
 def user(factory, organization):
     return factory.create_user(organization, **CODE_REQUEST)

@@ -67,10 +67,9 @@ def test_history_lists_readings_by_date_without_an_author(engineer, light, add_r
     ]
 
 
-def test_light_history_filters_by_kind(engineer, light, add_readings):
-    post_torque(engineer, light)
+def test_history_item_holds_the_measurement(engineer, light, add_readings):
     add_readings(light, (APRIL, 4800))
 
-    [item] = engineer.get(f"/lights/{light.id}/history?kind=photometric_reading").json()["items"]
+    [item] = fetch_history(engineer, light)
 
     assert (item["record"]["measuredOn"], item["record"]["intensityCd"]) == ("2024-04-01", 4800)

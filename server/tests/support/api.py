@@ -1,7 +1,11 @@
 """HTTP clients for the in-process application, one for each kind of caller."""
 
 import copy
+import os
+import shutil
 from contextlib import ExitStack
+from pathlib import Path
+from unittest.mock import patch
 
 import pytest
 from fastapi.testclient import TestClient
@@ -9,19 +13,40 @@ from fastapi.testclient import TestClient
 from flarepath.app import create_app
 
 
-@pytest.fixture
-def media_directory(tmp_path, monkeypatch):
-    monkeypatch.setenv("FLAREPATH_MEDIA_DIRECTORY", str(tmp_path / "media"))
-    return tmp_path / "media"
+@pytest.fixture(scope="session")
+def server_variables(database_url, shared_smtp_server, tmp_path_factory):
+    return {
+        "DATABASE_URL": database_url,
+        "FLAREPATH_SECRET_KEY": "0123456789abcdef0123456789abcdef",
+        "FLAREPATH_PUBLIC_URL": "https://flarepath.example",
+        "FLAREPATH_SMTP_URL": f"smtp://{shared_smtp_server.address}",
+        "FLAREPATH_MAIL_FROM": "Flarepath <sign-in@flarepath.example>",
+        "FLAREPATH_MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
+        "FLAREPATH_CORS_ORIGINS": "",
+    }
+
+
+@pytest.fixture(scope="session")
+def shared_client(server_variables, migrated_engine):
+    """Most tests share one application, because a new one compiles its routes and statements again."""
+    with patch.dict(os.environ, server_variables):
+        app = create_app()
+    with TestClient(app) as client:
+        yield client
 
 
 @pytest.fixture
-def server_environment(engine, smtp_server, media_directory, monkeypatch):
-    monkeypatch.setenv("FLAREPATH_SECRET_KEY", "0123456789abcdef0123456789abcdef")
-    monkeypatch.setenv("FLAREPATH_PUBLIC_URL", "https://flarepath.example")
-    monkeypatch.setenv("FLAREPATH_SMTP_URL", f"smtp://{smtp_server.address}")
-    monkeypatch.setenv("FLAREPATH_MAIL_FROM", "Flarepath <sign-in@flarepath.example>")
-    monkeypatch.delenv("FLAREPATH_CORS_ORIGINS", raising=False)
+def media_directory(server_variables):
+    directory = Path(server_variables["FLAREPATH_MEDIA_DIRECTORY"])
+    shutil.rmtree(directory)
+    directory.mkdir()
+    return directory
+
+
+@pytest.fixture
+def server_environment(server_variables, engine, smtp_server, media_directory, monkeypatch):
+    for name, value in server_variables.items():
+        monkeypatch.setenv(name, value)
 
 
 @pytest.fixture
@@ -38,8 +63,8 @@ def start_app(server_environment, monkeypatch):
 
 
 @pytest.fixture
-def client(start_app):
-    return start_app()
+def client(shared_client, server_environment):
+    return copy.copy(shared_client)
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ from sqlalchemy import make_url, text
 
 from flarepath.database import create_database_engine, create_session_factory
 from flarepath.migrator import upgrade_database
+from flarepath.models import metadata
 from tests.support.factory import Factory
 
 SERVER_URL = os.environ.get("DATABASE_URL") or "postgresql://flarepath:flarepath@127.0.0.1:5432/flarepath"
@@ -24,21 +25,22 @@ def database_url():
     maintenance_engine.dispose()
 
 
-@pytest.fixture
-def empty_engine(database_url, monkeypatch):
-    """An engine on a database without tables, which DATABASE_URL names for the duration of the test."""
-    monkeypatch.setenv("DATABASE_URL", database_url)
+@pytest.fixture(scope="session")
+def migrated_engine(database_url):
     engine = create_database_engine(database_url)
-    with engine.begin() as connection:
-        connection.execute(text("DROP SCHEMA public CASCADE; CREATE SCHEMA public"))
+    upgrade_database(engine)
     yield engine
     engine.dispose()
 
 
 @pytest.fixture
-def engine(empty_engine):
-    upgrade_database(empty_engine)
-    return empty_engine
+def engine(migrated_engine, database_url, monkeypatch):
+    """An engine on a database with empty tables, which DATABASE_URL names for the duration of the test."""
+    monkeypatch.setenv("DATABASE_URL", database_url)
+    with migrated_engine.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            connection.execute(table.delete())
+    return migrated_engine
 
 
 @pytest.fixture

@@ -40,6 +40,9 @@ class SmtpServer(ThreadingTCPServer):
     def __init__(self):
         super().__init__(("127.0.0.1", 0), SmtpHandler)
         self.address = f"127.0.0.1:{self.server_address[1]}"
+        self.reset_state()
+
+    def reset_state(self):
         self.commands = []
         self.messages = []
         self.replies_by_verb = {
@@ -52,9 +55,15 @@ class SmtpServer(ThreadingTCPServer):
         return re.search(r"\b\d{6}\b", self.messages[-1].get_content())[0]
 
 
-@pytest.fixture
-def smtp_server():
+@pytest.fixture(scope="session")
+def shared_smtp_server():
     with SmtpServer() as server:
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.005}).start()
+        Thread(target=server.serve_forever).start()
         yield server
         server.shutdown()
+
+
+@pytest.fixture
+def smtp_server(shared_smtp_server):
+    shared_smtp_server.reset_state()
+    return shared_smtp_server

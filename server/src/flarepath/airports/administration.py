@@ -1,9 +1,13 @@
 """Administration of airports, for the `flarepath` command."""
 
-from sqlalchemy import select
+from collections.abc import Mapping
+from uuid import uuid4
+
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from flarepath.airports.models import Airport
+from flarepath.changes.cursor import allocate_change_timestamp
 from flarepath.errors import CommandError
 from flarepath.organizations.models import Organization
 
@@ -24,6 +28,22 @@ def get_airport(session: Session, *, organization: Organization, icao: str) -> A
     if airport is None:
         raise CommandError(f"{organization.name} has no airport {icao}: run `flarepath airport create`")
     return airport
+
+
+def list_airports(session: Session, *, organization: Organization) -> list[Airport]:
+    statement = select(Airport).filter_by(organization_id=organization.id).order_by(Airport.icao)
+    return list(session.scalars(statement))
+
+
+def update_airport(session: Session, *, airport: Airport, values: Mapping[str, object]) -> None:
+    """Set the columns in `values`, and notify connected phones."""
+    allocate_change_timestamp(session, airport_id=airport.id)
+    session.execute(update(Airport).filter_by(id=airport.id).values(**values))
+
+
+def rotate_dataset_ids(session: Session) -> None:
+    for airport in session.scalars(select(Airport).order_by(Airport.id)):
+        update_airport(session, airport=airport, values={"dataset_id": uuid4()})
 
 
 def _find_airport(session: Session, organization: Organization, icao: str) -> Airport | None:

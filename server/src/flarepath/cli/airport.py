@@ -3,12 +3,17 @@ from typing import Annotated
 
 import typer
 
-from flarepath.airports import administration
-from flarepath.cli.parameters import IcaoArgument, NameOption, TenantIdOption, parse_time_zone
+from flarepath.airports import administration, schemas
+from flarepath.airports.service import describe_airport
+from flarepath.cli.airport_transaction import open_airport_transaction
+from flarepath.cli.parameters import IcaoArgument, NameOption, NewNameOption, TenantIdOption, parse_time_zone
+from flarepath.cli.table import print_table
 from flarepath.cli.transaction import open_transaction
 from flarepath.errors import CommandError
 from flarepath.organizations.administration import get_organization
 from flarepath.settings import PublicUrlSettings, load_settings
+
+MAX_INSPECTION_INTERVAL_DAYS = 3650
 
 app = typer.Typer(help="Manage airports and their QR codes.", no_args_is_help=True)
 
@@ -31,28 +36,79 @@ def create_airport(
     typer.echo(f"Created the airport {name} ({icao}).")
 
 
+@app.command("list")
+def list_airports(tenant_id: TenantIdOption = None) -> None:
+    """List the organisation's airports, with their settings and what has been imported."""
+    with open_transaction() as session:
+        organization = get_organization(session, tenant_id=tenant_id)
+        airports = administration.list_airports(session, organization=organization)
+        _print_airports([describe_airport(session, airport=airport) for airport in airports])
+
+
+@app.command("update")
+def update_airport(
+    icao: IcaoArgument,
+    name: NewNameOption = None,
+    time_zone: Annotated[
+        str | None, typer.Option(parser=parse_time_zone, metavar="TEXT", help="A new IANA time zone.")
+    ] = None,
+    inspection_interval_days: Annotated[
+        int | None,
+        typer.Option(min=1, max=MAX_INSPECTION_INTERVAL_DAYS, help="Days until an inspection is due again."),
+    ] = None,
+    tenant_id: TenantIdOption = None,
+) -> None:
+    """Change an airport's settings. QR codes that are already printed keep working."""
+    options = {"name": name, "time_zone": time_zone, "inspection_interval_days": inspection_interval_days}
+    values = {column: value for column, value in options.items() if value is not None}
+    if not values:
+        raise CommandError("nothing to update: pass --name, --time-zone or --inspection-interval-days")
+    with open_airport_transaction(icao, tenant_id) as (session, airport):
+        administration.update_airport(session, airport=airport, values=values)
+    typer.echo(f"Updated the airport {airport.name} ({icao}).")
+
+
 @app.command("export-qr")
 def export_qr_code(
     icao: IcaoArgument,
     output_path: Annotated[
-        Path | None, typer.Option("--output", dir_okay=False, help="Also write the code to this .png file.")
+        Path | None, typer.Option("--output", dir_okay=False, help="Also write a .png, or a printable .pdf.")
     ] = None,
     tenant_id: TenantIdOption = None,
 ) -> None:
     """Print the payload of the QR code that adds the airport to a phone."""
-    # Deferred, so that other commands start without loading Pillow.
+    # Deferred, so that other commands start without loading Pillow and ReportLab.
     from flarepath.airports.qr_code import create_qr_payload, render_qr_png
+    from flarepath.airports.qr_sheet import render_qr_sheet
 
-    if output_path and output_path.suffix.lower() != ".png":
-        raise CommandError(f"--output must end in .png, got {output_path.name!r}")
+    if output_path and output_path.suffix.lower() not in {".png", ".pdf"}:
+        raise CommandError(f"--output must end in .png or .pdf, got {output_path.name!r}")
     system_url = load_settings(PublicUrlSettings).public_url
     with open_transaction() as session:
         organization = get_organization(session, tenant_id=tenant_id)
         airport = administration.get_airport(session, organization=organization, icao=icao)
     payload = create_qr_payload(airport, tenant_id=organization.tenant_id, system_url=system_url)
     if output_path:
+        is_sheet = output_path.suffix.lower() == ".pdf"
+        content = render_qr_sheet(airport, payload) if is_sheet else render_qr_png(payload)
         try:
-            output_path.write_bytes(render_qr_png(payload))
+            output_path.write_bytes(content)
         except OSError as error:
             raise CommandError(f"cannot write --output {output_path}: {error.strerror}") from error
     typer.echo(payload)
+
+
+def _print_airports(airports: list[schemas.Airport]) -> None:
+    rows = [
+        (
+            airport.icao,
+            airport.name,
+            airport.time_zone,
+            str(airport.inspection_interval_days),
+            f"{airport.light_count:,}",
+            "yes" if airport.plan_updated_at else "no",
+            "yes" if airport.imagery else "no",
+        )
+        for airport in airports
+    ]
+    print_table(["ICAO", "Name", "Time zone", "Inspection days", "Lights", "Plan", "Imagery"], rows)

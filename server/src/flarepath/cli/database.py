@@ -1,6 +1,7 @@
 import typer
 
-from flarepath.cli.transaction import open_engine
+from flarepath.airports.administration import rotate_dataset_ids
+from flarepath.cli.transaction import open_engine, open_transaction
 from flarepath.migrator import upgrade_database
 
 app = typer.Typer(help="Maintain the database.", no_args_is_help=True)
@@ -12,3 +13,11 @@ def upgrade_schema() -> None:
     with open_engine() as engine:
         upgrade_database(engine)
     typer.echo("The database schema is up to date.")
+
+
+@app.command("rotate-dataset-id")
+def rotate_dataset_id() -> None:
+    """Make phones download every airport afresh. Run this after restoring a backup."""
+    with open_transaction() as session:
+        rotate_dataset_ids(session)
+    typer.echo("Phones will download their airports afresh, and keep their unsent records.")

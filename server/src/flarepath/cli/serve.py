@@ -19,8 +19,11 @@ def serve_api(
     worker_count: Annotated[int, typer.Option("--workers", min=1, help="Number of processes.")] = 1,
 ) -> None:
     """Run the API server."""
+    # Deferred, so that other commands start without loading FastAPI.
+    from flarepath.photos.storage import prepare_media_directory
+
     # Fail here with one line, rather than in each worker with a traceback.
-    load_settings(ServerSettings)
+    prepare_media_directory(load_settings(ServerSettings).media_directory)
     with open_engine() as engine:
         check_database_revision(engine)
     uvicorn.run(

@@ -7,7 +7,7 @@ from flarepath.api.dependencies import Database
 from flarepath.api.responses import JsonResponse
 from flarepath.api.schemas import ShortText
 from flarepath.auth.dependencies import CurrentUser
-from flarepath.history.schemas import AirportHistoryPage, AirportHistoryQuery, HistoryKind, HistoryPage
+from flarepath.history.schemas import AirportHistoryPage, AirportHistoryQuery, HistoryPage
 from flarepath.history.service import read_airport_history, read_light_history
 
 router = APIRouter(tags=["history"])
@@ -15,17 +15,11 @@ router = APIRouter(tags=["history"])
 
 @router.get("/lights/{light_id}/history", response_model=HistoryPage)
 def list_light_history(
-    light_id: UUID,
-    user: CurrentUser,
-    database: Database,
-    kind: HistoryKind | None = None,
-    cursor: ShortText | None = None,
+    light_id: UUID, user: CurrentUser, database: Database, cursor: ShortText | None = None
 ) -> JsonResponse:
     """List the light's records, newest first."""
     with database.begin() as session:
-        return JsonResponse(
-            read_light_history(session, user=user, light_id=light_id, kind=kind, cursor=cursor)
-        )
+        return JsonResponse(read_light_history(session, user=user, light_id=light_id, cursor=cursor))
 
 
 @router.get("/airports/{airport_id}/history", response_model=AirportHistoryPage)

@@ -20,10 +20,11 @@ from sqlalchemy.orm import Session
 from flarepath.airports.service import find_owning_airports, get_accessible_airport
 from flarepath.auth.sessions import AuthenticatedUser, require_supervisor
 from flarepath.history.cursor import format_history_cursor, parse_history_cursor
-from flarepath.history.schemas import AirportHistoryQuery, HistoryKind
+from flarepath.history.schemas import AirportHistoryQuery
 from flarepath.history.sources import HISTORY_SOURCES, HistorySource
 from flarepath.lights.models import Light
 from flarepath.lights.service import LightNotFoundError
+from flarepath.records.models import Record
 
 PAGE_SIZE = 50
 
@@ -31,13 +32,14 @@ _ConditionsBySource = Mapping[HistorySource, ColumnElement[bool]]
 
 
 def read_light_history(
-    session: Session, *, user: AuthenticatedUser, light_id: UUID, kind: HistoryKind | None, cursor: str | None
+    session: Session, *, user: AuthenticatedUser, light_id: UUID, cursor: str | None
 ) -> dict[str, object]:
     """Return the body of a `HistoryPage`."""
     if not find_owning_airports(session, user=user, model=Light, ids=[light_id]):
         raise LightNotFoundError(light_id)
-    sources = [source for source in HISTORY_SOURCES if kind in {None, source.kind}]
-    return _read_page(session, {source: source.model.light_id == light_id for source in sources}, cursor)
+    return _read_page(
+        session, {source: source.model.light_id == light_id for source in HISTORY_SOURCES}, cursor
+    )
 
 
 def read_airport_history(
@@ -68,7 +70,7 @@ def _generate_conditions(
     if query.category:
         yield source.conditions_by_category.get(query.category, false())
     if query.user_id:
-        yield model.user_id == query.user_id
+        yield model.user_id == query.user_id if issubclass(model, Record) else false()
     if query.circuit_id:
         yield model.light_id.in_(light_ids.where(Light.circuit_id == query.circuit_id))
     if query.search:
@@ -77,7 +79,7 @@ def _generate_conditions(
 
 
 def _match_any_text(texts: Iterable[SQLColumnExpression[Any]], search: str) -> ColumnElement[bool]:
-    return or_(*(text.icontains(search, autoescape=True) for text in texts))
+    return or_(false(), *(text.icontains(search, autoescape=True) for text in texts))
 
 
 def _read_page(session: Session, conditions: _ConditionsBySource, cursor: str | None) -> dict[str, object]:

@@ -2,13 +2,28 @@
 
 import os
 from pathlib import Path
+from tempfile import TemporaryDirectory
 from uuid import UUID, uuid4
 
 import aiofiles
 import aiofiles.os
 from fastapi.concurrency import run_in_threadpool
 
-from flarepath.errors import ApiError, ErrorCode
+from flarepath.errors import ApiError, CommandError, ErrorCode
+
+
+def prepare_media_directory(media_directory: Path) -> None:
+    """Create the directory if it is missing. Raise CommandError unless `store_photo` can work in it."""
+    try:
+        media_directory.mkdir(parents=True, exist_ok=True)
+        with TemporaryDirectory(dir=media_directory) as directory:
+            Path(directory, "file").touch()
+            Path(directory, "link").hardlink_to(Path(directory, "file"))
+    except OSError as error:
+        raise CommandError(
+            f"cannot create files and hard links in FLAREPATH_MEDIA_DIRECTORY={media_directory}: "
+            f"{error.strerror}"
+        ) from error
 
 
 def get_photo_path(media_directory: Path, *, key: UUID) -> Path:

@@ -1,0 +1,44 @@
+"""Fonts, colours and text for the PDFs that the server writes."""
+
+from functools import cache
+from pathlib import Path
+from xml.sax.saxutils import escape
+
+import matplotlib
+from reportlab.lib.colors import HexColor
+from reportlab.lib.styles import ParagraphStyle
+from reportlab.pdfbase.pdfmetrics import registerFont
+from reportlab.pdfbase.ttfonts import TTFont
+from reportlab.platypus import Paragraph
+
+REGULAR_FONT = "DejaVuSans"
+BOLD_FONT = "DejaVuSans-Bold"
+MONOSPACE_FONT = "DejaVuSansMono"
+LINE_HEIGHT = 1.35
+
+PRIMARY_COLOR = HexColor("#003F75")
+ACCENT_COLOR = HexColor("#C9980A")
+TEXT_COLOR = HexColor("#111827")
+SECONDARY_TEXT_COLOR = HexColor("#4B5563")
+
+
+def create_text_style(size: float, *, font_name: str = REGULAR_FONT, **attributes: object) -> ParagraphStyle:
+    _register_font(font_name)
+    defaults = {
+        "fontName": font_name,
+        "fontSize": size,
+        "leading": size * LINE_HEIGHT,
+        "textColor": TEXT_COLOR,
+    }
+    return ParagraphStyle(font_name, **{**defaults, **attributes})
+
+
+def create_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
+    """Lay out `text` literally. ReportLab would otherwise parse it as markup."""
+    return Paragraph(escape(text).replace("\n", "<br/>"), style)
+
+
+@cache
+def _register_font(font_name: str) -> None:
+    """Use the DejaVu fonts that Matplotlib ships, because the standard PDF fonts end at Latin-1."""
+    registerFont(TTFont(font_name, Path(matplotlib.get_data_path(), "fonts", "ttf", f"{font_name}.ttf")))
