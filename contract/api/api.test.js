@@ -8,6 +8,7 @@ import { describeFaults } from './cases/faults';
 import { describeHistory } from './cases/history';
 import { describeLightRecords } from './cases/lightRecords';
 import { describePhotos } from './cases/photos';
+import { describeRegister } from './cases/register';
 import { describeSchemas } from './cases/schemas';
 import { createFixture } from './createFixture';
 
@@ -35,4 +36,5 @@ describe.each([
   describeChanges(api);
   describeHistory(api);
   describeSchemas(api);
+  describeRegister(api);
 });

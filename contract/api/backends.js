@@ -1,3 +1,6 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import WebSocket from 'ws';
 
 import { createInMemoryServer } from '@dev/fakes/server/createInMemoryServer';
@@ -9,6 +12,8 @@ import { startTestServer } from '@dev/stack/startTestServer';
  * @property {string} url
  * @property {{httpAdapter: unknown, createWebSocket: (url: string) => object}} transport
  * @property {(organization: object) => unknown} seedOrganization
+ * @property {(location: object, light: object, readings: object[]) => unknown} importReadings
+ * @property {(location: object, light: object) => unknown} decommissionLight `location` is `{tenantId, icao}`.
  * @property {(email: string) => string | Promise<string>} takeSignInCode
  * @property {() => Promise<void>} [stop]
  */
@@ -26,6 +31,9 @@ export function startInMemoryBackend() {
     url: 'https://flarepath.example',
     transport: server.createTransport(),
     seedOrganization,
+    importReadings: (_location, light, readings) =>
+      readings.forEach((reading) => server.addReading(light.id, reading)),
+    decommissionLight: (_location, light) => server.decommissionLight(light.id),
     takeSignInCode: server.getSignInCode,
   };
 }
@@ -40,8 +48,21 @@ export async function startRealBackend() {
     await organization.importLights(airport.icao, lights);
   }
 
+  function runAirportCommand({ tenantId, icao }, ...args) {
+    return server.runCommand(...args, '--icao', icao, '--tenant-id', tenantId);
+  }
+
+  async function importReadings(location, light, readings) {
+    const filePath = path.join(server.directory, 'readings.csv');
+    const lines = readings.map(({ intensityCd, measuredOn }) => `${light.code},${intensityCd},${measuredOn}`);
+    await writeFile(filePath, ['code,candela,date', ...lines].join('\n'));
+    await runAirportCommand(location, 'photometry', 'import', filePath);
+  }
+
   return {
     ...server,
+    importReadings,
+    decommissionLight: (location, light) => runAirportCommand(location, 'lights', 'decommission', light.code),
     transport: { httpAdapter: 'http', createWebSocket: (url) => new WebSocket(url) },
     seedOrganization,
   };
