@@ -4,14 +4,14 @@ import pytest
 from sqlalchemy import select
 
 from flarepath.imports.options import ImportOptions
-from flarepath.imports.register.service import read_register
+from flarepath.imports.register.reader import read_register
 from flarepath.lights.models import Light
 
 
 @pytest.fixture
 def write_register(tmp_path):
-    def write_register(content):
-        path = tmp_path / "register.csv"
+    def write_register(content, suffix=".csv"):
+        path = tmp_path / f"register{suffix}"
         path.write_bytes(content if isinstance(content, bytes) else content.encode())
         return path
 
@@ -19,16 +19,20 @@ def write_register(tmp_path):
 
 
 @pytest.fixture
-def parse_register(write_register):
-    """Return the values of each row of a register at an airport in Europe/London."""
+def load_register(write_register):
+    """Read a register for an airport in Europe/London."""
 
-    def parse_register(content, **options):
-        _, rows = read_register(
-            write_register(content), options=ImportOptions(**options), time_zone=ZoneInfo("Europe/London")
-        )
-        return [row.values for row in rows]
+    def load_register(content, suffix=".csv", **options):
+        path = write_register(content, suffix)
+        return read_register(path, options=ImportOptions(**options), time_zone=ZoneInfo("Europe/London"))
 
-    return parse_register
+    return load_register
+
+
+@pytest.fixture
+def parse_register(load_register):
+    """Return the values of each row of a register."""
+    return lambda *arguments, **options: [row.values for row in load_register(*arguments, **options).rows]
 
 
 @pytest.fixture

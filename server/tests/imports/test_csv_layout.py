@@ -1,3 +1,5 @@
+import os
+
 import pytest
 
 from flarepath.errors import CommandError
@@ -71,5 +73,17 @@ def test_row_numbers_count_title_and_empty_rows(parse_register):
 
 
 def test_error_lists_twenty_problems_and_counts_the_rest(parse_register):
-    with pytest.raises(CommandError, match=r"row 21, column 'lat': 'x' is not a number\n  and 5 more$"):
+    with pytest.raises(CommandError, match=r"row 21, column 'lat': 'x' is not a coordinate.*\n  and 5 more$"):
         parse_register("lat,lon\n" + "x,1\n" * 25)
+
+
+def test_file_past_the_size_limit_is_refused(run_command, airport, write_register):
+    path = write_register("")
+    os.truncate(path, 200_000_001)
+
+    assert "exceeds the limit of 200 MB" in run_command("lights", "import", path, "--icao", "EGXX").stderr
+
+
+def test_file_past_the_row_limit_is_refused(parse_register):
+    with pytest.raises(CommandError, match="exceeds the limit of 250,000 rows"):
+        parse_register("lat,lon\n" + "1,1\n" * 250_001)

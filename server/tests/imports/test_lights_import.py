@@ -1,6 +1,3 @@
-from datetime import UTC, datetime
-from uuid import uuid4
-
 LIGHT_FIELDS = {
     "code": "RCL-09L-038",
     "lat": 51.4775123,
@@ -43,11 +40,12 @@ def test_every_register_field_reaches_the_change_feed(import_lights, engineer, a
 def test_summary_lists_columns_and_counts(import_lights):
     import_lights("code,lat,lon\nA1,51.5,-0.5\nA2,51.5,-0.501\nA3,51.5,-0.502\n")
 
-    result = import_lights("code,Latitude,lon,Owner\nA1,51.5,-0.5,x\nA2,51.5,-0.509,x\n,51.5,-0.503,x\n")
+    result = import_lights("code,Latitude,lon,Owner\nA1,51.5,-0.5,x\nA2,51.5,-0.5011,x\n,51.5,-0.503,x\n")
 
     assert result.stdout.splitlines() == [
         "Columns read: code, 'Latitude' as lat, lon",
         "Columns ignored: 'Owner'",
+        "Centre: latitude 51.5000, longitude -0.5011",
         "Lights: 1 added, 1 changed, 1 unchanged",
         "Codes generated: 1",
         "Lights not in the file, left as they are: 1",
@@ -101,17 +99,6 @@ def test_empty_cell_clears_the_stored_value(import_lights, get_lights):
     assert get_lights()["A1"].model is None
 
 
-def test_import_keeps_a_newer_recorded_torque(import_lights, get_lights, engineer):
-    import_lights("code,lat,lon\nA1,51.5,-0.5\n")
-    action = {"type": "torque", "createdAt": "2024-06-01T00:00:00.000Z", "torqueNm": 41, "boltsChecked": 6}
-    engineer.post("/actions", json={"id": str(uuid4()), "lightId": str(get_lights()["A1"].id), **action})
-
-    import_lights("code,lat,lon,lastTorqueAt,lastTorqueNm\nA1,51.5,-0.5,2024-01-01,39\n")
-
-    light = get_lights()["A1"]
-    assert (light.last_torque_at, light.last_torque_nm) == (datetime(2024, 6, 1, tzinfo=UTC), 41)
-
-
 def test_code_at_another_airport_is_another_light(import_lights, factory, organization):
     factory.create_light(factory.create_airport(organization, icao="EGXY"), "A1")
 
@@ -146,7 +133,37 @@ def test_approach_lights_are_split_450_metres_from_the_runway(import_lights, get
 
 
 def test_unknown_kind_is_reported_and_not_guessed(import_lights, get_lights):
-    result = import_lights("code,lat,lon,kind\nA1,1,1,beacon\n")
+    result = import_lights("code,lat,lon,kind\nA1,1,1,lantern\n")
 
-    assert result.stdout.endswith("have no lighting system:\n  'beacon': 1\n")
+    assert result.stdout.endswith("have no lighting system:\n  'lantern': 1\n")
     assert get_lights()["A1"].lighting_system is None
+
+
+def test_dry_run_prints_the_same_summary_and_saves_nothing(import_lights):
+    dry_run_output = import_lights(FULL_REGISTER, "--dry-run").stdout
+
+    assert "1 added" in dry_run_output
+    assert dry_run_output == import_lights(FULL_REGISTER).stdout + "Dry run: nothing was saved.\n"
+
+
+def test_moved_light_is_reported(import_lights):
+    import_lights("code,lat,lon\nA1,51.5,-0.5\n")
+
+    assert import_lights("code,lat,lon\nA1,51.501,-0.5\n").stdout.endswith("codes are right:\n  A1: 111 m\n")
+
+
+def test_register_of_another_airport_is_refused(import_lights, get_lights):
+    import_lights("code,lat,lon\nA1,51.5,-0.5\n")
+
+    result = import_lights("code,lat,lon\nB1,52.5,-0.5\n")
+
+    assert "111 km from those of EGXX: check --icao" in result.stderr
+    assert set(get_lights()) == {"A1"}
+
+
+def test_new_torque_date_is_not_paired_with_the_old_value(import_lights):
+    import_lights("code,lat,lon,lastTorqueAt,lastTorqueNm\nA1,51.5,-0.5,2024-01-01,39\n")
+
+    result = import_lights("code,lat,lon,lastTorqueAt\nA1,51.5,-0.5,2024-06-01\n")
+
+    assert "row 2: lastTorqueAt changes, so add a lastTorqueNm column" in result.stderr

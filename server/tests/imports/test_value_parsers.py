@@ -3,7 +3,7 @@ from datetime import UTC, date, datetime
 import pytest
 
 from flarepath.errors import CommandError
-from flarepath.imports.options import DateOrder, DecimalSeparator
+from flarepath.imports.options import DateOrder, DecimalSeparator, TorqueUnit
 
 
 @pytest.mark.parametrize(
@@ -35,6 +35,7 @@ def test_decimal_separator_option_settles_an_ambiguous_number(parse_column):
         "2024-03-25",
         "2024/3/25",
         "20240325",
+        "1711324800000",
         "25/03/2024",
         "3/25/2024",
         "25.03.2024",
@@ -92,9 +93,9 @@ def test_text_is_not_interpreted(parse_column):
     ("header", "text", "expected_cause"),
     [
         ("requiredTorqueNm", "4,0,5", "is not a number"),
-        ("requiredTorqueNm", "30 lbf ft", "is not a number"),
-        ("requiredTorqueNm", "0", "is not a number from 0.01 to 500"),
-        ("requiredTorqueNm", "1e999", "is not a number from 0.01 to 500"),
+        ("requiredTorqueNm", "30 psi", "is not a number"),
+        ("requiredTorqueNm", "0", "is not a number from 0.01 to 500 N·m"),
+        ("requiredTorqueNm", "1e999", "is not a number from 0.01 to 500 N·m"),
         ("boltCount", "2.5", "is not a whole number from 1 to 99"),
         ("lastIntensityCd", "2.500", "could be 2.5 or 2500: pass --decimal-separator point or comma"),
         ("installDate", "01/02/2024", "could be 2024-01-02 or 2024-02-01: pass --date-order dmy or mdy"),
@@ -111,6 +112,8 @@ def test_text_is_not_interpreted(parse_column):
         ),
         ("torqueNever", "maybe", "is not one of true, false, yes, no, 1 or 0"),
         ("serial", "1.23E+11", "is a number that a spreadsheet has rounded: format the column as text"),
+        ("serial", "#REF!", "is a formula without a valid result: correct it and save the file"),
+        ("Torque", "185", "has no unit: name one in the header, or pass --torque-unit"),
         ("serial", "A\x00", "contains a control character"),
     ],
 )
@@ -119,3 +122,23 @@ def test_invalid_cell_is_refused_with_row_column_and_cause(parse_column, header,
         parse_column(header, text)
 
     assert str(error_info.value).endswith(f"row 2, column {header!r}: {text!r} {expected_cause}")
+
+
+@pytest.mark.parametrize(
+    ("header", "text", "expected_nm"),
+    [
+        ("Torque (in-lb)", "185", 20.902),
+        ("Required torque [lbf·ft]", "30", 40.675),
+        ("TORQUE_FT_LBS", "30", 40.675),
+        ("Torque (daN.m)", "4", 40),
+        ("REQUIREDTORQUENM", "40", 40),
+        ("Torque", "185 in-lbs", 20.902),
+        ("Torque (in-lb)", "40Nm", 40),
+    ],
+)
+def test_torque_is_converted_from_the_unit_in_the_cell_or_header(parse_column, header, text, expected_nm):
+    assert parse_column(header, text) == [expected_nm]
+
+
+def test_torque_unit_option_applies_only_where_no_unit_is_named(parse_column):
+    assert parse_column("Torque", "185", "40 N·m", torque_unit=TorqueUnit.LBF_IN) == [20.902, 40]

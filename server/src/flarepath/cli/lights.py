@@ -1,82 +1,55 @@
 from pathlib import Path
-from typing import TYPE_CHECKING, Annotated
+from typing import Annotated
+from zoneinfo import ZoneInfo
 
 import typer
 
 from flarepath.cli.airport_transaction import open_airport_transaction
-from flarepath.cli.parameters import EncodingOption, IcaoOption, TenantIdOption
-from flarepath.errors import CommandError
-from flarepath.imports.errors import format_list
-from flarepath.imports.options import DateOrder, DecimalSeparator, ImportOptions
+from flarepath.cli.lights_import import import_lights
+from flarepath.cli.output import check_output_suffix, write_output
+from flarepath.cli.parameters import IcaoOption, TenantIdOption
+from flarepath.lights.administration import set_decommissioned
 
-if TYPE_CHECKING:
-    from flarepath.imports.register.service import RegisterSummary
+CodesArgument = Annotated[list[str], typer.Argument(metavar="CODE...", help="The lights' codes.")]
 
 app = typer.Typer(help="Manage an airport's light register.", no_args_is_help=True)
+app.command("import")(import_lights)
 
 
-@app.command("import")
-def import_lights(
-    path: Annotated[Path, typer.Argument(metavar="FILE", exists=True, dir_okay=False, help="A CSV file.")],
+@app.command("export")
+def export_lights(
     icao: IcaoOption,
-    column_assignments: Annotated[
-        list[str] | None,
-        typer.Option("--column", metavar="FIELD=HEADER", help="Read FIELD from this column. Repeatable."),
-    ] = None,
-    date_order: Annotated[DateOrder | None, typer.Option(help="How to read dates like 01/02/2024.")] = None,
-    decimal_separator: Annotated[
-        DecimalSeparator | None, typer.Option(help="How to read numbers like 2.500.")
-    ] = None,
-    encoding: EncodingOption = None,
+    output_path: Annotated[Path, typer.Option("--output", dir_okay=False, help="A .csv or .xlsx file.")],
     tenant_id: TenantIdOption = None,
 ) -> None:
-    """Add and update lights from a register. If any row is invalid, nothing changes."""
-    # Deferred, so that other commands start without loading the geometry libraries.
-    from flarepath.imports.register.service import import_register
+    """Write the lights in service as a register that can be edited and imported."""
+    # Deferred, so that other commands start without loading the spreadsheet and geometry libraries.
+    from flarepath.imports.register.export import export_register
+    from flarepath.spreadsheets.csv_writer import render_csv
+    from flarepath.spreadsheets.xlsx_writer import render_xlsx
 
-    options = ImportOptions(
-        encoding=encoding,
-        date_order=date_order,
-        decimal_separator=decimal_separator,
-        column_overrides=dict(map(_parse_column_assignment, column_assignments or [])),
-    )
+    suffix = check_output_suffix(output_path, ".csv", ".xlsx")
     with open_airport_transaction(icao, tenant_id) as (session, airport):
-        summary = import_register(session, airport=airport, path=path, options=options)
-    _print_summary(summary)
-    _print_warnings(summary)
+        sheet = export_register(session, airport=airport)
+    time_zone = ZoneInfo(airport.time_zone)
+    if suffix == ".csv":
+        write_output(output_path, render_csv(sheet, time_zone=time_zone))
+    else:
+        write_output(output_path, render_xlsx([sheet], time_zone=time_zone))
+    typer.echo(f"Lights exported: {len(sheet.rows):,}")
 
 
-def _parse_column_assignment(assignment: str) -> tuple[str, str]:
-    field_name, separator, header = assignment.partition("=")
-    if not separator:
-        raise CommandError(f"--column expects FIELD=HEADER, got {assignment!r}")
-    return field_name.strip(), header.strip()
+@app.command("decommission")
+def decommission_lights(codes: CodesArgument, icao: IcaoOption, tenant_id: TenantIdOption = None) -> None:
+    """Take lights off the map and out of all counts. Their history is kept."""
+    with open_airport_transaction(icao, tenant_id) as (session, airport):
+        light_count = set_decommissioned(session, airport_id=airport.id, codes=codes, is_decommissioned=True)
+    typer.echo(f"Lights decommissioned: {light_count:,}")
 
 
-def _print_summary(summary: "RegisterSummary") -> None:
-    descriptions = [
-        column.header if column.header == column.field.name else f"{column.header!r} as {column.field.name}"
-        for column in summary.mapping.columns
-    ]
-    typer.echo(f"Columns read: {', '.join(descriptions)}")
-    if summary.mapping.ignored_headers:
-        typer.echo(f"Columns ignored: {', '.join(map(repr, summary.mapping.ignored_headers))}")
-    typer.echo(
-        f"Lights: {summary.added_count:,} added, {summary.changed_count:,} changed, "
-        f"{summary.unchanged_count:,} unchanged"
-    )
-    if summary.generated_code_count:
-        typer.echo(f"Codes generated: {summary.generated_code_count:,}")
-    if summary.unlisted_count:
-        typer.echo(f"Lights not in the file, left as they are: {summary.unlisted_count:,}")
-
-
-def _print_warnings(summary: "RegisterSummary") -> None:
-    if summary.unresolved_kinds:
-        items = [f"{kind!r}: {row_count:,}" for kind, row_count in summary.unresolved_kinds.most_common()]
-        typer.echo(format_list("Warning: lights of these kinds have no lighting system:", items))
-    if summary.outliers:
-        items = [
-            f"row {item.row_number}, {item.code}: {item.distance_km:,.1f} km" for item in summary.outliers
-        ]
-        typer.echo(format_list("Warning: these lights were imported, but are far from the rest:", items))
+@app.command("recommission")
+def recommission_lights(codes: CodesArgument, icao: IcaoOption, tenant_id: TenantIdOption = None) -> None:
+    """Return decommissioned lights to service."""
+    with open_airport_transaction(icao, tenant_id) as (session, airport):
+        light_count = set_decommissioned(session, airport_id=airport.id, codes=codes, is_decommissioned=False)
+    typer.echo(f"Lights returned to service: {light_count:,}")

@@ -4,7 +4,7 @@ import sys
 
 import typer
 
-from flarepath.cli import airport, database, imagery, lights, organization, plan, serve, user
+from flarepath.cli import airport, database, imagery, lights, organization, photometry, plan, serve, user
 from flarepath.errors import CommandError
 
 app = typer.Typer(
@@ -19,6 +19,7 @@ app.add_typer(organization.app, name="organization")
 app.add_typer(user.app, name="user")
 app.add_typer(airport.app, name="airport")
 app.add_typer(lights.app, name="lights")
+app.add_typer(photometry.app, name="photometry")
 app.add_typer(plan.app, name="plan")
 app.add_typer(imagery.app, name="imagery")
 

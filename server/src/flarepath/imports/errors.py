@@ -1,3 +1,4 @@
+from collections import Counter
 from typing import NamedTuple
 
 from flarepath.errors import CommandError
@@ -23,9 +24,13 @@ def raise_on_problems(problems: list[Problem], *, item_name: str = "row") -> Non
         raise CommandError(format_list("nothing was imported, because of:", items))
 
 
-def format_list(heading: str, items: list[str]) -> str:
-    """Return `heading` above the first MAX_LISTED_ITEMS items and the number of the rest."""
-    lines = [heading, *items[:MAX_LISTED_ITEMS]]
-    if len(items) > MAX_LISTED_ITEMS:
-        lines.append(f"and {len(items) - MAX_LISTED_ITEMS:,} more")
+def format_list(heading: str, items: list[str], *, max_item_count: int = MAX_LISTED_ITEMS) -> str:
+    """Return `heading` above the first `max_item_count` items and the number of the rest."""
+    lines = [heading, *items[:max_item_count]]
+    if len(items) > max_item_count:
+        lines.append(f"and {len(items) - max_item_count:,} more")
     return "\n  ".join(lines)
+
+
+def format_counts(counts: Counter[str]) -> list[str]:
+    return [f"{name}: {count:,}" for name, count in counts.most_common()]

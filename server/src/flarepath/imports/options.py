@@ -14,11 +14,20 @@ class DecimalSeparator(StrEnum):
     COMMA = auto()
 
 
+class TorqueUnit(StrEnum):
+    NM = "nm"
+    LBF_FT = "lbf-ft"
+    LBF_IN = "lbf-in"
+
+
 @dataclass(frozen=True)
 class ImportOptions:
     """Settles what a file leaves ambiguous. None means that the value is inferred from the file."""
 
     encoding: str | None = None
+    sheet_title: str | None = None
+    crs: str | None = None
+    torque_unit: TorqueUnit | None = None
     date_order: DateOrder | None = None
     decimal_separator: DecimalSeparator | None = None
     # Header by field name. An empty header leaves the field unmapped.

@@ -1,5 +1,6 @@
 """Converts the cells of a table to typed values, one column at a time."""
 
+import re
 from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -7,11 +8,18 @@ from flarepath.errors import CommandError
 from flarepath.imports.columns import Column, Field
 from flarepath.imports.errors import Problem, raise_on_problems
 from flarepath.imports.options import ImportOptions
-from flarepath.imports.parsers.column import ColumnContext
-from flarepath.imports.readers.table import Table
+from flarepath.imports.parsers.column import CellParser, ColumnContext
+from flarepath.imports.parsers.text import parse_text
+from flarepath.imports.progress import track_progress
+from flarepath.imports.readers.table import Cell, Table
 
 SAMPLE_ROW_COUNT = 1000
 MAX_QUOTED_LENGTH = 60
+
+_EMPTY_MARKERS = {"", "-", "--", "–", "—", "n/a", "#n/a", "nan", "null", "<null>", "none"}
+# These can be real values of a text field: NA is a valid name for a taxiway.
+_NON_TEXT_EMPTY_MARKERS = {"na", "?", "unknown", "tbc", "tbd"}
+_SPREADSHEET_ERROR = re.compile(r"#[A-Z/0]+[!?]|#{3,}")
 
 
 class ParsedRow(NamedTuple):
@@ -27,46 +35,61 @@ def parse_rows(
     """Parse every mapped cell, or raise a CommandError that lists the invalid ones."""
     if not table.rows:
         raise CommandError("the file has no rows below its header")
-    _check_cell_counts(table)
-    table_sample = {row.cells[column.index] for row in table.rows[:SAMPLE_ROW_COUNT] for column in columns}
-    parsed_rows = [ParsedRow(row.number, {}) for row in table.rows]
-    problems = []
-    for column in columns:
-        texts = [row.cells[column.index] for row in table.rows]
-        context = ColumnContext(set(texts), table_sample, options, time_zone)
-        values, causes = _parse_distinct_texts(column.field, context)
-        for row, text in zip(parsed_rows, texts, strict=True):
-            if text in causes:
-                problems.append(Problem(row.number, causes[text], column.header))
-            else:
-                row.values[column.field.key] = values[text]
-    raise_on_problems(problems)
-    return parsed_rows
-
-
-def _check_cell_counts(table: Table) -> None:
-    """Refuse rows whose cells are shifted. A trailing separator is accepted if every row has one."""
-    header_count = len(table.headers)
-    min_cell_count = min(len(row.cells) for row in table.rows)
-    shifted_rows = [
-        row for row in table.rows if len(row.cells) > min_cell_count or any(row.cells[header_count:])
+    table_sample = _select_texts(
+        {row.cells[column.index] for row in table.rows[:SAMPLE_ROW_COUNT] for column in columns}
+    )
+    value_columns = []
+    problems: list[Problem] = []
+    for column in track_progress(columns, "Checking"):
+        cells = [row.cells[column.index] for row in table.rows]
+        distinct_cells = set(cells)
+        context = ColumnContext(_select_texts(distinct_cells), table_sample, column.unit, options, time_zone)
+        values, causes = _parse_distinct_cells(distinct_cells, column.field, context)
+        value_columns.append(list(map(values.get, cells)))
+        if causes:
+            numbered_cells = zip((row.number for row in table.rows), cells, strict=True)
+            problems += (
+                Problem(number, causes[cell], column.header)
+                for number, cell in numbered_cells
+                if cell in causes
+            )
+    raise_on_problems(problems, item_name=table.item_name)
+    keys = [column.field.key for column in columns]
+    return [
+        ParsedRow(row.number, dict(zip(keys, row_values, strict=True)))
+        for row, *row_values in zip(table.rows, *value_columns, strict=True)
     ]
-    cause = f"has more cells than the header's {header_count}: quote values that contain the separator"
-    raise_on_problems([Problem(row.number, cause) for row in shifted_rows])
 
 
-def _parse_distinct_texts(field: Field, context: ColumnContext) -> tuple[dict[str, object], dict[str, str]]:
-    """Return the value of each valid text and the error cause of each invalid one."""
-    parse_cell = field.create_parser(context)
+def _select_texts(cells: set[Cell]) -> list[str]:
+    return [cell for cell in cells if isinstance(cell, str)]
+
+
+def _parse_distinct_cells(
+    cells: set[Cell], field: Field, context: ColumnContext
+) -> tuple[dict[Cell, object], dict[Cell, str]]:
+    """Return the value of each valid cell and the error cause of each invalid one."""
+    parse_value = field.create_parser(context) if field.create_parser else None
     values, causes = {}, {}
-    for text in context.texts:
-        if text.casefold() not in field.empty_markers:
-            try:
-                values[text] = parse_cell(text)
-            except ValueError as error:
-                causes[text] = f"{text[:MAX_QUOTED_LENGTH]!r} {error}"
-        elif field.is_required:
-            causes[text] = "a value is required"
-        else:
-            values[text] = field.default
+    for cell in cells:
+        try:
+            value = _parse_cell(cell, parse_value)
+        except ValueError as error:
+            causes[cell] = f"{str(cell)[:MAX_QUOTED_LENGTH]!r} {error}"
+            continue
+        if value is None and field.is_required:
+            causes[cell] = "a value is required"
+        values[cell] = field.default if value is None else value
     return values, causes
+
+
+def _parse_cell(cell: Cell, parse_value: CellParser | None) -> object:
+    if not isinstance(cell, str):
+        # Scientific notation cannot be mistaken for digit grouping.
+        return parse_value(f"{cell:.17e}") if parse_value else str(cell)
+    if _SPREADSHEET_ERROR.fullmatch(cell):
+        raise ValueError("is a formula without a valid result: correct it and save the file")
+    marker = cell.casefold()
+    if marker in _EMPTY_MARKERS or (parse_value and marker in _NON_TEXT_EMPTY_MARKERS):
+        return None
+    return (parse_value or parse_text)(cell)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from zoneinfo import ZoneInfo
 
 from flarepath.imports.options import ImportOptions
+from flarepath.imports.parsers.units import Unit
 
 
 @dataclass(frozen=True)
@@ -14,6 +15,7 @@ class ColumnContext:
     texts: Collection[str]
     # Texts from all mapped columns of the first rows.
     table_sample: Collection[str]
+    header_unit: Unit | None
     options: ImportOptions
     time_zone: ZoneInfo
 

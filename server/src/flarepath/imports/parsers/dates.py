@@ -14,6 +14,8 @@ MIN_YEAR = 1950
 
 _NUMERIC_DATE = re.compile(r"(\d{1,4})([-/. ]) ?(\d{1,2})\2 ?(\d{1,4})(?![\d:])")
 _COMPACT_DATE = re.compile(r"\d{5,7}(?!\d)")
+# As ArcGIS writes dates in GeoJSON.
+_EPOCH_MILLISECONDS = re.compile(r"(?:1\d|[3-9])\d{11}")
 # dateutil reads "UTC+1" by the POSIX convention, as one hour behind UTC.
 _OFFSET_PREFIX = re.compile(r"(?:UTC|GMT)(?=[+-])")
 # A component that a text lacks is taken from the default, so the two results then differ.
@@ -23,17 +25,17 @@ _INVALID_DATE = "is not a complete date, such as 2024-03-31"
 
 def create_date_parser(context: ColumnContext) -> Callable[[str], date]:
     """Return a parser for past dates. A time of day is ignored."""
-    parse_past_datetime = _create_datetime_parser(context)
+    parse_past_datetime = create_datetime_parser(context)
     return lambda text: parse_past_datetime(text).date()
 
 
 def create_timestamp_parser(context: ColumnContext) -> Callable[[str], datetime]:
     """Return a parser for past instants. A text without a UTC offset is in the airport's time zone."""
-    parse_past_datetime = _create_datetime_parser(context)
+    parse_past_datetime = create_datetime_parser(context)
     return lambda text: parse_past_datetime(text).astimezone(UTC)
 
 
-def _create_datetime_parser(context: ColumnContext) -> Callable[[str], datetime]:
+def create_datetime_parser(context: ColumnContext) -> Callable[[str], datetime]:
     date_order = context.options.date_order or _infer_date_order(context.texts)
     now = datetime.now(UTC)
 
@@ -51,6 +53,8 @@ def _create_datetime_parser(context: ColumnContext) -> Callable[[str], datetime]
 
 
 def _parse_datetime(text: str) -> datetime:
+    if _EPOCH_MILLISECONDS.fullmatch(text):
+        return datetime.fromtimestamp(int(text) / 1000, UTC)
     with suppress(ValueError):
         return datetime.fromisoformat(text)
     if _COMPACT_DATE.match(text):

@@ -1,13 +1,13 @@
 import re
 import unicodedata
 
-MAX_TEXT_LENGTH = 200
+MAX_TEXT_LENGTH = 254
 
 _BOOLEANS = {
     **dict.fromkeys(("true", "t", "yes", "y", "1", "x"), True),
     **dict.fromkeys(("false", "f", "no", "n", "0"), False),
 }
-_CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f]")
+_CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f\ud800-\udfff]")
 _ZERO_WIDTH_CHARACTER = re.compile("[\u200b\u200e\u200f\u2060\ufeff]")
 _SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+")
 

@@ -1,45 +1,64 @@
 import csv
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from io import StringIO
-from itertools import islice
+from itertools import chain, islice
 from pathlib import Path
 
 from flarepath.errors import CommandError
+from flarepath.imports.columns import HeaderMatcher
+from flarepath.imports.errors import Problem, raise_on_problems
+from flarepath.imports.progress import track_progress
 from flarepath.imports.readers.table import (
     HEADER_SEARCH_ROW_COUNT,
-    HeaderCounter,
     Table,
+    collect_rows,
     create_table,
     get_header_score,
 )
-from flarepath.imports.readers.text import read_text
+from flarepath.imports.readers.text import open_text
+from flarepath.spreadsheets.csv_writer import unescape_formula
 
 DELIMITERS = ",;\t|"
 # Less than csv.field_size_limit(), so that reading a sample with the wrong delimiter cannot fail.
 SAMPLE_LENGTH = 65_536
 
 
-def read_csv(path: Path, *, encoding: str | None, count_headers: HeaderCounter) -> Table:
-    text = read_text(path, encoding=encoding)
-    delimiter = _select_delimiter(text[:SAMPLE_LENGTH], count_headers)
-    return create_table(_read_cells(text, delimiter), count_headers)
+def read_csv(path: Path, *, encoding: str | None, matcher: HeaderMatcher) -> Table:
+    with open_text(path, encoding=encoding) as file:
+        first_lines = file.readlines(SAMPLE_LENGTH)
+        delimiter = _select_delimiter("".join(first_lines)[:SAMPLE_LENGTH], matcher)
+        rows = collect_rows(track_progress(_read_cells(chain(first_lines, file), delimiter), "Reading"))
+    table = create_table(rows, matcher)
+    _check_cell_counts(table)
+    return table
 
 
-def _select_delimiter(sample: str, count_headers: HeaderCounter) -> str:
+def _select_delimiter(sample: str, matcher: HeaderMatcher) -> str:
     """Return the delimiter that yields the best header row. csv.Sniffer is misled by decimal commas."""
 
-    def get_score(delimiter: str) -> tuple[int, int]:
+    def get_score(delimiter: str) -> tuple[int, ...]:
         rows = islice(csv.reader(StringIO(sample), delimiter=delimiter), HEADER_SEARCH_ROW_COUNT)
-        return max((get_header_score(cells, count_headers) for cells in rows), default=(0, 0))
+        return max((get_header_score(cells, matcher) for cells in rows), default=())
 
     return max(DELIMITERS, key=get_score)
 
 
-def _read_cells(text: str, delimiter: str) -> Iterator[list[str]]:
+def _read_cells(lines: Iterable[str], delimiter: str) -> Iterator[list[str]]:
     row_number = 1
     try:
-        for cells in csv.reader(StringIO(text), delimiter=delimiter, skipinitialspace=True, strict=True):
-            yield cells
+        for cells in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True):
+            yield [unescape_formula(cell) if "'" in cell else cell for cell in cells]
             row_number += 1
     except csv.Error as error:
         raise CommandError(f"row {row_number} has an unbalanced quotation mark: {error}") from error
+
+
+def _check_cell_counts(table: Table) -> None:
+    """Refuse rows whose cells are shifted. A trailing separator is accepted if every row has one."""
+    header_count = len(table.headers)
+    min_cell_count = min((len(row.cells) for row in table.rows), default=0)
+    shifted_rows = [
+        row for row in table.rows if len(row.cells) > min_cell_count or any(row.cells[header_count:])
+    ]
+    cause = f"has more cells than the header's {header_count}: quote values that contain the separator"
+    raise_on_problems([Problem(row.number, cause) for row in shifted_rows])

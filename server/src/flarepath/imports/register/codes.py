@@ -3,16 +3,15 @@
 from collections import Counter
 from collections.abc import Iterator
 from itertools import count
-from typing import Any
 
 import shapely
 
 from flarepath.imports.errors import Problem, raise_on_problems
+from flarepath.imports.register.changes import LightValues
 from flarepath.imports.register.positions import project_lights
+from flarepath.imports.register.reader import Register
 from flarepath.imports.rows import ParsedRow
 from flarepath.lights.models import LightingSystem
-
-StoredLight = dict[str, Any]
 
 # More than the error of coordinates rounded to 5 decimals, and less than the spacing within a barrette.
 MATCH_DISTANCE_M = 0.8
@@ -34,18 +33,18 @@ _PREFIXES: dict[LightingSystem | None, str] = {
 }
 
 
-def assign_codes(rows: list[ParsedRow], stored_lights: list[StoredLight], *, code_header: str | None) -> int:
+def assign_codes(register: Register, stored_lights: list[LightValues]) -> int:
     """Set each row's `code` in place, and return the number of newly generated codes.
 
     A code that differs from a stored one only in letter case takes the stored spelling. A row without
     a code takes that of the stored light at its position, or else the next unused one.
     """
+    rows, code_column = register.rows, register.mapping.find_column("code")
     coded_rows = [row for row in rows if row.values.get("code")]
     # Sorting makes the result independent of the order of rows and columns in the file.
     uncoded_rows = sorted((row for row in rows if not row.values.get("code")), key=_get_sort_key)
-    raise_on_problems(
-        [*_find_duplicate_codes(coded_rows, code_header), *_find_shared_positions(uncoded_rows)]
-    )
+    duplicates = _find_duplicate_codes(coded_rows, code_column.header) if code_column else ()
+    raise_on_problems([*duplicates, *_find_shared_positions(uncoded_rows)], item_name=register.item_name)
 
     unmatched_lights = {light["code"].casefold(): light for light in stored_lights}
     used_codes = unmatched_lights.keys() | {row.values["code"].casefold() for row in coded_rows}
@@ -63,7 +62,7 @@ def _get_sort_key(row: ParsedRow) -> tuple[float, float, str]:
     return row.values["lon"], row.values["lat"], repr(sorted(row.values.items()))
 
 
-def _find_duplicate_codes(rows: list[ParsedRow], header: str | None) -> Iterator[Problem]:
+def _find_duplicate_codes(rows: list[ParsedRow], header: str) -> Iterator[Problem]:
     first_row_numbers: dict[str, int] = {}
     for number, values in rows:
         first_number = first_row_numbers.setdefault(values["code"].casefold(), number)
@@ -81,7 +80,7 @@ def _find_shared_positions(rows: list[ParsedRow]) -> Iterator[Problem]:
             yield Problem(number, f"{cause}: give them codes or their own positions")
 
 
-def _match_by_position(rows: list[ParsedRow], lights: list[StoredLight]) -> None:
+def _match_by_position(rows: list[ParsedRow], lights: list[LightValues]) -> None:
     """Pair rows with lights within MATCH_DISTANCE_M: the nearest first, then the most similar."""
     points = project_lights([*(row.values for row in rows), *lights])
     row_points, light_points = points[: len(rows)], points[len(rows) :]

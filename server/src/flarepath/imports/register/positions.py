@@ -1,31 +1,39 @@
 from collections.abc import Mapping, Sequence
+from statistics import median_low
 from typing import Any, NamedTuple
 
 import shapely
+from pyproj import Geod
 
-from flarepath.imports.rows import ParsedRow
 from flarepath.maps.projection import LocalProjection
 
-# The approach lights of the largest airports end about 6 km from the median position.
-OUTLIER_DISTANCE_KM = 8
+_ELLIPSOID = Geod(ellps="WGS84")
 
 
-class Outlier(NamedTuple):
-    row_number: int
-    code: str
-    distance_km: float
+class Position(NamedTuple):
+    lat: float
+    lon: float
+
+    def __str__(self) -> str:
+        return f"latitude {self.lat:.4f}, longitude {self.lon:.4f}"
+
+
+def get_position(light: Mapping[str, Any]) -> Position:
+    return Position(light["lat"], light["lon"])
+
+
+def get_median_position(lights: Sequence[Mapping[str, Any]]) -> Position:
+    return Position(
+        median_low(light["lat"] for light in lights), median_low(light["lon"] for light in lights)
+    )
+
+
+def get_distance_km(first: Position, second: Position) -> float:
+    """Return NaN if a latitude is out of range."""
+    return float(_ELLIPSOID.inv(first.lon, first.lat, second.lon, second.lat)[2]) / 1000
 
 
 def project_lights(lights: Sequence[Mapping[str, Any]]) -> list[shapely.Point]:
     """Return each light's position in metres from the median position of `lights`."""
     lons, lats = [light["lon"] for light in lights], [light["lat"] for light in lights]
     return LocalProjection(lons, lats).project_points(lons, lats)
-
-
-def find_outliers(rows: list[ParsedRow]) -> list[Outlier]:
-    distances_km = shapely.distance(project_lights([row.values for row in rows]), shapely.Point(0, 0)) / 1000
-    return [
-        Outlier(row.number, row.values["code"], float(distance_km))
-        for row, distance_km in zip(rows, distances_km, strict=True)
-        if distance_km > OUTLIER_DISTANCE_KM
-    ]

@@ -1,4 +1,3 @@
-from collections import Counter
 from dataclasses import dataclass
 from pathlib import Path
 from zoneinfo import ZoneInfo
@@ -7,69 +6,55 @@ from sqlalchemy.orm import Session
 
 from flarepath.airports.models import Airport
 from flarepath.changes.cursor import allocate_change_timestamp
-from flarepath.imports.columns import ColumnMapping, create_header_counter, map_columns
+from flarepath.errors import CommandError
 from flarepath.imports.options import ImportOptions
-from flarepath.imports.readers.csv_reader import read_csv
+from flarepath.imports.register.changes import RegisterChanges, find_changes
 from flarepath.imports.register.codes import assign_codes
-from flarepath.imports.register.fields import REGISTER_FIELDS
-from flarepath.imports.register.lighting_systems import resolve_lighting_systems
-from flarepath.imports.register.positions import Outlier, find_outliers
-from flarepath.imports.register.writer import load_stored_lights, upsert_lights
-from flarepath.imports.rows import ParsedRow, parse_rows
+from flarepath.imports.register.positions import Position, get_distance_km, get_median_position
+from flarepath.imports.register.reader import Register, read_register
+from flarepath.imports.register.warnings import list_warnings
+from flarepath.imports.register.writer import load_stored_lights, write_changes
+
+MAX_AIRPORT_DISTANCE_KM = 20
 
 
 @dataclass(frozen=True)
 class RegisterSummary:
-    mapping: ColumnMapping
-    added_count: int
-    changed_count: int
-    unchanged_count: int
-    # Stored lights that the file does not list. They are left as they are.
-    unlisted_count: int
+    register: Register
+    changes: RegisterChanges
+    center: Position
     generated_code_count: int
-    unresolved_kinds: Counter[str]
-    outliers: list[Outlier]
+    warnings: list[str]
 
 
 def import_register(
-    session: Session, *, airport: Airport, path: Path, options: ImportOptions
+    session: Session, *, airport: Airport, path: Path, options: ImportOptions, is_dry_run: bool = False
 ) -> RegisterSummary:
     """Add and update the airport's lights. An invalid file raises CommandError before any is written."""
-    mapping, rows = read_register(path, options=options, time_zone=ZoneInfo(airport.time_zone))
-    unresolved_kinds = resolve_lighting_systems(rows)
-
-    # Takes the airport's write lock, so that the comparison below stays valid until the commit.
-    allocate_change_timestamp(session, airport_id=airport.id)
-    stored_lights = load_stored_lights(session, airport_id=airport.id, keys=rows[0].values)
-    code_header = next((column.header for column in mapping.columns if column.field.key == "code"), None)
-    generated_code_count = assign_codes(rows, stored_lights, code_header=code_header)
-
-    stored_by_code = {light["code"]: light for light in stored_lights}
-    added_lights, changed_lights = [], []
-    for row in rows:
-        stored_light = stored_by_code.pop(row.values["code"], None)
-        if stored_light is None:
-            added_lights.append(row.values)
-        elif not row.values.items() <= stored_light.items():
-            changed_lights.append(row.values)
-    upsert_lights(session, airport_id=airport.id, lights=added_lights + changed_lights)
-
-    return RegisterSummary(
-        mapping=mapping,
-        added_count=len(added_lights),
-        changed_count=len(changed_lights),
-        unchanged_count=len(rows) - len(added_lights) - len(changed_lights),
-        unlisted_count=len(stored_by_code),
-        generated_code_count=generated_code_count,
-        unresolved_kinds=unresolved_kinds,
-        outliers=find_outliers(rows),
-    )
+    time_zone = ZoneInfo(airport.time_zone)
+    register = read_register(path, options=options, time_zone=time_zone)
+    center = get_median_position([row.values for row in register.rows])
+    if not is_dry_run:
+        # Takes the airport's write lock, so that the comparison below stays valid until the commit.
+        allocate_change_timestamp(session, airport_id=airport.id)
+    stored_lights = load_stored_lights(session, airport_id=airport.id)
+    generated_code_count = assign_codes(register, stored_lights)
+    changes = find_changes(register, stored_lights, time_zone=time_zone)
+    _check_same_airport(airport, center, changes)
+    if not is_dry_run:
+        write_changes(session, airport_id=airport.id, changes=changes)
+    warnings = list_warnings(register, changes, center)
+    return RegisterSummary(register, changes, center, generated_code_count, warnings)
 
 
-def read_register(
-    path: Path, *, options: ImportOptions, time_zone: ZoneInfo
-) -> tuple[ColumnMapping, list[ParsedRow]]:
-    count_headers = create_header_counter(REGISTER_FIELDS, options.column_overrides)
-    table = read_csv(path, encoding=options.encoding, count_headers=count_headers)
-    mapping = map_columns(table.headers, REGISTER_FIELDS, options.column_overrides)
-    return mapping, parse_rows(table, mapping.columns, options=options, time_zone=time_zone)
+def _check_same_airport(airport: Airport, center: Position, changes: RegisterChanges) -> None:
+    """Refuse another airport's register. A file that lists every stored light may move them anywhere."""
+    if not changes.unlisted_lights or changes.unchanged_count:
+        return
+    stored_lights = changes.unlisted_lights + [stored for stored, _ in changes.changed_lights]
+    distance_km = get_distance_km(center, get_median_position(stored_lights))
+    if distance_km > MAX_AIRPORT_DISTANCE_KM:
+        raise CommandError(
+            f"the file's lights are {distance_km:,.0f} km from those of {airport.icao}: check --icao. "
+            "If the stored positions are wrong, correct them all in one file, or decommission those lights"
+        )

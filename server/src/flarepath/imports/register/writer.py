@@ -1,7 +1,6 @@
 """Set-based reads and writes of the register columns of the lights table."""
 
-from collections.abc import Collection, Iterable
-from typing import Any
+import sys
 from uuid import UUID
 
 import orjson
@@ -9,34 +8,45 @@ from sqlalchemy import Executable, Text, bindparam, cast, func, literal_column, 
 from sqlalchemy.dialects.postgresql import JSON, insert
 from sqlalchemy.orm import Session
 
-from flarepath.changes.cursor import allocate_change_timestamp
+from flarepath.changes.cursor import ROWS_PER_CHANGE_TIMESTAMP, allocate_change_timestamp
+from flarepath.imports.progress import track_progress
+from flarepath.imports.register.changes import DERIVED_KEY_GROUPS, LightValues, RegisterChanges
+from flarepath.imports.register.fields import list_register_fields
 from flarepath.lights.models import Light
 from flarepath.lights.state import derive_light_states
 
-# Rows with one timestamp are never split across pages of the change feed.
-BATCH_SIZE = 500
+FETCH_ROW_COUNT = 5000
 
-_IDENTITY_KEYS = {"code", "lat", "lon", "lighting_system"}
-
-
-def load_stored_lights(session: Session, *, airport_id: UUID, keys: Iterable[str]) -> list[dict[str, Any]]:
-    """Return the columns named by `keys`, and those that identify a light, for the airport's lights."""
-    names = sorted(_IDENTITY_KEYS.union(keys))
-    statement = select(*(Light.__table__.c[name] for name in names)).where(Light.airport_id == airport_id)
-    return [dict(zip(names, row, strict=True)) for row in session.connection().execute(statement)]
+_DEFAULT_VALUES = {field.key: field.default for field in list_register_fields()}
 
 
-def upsert_lights(session: Session, *, airport_id: UUID, lights: list[dict[str, Any]]) -> None:
-    """Insert or update `lights` by code. All have the same keys, and other columns keep their values."""
-    for start in range(0, len(lights), BATCH_SIZE):
-        batch = lights[start : start + BATCH_SIZE]
+def load_stored_lights(session: Session, *, airport_id: UUID) -> list[LightValues]:
+    """Return the register values and their derived counterparts. Equal texts share memory."""
+    keys = [*_DEFAULT_VALUES, *(key for group in DERIVED_KEY_GROUPS for key in group), "decommissioned_at"]
+    statement = select(*(Light.__table__.c[key] for key in keys)).where(Light.airport_id == airport_id)
+    return [
+        {
+            key: sys.intern(value) if type(value) is str else value
+            for key, value in zip(keys, row, strict=True)
+        }
+        for row in session.connection().execute(statement.execution_options(yield_per=FETCH_ROW_COUNT))
+    ]
+
+
+def write_changes(session: Session, *, airport_id: UUID, changes: RegisterChanges) -> None:
+    updates = [(_DEFAULT_VALUES, values) for values in changes.added_lights] + changes.changed_lights
+    upsert = _build_upsert()
+    for start in track_progress(range(0, len(updates), ROWS_PER_CHANGE_TIMESTAMP), "Saving"):
+        rows = [old | new for old, new in updates[start : start + ROWS_PER_CHANGE_TIMESTAMP]]
         changed_at = allocate_change_timestamp(session, airport_id=airport_id)
-        parameters = {"airport": airport_id, "changed_at": changed_at, "rows": orjson.dumps(batch).decode()}
-        light_ids = session.connection().scalars(_build_upsert(batch[0].keys()), parameters).all()
+        parameters = {"airport": airport_id, "changed_at": changed_at, "rows": orjson.dumps(rows).decode()}
+        light_ids = session.connection().scalars(upsert, parameters).all()
         derive_light_states(session, light_ids=light_ids, changed_at=changed_at)
 
 
-def _build_upsert(keys: Collection[str]) -> Executable:
+def _build_upsert() -> Executable:
+    """Insert or update lights by code. Only the register columns of the parameter `rows` are read."""
+    keys = list(_DEFAULT_VALUES)
     rows = func.json_populate_recordset(
         literal_column("NULL::lights"), cast(bindparam("rows", type_=Text), JSON)
     ).table_valued(*keys)

@@ -1,0 +1,15 @@
+import sys
+from collections.abc import Iterable
+from typing import TypeVar
+
+from rich.console import Console
+from rich.progress import track
+
+ItemT = TypeVar("ItemT")
+
+
+def track_progress(items: Iterable[ItemT], description: str, *, total: int | None = None) -> Iterable[ItemT]:
+    """Show a progress bar while `items` are consumed, if standard error is a terminal."""
+    if not sys.stderr.isatty():
+        return items
+    return track(items, description, total=total, console=Console(stderr=True), transient=True)

@@ -1,0 +1,85 @@
+"""Recognises the names that registers and OpenStreetMap give to kinds of light, and to other objects."""
+
+import re
+from collections import Counter
+from functools import cache
+
+from flarepath.imports.columns import ColumnMapping
+from flarepath.imports.parsers.text import normalize_key
+from flarepath.imports.readers.table import Row, Table
+from flarepath.lights.models import LightingSystem
+
+# An approach light that is not said to be in the inner or the outer part.
+APPROACH = "approach"
+
+_NAMES = {
+    APPROACH: "als, app, approach centerline, approach crossbar, approach side row, approach barrette",
+    LightingSystem.APPROACH_INNER: "inner approach",
+    LightingSystem.APPROACH_OUTER: "outer approach",
+    LightingSystem.RUNWAY_CENTERLINE: "rwc, rcl, rcll, runway center",
+    LightingSystem.THRESHOLD: "rwt, thr, rthl, runway threshold, threshold wing bar",
+    LightingSystem.RUNWAY_EDGE: "rwe, redl, hirl, mirl",
+    LightingSystem.RUNWAY_END: "renl",
+    LightingSystem.TOUCHDOWN_ZONE: "tdz, tdzl, rtzl, touchdown, runway touchdown zone",
+    LightingSystem.STOP_BAR: "sbl, stb",
+    LightingSystem.TAXIWAY_CENTERLINE: "txc, tcl, tcll, taxiway center",
+    LightingSystem.TAXIWAY_EDGE: "txe, tel, tedl, mitl",
+    LightingSystem.PAPI: "apapi",
+    LightingSystem.OTHER: (
+        "rgl, guard, runway guard, wig wag, cbl, clearance bar, flood, floodlight, vasi, reil, beacon, "
+        "obstacle, obstruction, stopway"
+    ),
+}
+_SYSTEMS_BY_KEY = {
+    normalize_key(name): system for system, names in _NAMES.items() for name in (system, *names.split(","))
+}
+_WORD_REPLACEMENTS = {
+    "rwy": "runway",
+    "twy": "taxiway",
+    "centre": "center",
+    "centreline": "centerline",
+    "cl": "centerline",
+    **dict.fromkeys(("light", "lights", "lighting", "fitting", "unit", "inset", "elevated", "led"), ""),
+}
+_NON_LIGHT_NAME = re.compile(
+    r"(?:.*[\s_-])?(?:sign|wind ?sock|wind ?cone|manhole|handhole|pit|duct|cable|transformer|regulator|ccr"
+    r"|ils|vor|dme|ndb|tacan|locali[sz]er|glide ?slope|glide ?path)s?",
+    re.IGNORECASE,
+)
+_LIGHT_AEROWAY = re.compile(r"navigationaid|papi|vasi|.*light.*", re.IGNORECASE)
+_LAYER_HEADERS = ("layer", "category", "class", "assettype", "assetclass", "featuretype")
+
+
+@cache
+def find_lighting_system(kind: str) -> str | None:
+    """Return the LightingSystem that `kind` names, APPROACH, or None."""
+    words = re.findall(r"[^\W_]+", kind.casefold().replace("c/l", "cl"))
+    return _SYSTEMS_BY_KEY.get(normalize_key("".join(_WORD_REPLACEMENTS.get(word, word) for word in words)))
+
+
+def select_light_rows(table: Table, mapping: ColumnMapping) -> tuple[list[Row], Counter[str]]:
+    """Return the rows that are not marked as another kind of object, and the count of each such kind."""
+    keys = list(map(normalize_key, table.headers))
+    kind_columns = filter(None, map(mapping.find_column, ("lighting_system", "type")))
+    kind_indices = [column.index for column in kind_columns]
+    kind_indices += [index for index, key in enumerate(keys) if key in _LAYER_HEADERS]
+    aeroway_index = keys.index("aeroway") if "aeroway" in keys else None
+
+    light_rows, skipped_counts = [], Counter[str]()
+    for row in table.rows:
+        aeroway = None if aeroway_index is None else str(row.cells[aeroway_index])
+        if name := _find_non_light_name(aeroway, *(str(row.cells[index]) for index in kind_indices)):
+            skipped_counts[name] += 1
+        else:
+            light_rows.append(row)
+    return light_rows, skipped_counts
+
+
+@cache
+def _find_non_light_name(aeroway: str | None, *kinds: str) -> str | None:
+    """`aeroway` is OpenStreetMap's tag, or None if the file has no such column."""
+    if any(map(find_lighting_system, kinds)):
+        return None
+    if aeroway is not None and not _LIGHT_AEROWAY.fullmatch(aeroway):
+        return repr(aeroway) if aeroway else "no aeroway tag"
+    return next((repr(kind) for kind in kinds if _NON_LIGHT_NAME.fullmatch(kind)), None)

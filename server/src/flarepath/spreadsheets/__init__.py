@@ -1,0 +1,1 @@
+"""CSV and XLSX output in which text never becomes a formula."""

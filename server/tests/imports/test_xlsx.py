@@ -1,0 +1,125 @@
+from datetime import date
+from io import BytesIO
+
+import pytest
+from openpyxl import Workbook
+
+from flarepath.errors import CommandError
+from flarepath.imports import limits
+
+POSITION = {"lat": 51.5, "lon": -0.5}
+
+
+def add_register(sheet, header, *values):
+    sheet.append([*POSITION, header])
+    for value in values:
+        sheet.append([*POSITION.values(), value])
+
+
+@pytest.fixture
+def workbook():
+    return Workbook()
+
+
+@pytest.fixture
+def sheet(workbook):
+    return workbook.active
+
+
+@pytest.fixture
+def parse_values(workbook, parse_register):
+    """Save the workbook, and return the value of the third column in each row."""
+
+    def parse_values(**options):
+        output = BytesIO()
+        workbook.save(output)
+        return [list(values.values())[2] for values in parse_register(output.getvalue(), ".xlsx", **options)]
+
+    return parse_values
+
+
+@pytest.mark.parametrize(
+    ("header", "value", "expected_value"),
+    [
+        ("installDate", date(2024, 2, 1), date(2024, 2, 1)),
+        ("lastIntensityCd", 2.125, 2.125),
+        ("lastIntensityCd", "2 500", 2500),
+        ("torqueNever", True, True),
+        ("serial", 123456789012, "123456789012"),
+        ("code", 1.101, "1.101"),
+    ],
+)
+def test_typed_cell_keeps_its_value(sheet, parse_values, header, value, expected_value):
+    add_register(sheet, header, value)
+
+    assert parse_values() == [expected_value]
+
+
+def test_leading_zeros_of_a_number_format_are_kept(sheet, parse_values):
+    add_register(sheet, "serial", 123)
+    sheet["C2"].number_format = "00000"
+
+    assert parse_values() == ["00123"]
+
+
+def test_merged_value_applies_to_each_of_its_rows(sheet, parse_values):
+    add_register(sheet, "Circuit", "A", None, None)
+    sheet.merge_cells("C2:C3")
+
+    assert parse_values() == ["A", "A", None]
+
+
+def test_merged_section_heading_is_skipped(sheet, parse_values):
+    add_register(sheet, "code", "A1")
+    sheet.append(["Taxiway B"])
+    sheet.merge_cells("A3:C3")
+    add_register(sheet, "code", "B1")
+
+    assert parse_values() == ["A1", "B1"]
+
+
+def test_formula_without_a_saved_result_is_refused(sheet, parse_values):
+    add_register(sheet, "requiredTorqueNm", "=20*2")
+
+    with pytest.raises(
+        CommandError, match=r"row 2, column 'requiredTorqueNm'.*formula without a valid result"
+    ):
+        parse_values()
+
+
+def test_cover_and_hidden_sheets_are_passed_over(workbook, sheet, parse_values):
+    sheet.append(["Circuit", "CCR", "Manufacturer", "Model"])
+    add_register(workbook.create_sheet("Old"), "code", "OLD")
+    workbook["Old"].sheet_state = "hidden"
+    add_register(workbook.create_sheet("Lights"), "code", "A1")
+
+    assert parse_values() == ["A1"]
+
+
+def test_several_registers_need_the_sheet_option(workbook, parse_values):
+    add_register(workbook.create_sheet("Runway"), "code", "R1")
+    add_register(workbook.create_sheet("Taxiway"), "code", "T1")
+
+    with pytest.raises(CommandError, match="pass --sheet with one of 'Runway', 'Taxiway'"):
+        parse_values()
+    assert parse_values(sheet_title="taxiway") == ["T1"]
+
+
+def test_file_that_is_not_a_workbook_is_refused(parse_register):
+    with pytest.raises(CommandError, match="is damaged, password-protected or not an XLSX workbook"):
+        parse_register("lat,lon\n51.5,-0.5\n", ".xlsx")
+
+
+@pytest.mark.parametrize(
+    ("name", "limit", "expected_cause"),
+    [
+        ("MAX_ROW_COUNT", 99, "limit of 99 rows"),
+        ("MAX_EXPANDED_WORKBOOK_MEGABYTES", 1, "1 MB when uncompressed"),
+    ],
+)
+def test_workbook_past_a_limit_is_refused(sheet, parse_values, monkeypatch, name, limit, expected_cause):
+    monkeypatch.setattr(limits, name, limit)
+    add_register(sheet, "Remarks", *(f"{number}" + "x" * 20_000 for number in range(100)))
+
+    with pytest.raises(CommandError, match=expected_cause):
+        parse_values()
