@@ -6,6 +6,7 @@ import typer
 from flarepath.airports import administration, schemas
 from flarepath.airports.service import describe_airport
 from flarepath.cli.airport_transaction import open_airport_transaction
+from flarepath.cli.output import check_output_suffix, write_output
 from flarepath.cli.parameters import IcaoArgument, NameOption, NewNameOption, TenantIdOption, parse_time_zone
 from flarepath.cli.table import print_table
 from flarepath.cli.transaction import open_transaction
@@ -81,8 +82,8 @@ def export_qr_code(
     from flarepath.airports.qr_code import create_qr_payload, render_qr_png
     from flarepath.airports.qr_sheet import render_qr_sheet
 
-    if output_path and output_path.suffix.lower() not in {".png", ".pdf"}:
-        raise CommandError(f"--output must end in .png or .pdf, got {output_path.name!r}")
+    if output_path:
+        check_output_suffix(output_path, ".png", ".pdf")
     system_url = load_settings(PublicUrlSettings).public_url
     with open_transaction() as session:
         organization = get_organization(session, tenant_id=tenant_id)
@@ -91,10 +92,7 @@ def export_qr_code(
     if output_path:
         is_sheet = output_path.suffix.lower() == ".pdf"
         content = render_qr_sheet(airport, payload) if is_sheet else render_qr_png(payload)
-        try:
-            output_path.write_bytes(content)
-        except OSError as error:
-            raise CommandError(f"cannot write --output {output_path}: {error.strerror}") from error
+        write_output(output_path, content)
     typer.echo(payload)
 
 
