@@ -50,6 +50,7 @@ def parse_time_zone(text: str) -> str:
 IcaoArgument = Annotated[str, typer.Argument(callback=parse_icao, help="The airport's ICAO code.")]
 IcaoOption = Annotated[str, typer.Option(callback=parse_icao, help="The airport's ICAO code.")]
 NameOption = Annotated[str, typer.Option(callback=parse_name, help="The name that the app shows.")]
+NewNameOption = Annotated[str | None, typer.Option(parser=parse_name, metavar="TEXT", help="A new name.")]
 TenantIdOption = Annotated[
     str | None, typer.Option(help="The organisation. May be left out while there is only one.")
 ]
