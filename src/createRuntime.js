@@ -37,7 +37,9 @@ function createModules({ adapters, config }) {
   modules.cache = createCache(modules);
   modules.queue = createQueue(modules);
   modules.photos = createPhotos(modules);
-  modules.photoUploader = createPhotoUploader(modules);
+  // The two uploaders start each other.
+  const uploadRecords = (serverUrl) => modules.uploader.uploadRecords(serverUrl);
+  modules.photoUploader = createPhotoUploader({ ...modules, uploadRecords });
   modules.uploader = createUploader(modules);
   modules.downloader = createDownloader(modules);
   modules.synchronizer = createSynchronizer(modules);

@@ -69,12 +69,19 @@ function countFaults(faults, allLights, status) {
   ).length;
 }
 
-function getSamplePoints(lights) {
+/** Returns `previousPoints` itself while it is still correct, which spares a redraw. */
+function getSamplePoints(lights, previousPoints = []) {
   const pointCount = Math.min(lights.length, MAX_SAMPLE_POINT_COUNT);
-  return Array.from({ length: pointCount }, (_, index) => {
+  const points = Array.from({ length: pointCount }, (_, index) => {
     const { lon, lat } = lights[Math.floor((index * lights.length) / pointCount)];
     return [lon, lat];
   });
+  const isUnchanged =
+    pointCount === previousPoints.length &&
+    points.every(
+      (point, index) => point[0] === previousPoints[index][0] && point[1] === previousPoints[index][1],
+    );
+  return isUnchanged ? previousPoints : points;
 }
 
 /**
@@ -90,7 +97,6 @@ export function deriveAirportView({ feeds, records }, previousView) {
   const allLights = getMergedLights(feeds.lights, merges);
   const lights = allLights.items.filter((light) => !light.decommissionedAt);
   const faults = getMergedFaults(feeds.faults.items, merges);
-  const hasSameLightCount = previousView?.lights.length === lights.length;
   return {
     feeds,
     records,
@@ -101,6 +107,6 @@ export function deriveAirportView({ feeds, records }, previousView) {
     faults,
     openFaultCount: countFaults(faults, allLights, 'open'),
     inProgressFaultCount: countFaults(faults, allLights, 'in_progress'),
-    samplePoints: hasSameLightCount ? previousView.samplePoints : getSamplePoints(lights),
+    samplePoints: getSamplePoints(lights, previousView?.samplePoints),
   };
 }

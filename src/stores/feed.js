@@ -38,3 +38,11 @@ export function upsertFeedItems(feed, incomingItems) {
   }
   return { feed: changedIndexes.length > 0 ? { ...feed, items, indexById } : feed, changedIndexes };
 }
+
+/** Returns the feed at the position that follows `page`, or `feed` itself when that is unchanged. */
+export function advanceFeed(feed, page) {
+  const cursor = page.cursor ?? feed.cursor;
+  const isComplete = feed.isComplete || !page.hasMore;
+  if (cursor === feed.cursor && isComplete === feed.isComplete) return feed;
+  return { ...feed, cursor, isComplete, datasetId: page.datasetId };
+}

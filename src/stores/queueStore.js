@@ -6,9 +6,11 @@ import { createStore } from 'zustand/vanilla';
  * @property {string} kind A key of RECORD_KINDS.
  * @property {number} sequence Increases in creation order, even if the clock is set back.
  * @property {string} airportId
+ * @property {string} icao
  * @property {string} serverUrl
  * @property {string} userId
  * @property {string} userName
+ * @property {string} userEmail
  * @property {string[]} orgIds The author's organisation on `serverUrl`, and on their primary server.
  * @property {string | null} lightId
  * @property {string | null} lightCode
@@ -58,8 +60,18 @@ export function isShareable({ orgIds }, sessions) {
   return sessions.some(({ user }) => user.isSupervisor && orgIds.includes(user.orgId));
 }
 
-export function isAuthoredBy(record, session) {
-  return record.serverUrl === session.serverUrl && record.userId === session.user.id;
+/**
+ * An account that a restore lost is created again with a new id. Its address alone does not identify the
+ * author, because an address can be reassigned: the name and the organisation must match too.
+ */
+export function isAuthoredBy(record, { serverUrl, user }) {
+  if (record.serverUrl !== serverUrl) return false;
+  if (record.userId === user.id) return true;
+  return (
+    record.userEmail === user.email &&
+    record.userName === user.displayName &&
+    record.orgIds.includes(user.orgId)
+  );
 }
 
 /** A server that was restored from another's backup has the same airport ids, so the id is not enough. */

@@ -41,6 +41,10 @@ export function createAirportCommands({
     }
 
     await resolveIdConflict(settings.id, systemUrl);
+    // An airport that a restore lost is created again with a new id.
+    const predecessor = airportRegistry.findVisibleAirport({ systemUrl, icao });
+    if (predecessor && predecessor.id !== settings.id) await removeAirport(predecessor.id);
+
     const { addedAt = clock.getTimestamp(), lastSyncAt = null } =
       airportRegistry.getAirport(settings.id) ?? {};
     const airport = { ...settings, systemUrl, orgId, addedAt, lastSyncAt };

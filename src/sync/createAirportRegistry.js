@@ -1,5 +1,5 @@
 import { AppError } from '@services/AppError';
-import { isAirportVisible } from '@stores/airportStore';
+import { isAirportVisible, selectVisibleAirports } from '@stores/airportStore';
 import { setStoreEntry } from '@stores/setStoreEntry';
 
 import { createMutex } from './createMutex';
@@ -17,6 +17,11 @@ export function createAirportRegistry({ stores, repositories, sessions }) {
   function getVisibleAirport(airportId) {
     const airport = getAirport(airportId);
     return airport && isAirportVisible(airport, sessions.getSessions()) ? airport : null;
+  }
+
+  function findVisibleAirport({ systemUrl, icao }) {
+    const airports = selectVisibleAirports(stores.airports.getState(), sessions.getSessions());
+    return airports.find((airport) => airport.systemUrl === systemUrl && airport.icao === icao) ?? null;
   }
 
   function requireAirport(airportId) {
@@ -58,6 +63,7 @@ export function createAirportRegistry({ stores, repositories, sessions }) {
   return {
     getAirport,
     getVisibleAirport,
+    findVisibleAirport,
     requireAirport,
     getAirportIds: () => Object.keys(stores.airports.getState().airportsById),
     loadAirports,

@@ -1,16 +1,8 @@
-import { createFeed, upsertFeedItems } from '@stores/feed';
+import { advanceFeed, upsertFeedItems } from '@stores/feed';
 import { setStoreEntry } from '@stores/setStoreEntry';
 
 import { createMutex } from './createMutex';
 import { FEED_TYPES } from './feedTypes';
-
-/** Returns the feed at the position that follows `page`, or `feed` itself when that is unchanged. */
-function advanceFeed(feed, page) {
-  const cursor = page.cursor ?? feed.cursor;
-  const isComplete = feed.isComplete || !page.hasMore;
-  if (cursor === feed.cursor && isComplete === feed.isComplete) return feed;
-  return { ...feed, cursor, isComplete, datasetId: page.datasetId };
-}
 
 /**
  * Owns the cache store and its copy on disk: each airport's feeds and plan. Operations run one at a time,
@@ -90,10 +82,19 @@ export function createCache({ stores, repositories, airportRegistry }) {
     });
   }
 
-  function resetFeeds(airportId) {
+  /** Replaces everything that is cached for the airport, except its plan, with complete `feeds`. */
+  function replaceFeeds(airportId, feeds) {
     return runWithAirport(airportId, async () => {
       await repositories.removeCachedValues(airportId);
-      setFeeds(airportId, Object.fromEntries(FEED_TYPES.map(({ name }) => [name, createFeed()])));
+      await repositories.reserveSpace();
+      for (const feedType of FEED_TYPES) {
+        const feed = feeds[feedType.name];
+        await repositories.feeds.writeFeed(airportId, feedType, {
+          feed,
+          changedIndexes: [...feed.items.keys()],
+        });
+      }
+      setFeeds(airportId, feeds);
     });
   }
 
@@ -113,7 +114,7 @@ export function createCache({ stores, repositories, airportRegistry }) {
     storePage,
     storeReplies,
     storePlan,
-    resetFeeds,
+    replaceFeeds,
     removeAirport,
   };
 }

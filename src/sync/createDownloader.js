@@ -1,10 +1,30 @@
 import { fetchAirport, fetchFeedPage, fetchPlan } from '@services/api/airports';
+import { advanceFeed, createFeed, upsertFeedItems } from '@stores/feed';
 import { getDownloadTaskKey } from '@stores/syncStore';
 
 import { FEED_TYPES } from './feedTypes';
 
+function isSameDataset(feed, page) {
+  return feed.datasetId === null || feed.datasetId === page.datasetId;
+}
+
+/**
+ * Joins `firstPage` with as many of its successors as arrive. The changes of a re-import are scattered over
+ * all chunks, so storing them page by page would rewrite the whole cache for each page.
+ */
+async function appendRemainingPages(firstPage, fetchPage) {
+  let page = firstPage;
+  while (page.hasMore) {
+    // The caller stores what has arrived, and then repeats the failed request.
+    const nextPage = await fetchPage({ since: page.cursor, isBulkDownload: true }).catch(() => null);
+    if (nextPage?.datasetId !== page.datasetId) break;
+    page = { ...nextPage, items: page.items.concat(nextPage.items) };
+  }
+  return page;
+}
+
 /** Brings an airport's settings, plan and feeds up to date, as one scheduled task for each airport. */
-export function createDownloader({ connections, clock, scheduler, airportRegistry, cache }) {
+export function createDownloader({ connections, clock, scheduler, airportRegistry, cache, queue }) {
   const staleSettingsIds = new Set();
 
   async function downloadSettings(client, airportId) {
@@ -20,27 +40,50 @@ export function createDownloader({ connections, clock, scheduler, airportRegistr
 
   /** @returns {Promise<boolean>} False when the server's dataset is no longer the cached one. */
   async function downloadFeed(client, airportId, feedType) {
+    const fetchPage = (options) => fetchFeedPage(client, { airportId, feedPath: feedType.path, ...options });
     let page = null;
     do {
       const feed = cache.getFeeds(airportId)?.[feedType.name];
       if (!feed) break;
       const since = feed.cursor;
-      const isBulkDownload = !feed.isComplete || page !== null;
-      page = await fetchFeedPage(client, { airportId, feedPath: feedType.path, since, isBulkDownload });
-      if (feed.datasetId !== null && feed.datasetId !== page.datasetId) return false;
+      page = await fetchPage({ since, isBulkDownload: !feed.isComplete || page !== null });
+      if (!isSameDataset(feed, page)) return false;
+      if (feed.isComplete) page = await appendRemainingPages(page, fetchPage);
       await cache.storePage(airportId, feedType, { page, since });
     } while (page.hasMore);
     return true;
   }
 
+  async function fetchWholeFeed(client, airportId, feedType) {
+    let feed = createFeed();
+    while (!feed.isComplete) {
+      const page = await fetchFeedPage(client, {
+        airportId,
+        feedPath: feedType.path,
+        since: feed.cursor,
+        isBulkDownload: true,
+      });
+      feed = isSameDataset(feed, page)
+        ? advanceFeed(upsertFeedItems(feed, page.items).feed, page)
+        : createFeed();
+    }
+    return feed;
+  }
+
+  /** After a restore. The old feeds stay in use until the new ones are whole, so the map is never empty. */
+  async function replaceDataset(client, airportId) {
+    const feeds = {};
+    for (const feedType of FEED_TYPES)
+      feeds[feedType.name] = await fetchWholeFeed(client, airportId, feedType);
+    await cache.replaceFeeds(airportId, feeds);
+    queue.clearSyncedRecords();
+    refreshAirport(airportId);
+  }
+
   async function downloadFeeds(client, airportId) {
     for (const feedType of FEED_TYPES) {
-      const isSameDataset = await downloadFeed(client, airportId, feedType);
-      if (!isSameDataset) {
-        await cache.resetFeeds(airportId);
-        refreshAirport(airportId);
-        return;
-      }
+      const isCacheValid = await downloadFeed(client, airportId, feedType);
+      if (!isCacheValid) await replaceDataset(client, airportId);
     }
     await airportRegistry.updateAirport(airportId, { lastSyncAt: clock.getTimestamp() });
   }

@@ -172,3 +172,30 @@ test("airports of 10,000 and 6,500 lights load offline within Android's storage 
   ]);
   expect(device.getQueuedRecords()).toHaveLength(1);
 });
+
+describe('a re-import that spans several pages', () => {
+  let device;
+
+  beforeEach(async () => {
+    const fixture = await createSyncedFixture({ lightCount: 5, feedPageSize: 2 });
+    device = fixture.device;
+    fixture.lights.forEach(({ id }) => fixture.server.updateLight(id, { model: 'NEW' }));
+  });
+
+  const countUpdatedLights = () => device.getView().lights.filter(({ model }) => model === 'NEW').length;
+
+  test('changes the cache once', async () => {
+    const listener = jest.fn();
+    device.runtime.stores.cache.subscribe(listener);
+    await device.syncNow();
+    expect(countUpdatedLights()).toBe(5);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the pages that arrived before a failure, and reports it', async () => {
+    device.transport.dropRequests({ path: '/lights', skipCount: 2 });
+    await device.syncNow();
+    expect(countUpdatedLights()).toBe(4);
+    expect(device.getSyncStatus().lastError.code).toBe('unreachable');
+  });
+});

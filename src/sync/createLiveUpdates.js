@@ -3,6 +3,8 @@ import { openChangeSocket } from '@services/api/airports';
 import { subscribeToSyncHints } from './subscribeToSyncHints';
 
 const POLL_INTERVAL_MS = 10_000;
+// Settings, plan and imagery are in no feed, and rarely change.
+const POLLS_PER_SETTINGS_REFRESH = 6;
 
 /** Keeps an open airport current. The WebSocket only says when to pull, so the poll alone is sufficient. */
 export function createLiveUpdates({ adapters, sessions, connections, airportRegistry, downloader }) {
@@ -32,8 +34,11 @@ export function createLiveUpdates({ adapters, sessions, connections, airportRegi
   /** @returns {() => void} Stops watching. */
   function watchAirport(airportId) {
     const changeListener = createChangeListener(airportId);
+    let pollCount = 0;
     const pollTimer = setInterval(() => {
-      downloader.downloadChanges(airportId);
+      pollCount += 1;
+      if (pollCount % POLLS_PER_SETTINGS_REFRESH === 0) downloader.refreshAirport(airportId);
+      else downloader.downloadChanges(airportId);
       changeListener.connect();
     }, POLL_INTERVAL_MS);
     // A change of network or a suspension can break a socket without a close event.

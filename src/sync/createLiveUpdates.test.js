@@ -1,10 +1,10 @@
 import { advanceTime, createSyncedFixture } from '@dev/testing/createSyncFixture';
 
-let device, otherDevice, stopWatching, createWebSocket;
+let server, airport, lights, device, otherDevice, stopWatching, createWebSocket;
 
 beforeEach(async () => {
   const fixture = await createSyncedFixture();
-  device = fixture.device;
+  ({ server, airport, lights, device } = fixture);
   otherDevice = await fixture.createSyncedDevice();
   createWebSocket = jest.spyOn(device.transport, 'createWebSocket');
   stopWatching = device.runtime.sync.watchAirport(fixture.airport.id);
@@ -61,4 +61,26 @@ test("the offline state follows the server's answers, with no connectivity event
   device.transport.setOffline(false);
   await advanceTime(5_000);
   expect(device.getSyncStatus()).toMatchObject({ isOffline: false, lastError: null, nextRetryAt: null });
+});
+
+test('changed settings and a new plan arrive within a minute', async () => {
+  airport.inspectionIntervalDays = 7;
+  server.setPlan(airport.id, { type: 'FeatureCollection', features: [] });
+  await advanceTime(60_000);
+  expect(device.getAirports()).toMatchObject([{ inspectionIntervalDays: 7 }]);
+  expect(device.getState('cache').plansByAirportId[airport.id].geoJson.features).toEqual([]);
+});
+
+test('decommissioned, renamed and added lights arrive at once', async () => {
+  server.updateLight(lights[0].id, { decommissionedAt: '2026-03-10T22:00:00.000Z' });
+  server.updateLight(lights[1].id, { code: 'RENAMED' });
+  server.addLights(airport.id, 1);
+  await advanceTime();
+  expect(device.getView().lights.map(({ code }) => code)).toEqual(['RENAMED', 'L-003', 'L-004']);
+});
+
+test("a moved light also moves in the airport's picture", async () => {
+  server.updateLight(lights[0].id, { lon: 8.5, lat: 50 });
+  await advanceTime();
+  expect(device.getView().samplePoints[0]).toEqual([8.5, 50]);
 });

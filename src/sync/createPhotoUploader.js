@@ -13,7 +13,24 @@ function affectsEveryPhoto(error) {
 }
 
 /** Uploads the photos of acknowledged records, in a task of its own so that they delay no later record. */
-export function createPhotoUploader({ repositories, sessions, connections, scheduler, queue, photos }) {
+export function createPhotoUploader({
+  repositories,
+  sessions,
+  connections,
+  scheduler,
+  queue,
+  photos,
+  uploadRecords,
+}) {
+  const resentIds = new Set();
+
+  /** A restore has lost the acknowledged record. Once only, so that a faulty server cannot cause a loop. */
+  async function resendRecord({ id, serverUrl }) {
+    await queue.updateRecord(id, () => ({ isAcknowledged: false, uploadedPhotoKeys: [] }));
+    resentIds.add(id);
+    uploadRecords(serverUrl);
+  }
+
   async function sendPhoto(session, record, key) {
     const uploadBody = await repositories.photos.createUploadBody(key);
     if (uploadBody === null) throw new AppError('photo_missing', `No file for photo key=${key}.`);
@@ -42,7 +59,9 @@ export function createPhotoUploader({ repositories, sessions, connections, sched
 
     const transientError = errors.find((error) => !isPermanentFailure(error));
     if (transientError) return transientError;
-    if (errors.length > 0) await queue.markRecordFailed(record.id, errors[0]);
+    const isRecordLost = errors.some(({ code }) => code === 'photo_not_found');
+    if (isRecordLost && !resentIds.has(record.id)) await resendRecord(record);
+    else if (errors.length > 0) await queue.markRecordFailed(record.id, errors[0]);
     else await queue.markRecordsSynced([record.id]);
     return null;
   }

@@ -146,6 +146,7 @@ export function createQueue({ stores, repositories }) {
     releaseRecords,
     markRecordFailed,
     markRecordsSynced,
+    clearSyncedRecords: () => setState({ syncedRecords: [] }),
     addConflict,
     removeConflict,
   };

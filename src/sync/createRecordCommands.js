@@ -1,6 +1,6 @@
 import { AppError } from '@services/AppError';
 import { getPhotoKeys, isOwnRecord, isPending } from '@stores/queueStore';
-import { selectLight } from '@stores/viewStore';
+import { selectLight, selectView } from '@stores/viewStore';
 
 export function createRecordCommands({
   stores,
@@ -36,9 +36,11 @@ export function createRecordCommands({
       id,
       kind,
       airportId,
+      icao: airport.icao,
       serverUrl,
       userId: user.id,
       userName: user.displayName,
+      userEmail: user.email,
       orgIds: [user.orgId, sessions.getSession().user.orgId],
       lightId,
       lightCode: selectLight(stores.views.getState(), airportId, lightId)?.code ?? null,
@@ -83,6 +85,16 @@ export function createRecordCommands({
     });
   }
 
+  /** A light that a restore lost comes back from the register with the same code and a new id. */
+  function getRelinkChanges({ error, serverUrl, icao, lightCode, body }) {
+    if (error?.code !== 'light_not_found') return {};
+    const airport = airportRegistry.findVisibleAirport({ systemUrl: serverUrl, icao });
+    const light = selectView(stores.views.getState(), airport?.id)?.lights.find(
+      ({ code }) => code === lightCode,
+    );
+    return light ? { airportId: airport.id, lightId: light.id, body: { ...body, lightId: light.id } } : {};
+  }
+
   /** Deletes a failed record. A pending one may already be on the server, so it cannot be withdrawn. */
   async function discardRecord(id) {
     await queue.removeRecord(id, (record) => {
@@ -96,7 +108,7 @@ export function createRecordCommands({
   return {
     saveRecord,
     updateRecord,
-    retryRecord: (id) => resubmitRecord(id, () => ({})),
+    retryRecord: (id) => resubmitRecord(id, getRelinkChanges),
     discardRecord,
     dismissConflict: queue.removeConflict,
   };

@@ -2,10 +2,10 @@ import { AppError } from '@services/AppError';
 import { getPhotoKeys, isShareable } from '@stores/queueStore';
 
 /** Lets a supervisor take an absent colleague's records off the device, since only their author can upload them. */
-export function createRecordSharing({ adapters, repositories, sessions, clock, airportRegistry, queue }) {
+export function createRecordSharing({ adapters, repositories, sessions, clock, queue }) {
   async function exportRecord(record) {
-    const { kind, serverUrl, airportId, lightCode, userId, userName, isAcknowledged, error, body } = record;
-    const icao = airportRegistry.getAirport(airportId)?.icao ?? null;
+    const { kind, serverUrl, airportId, icao, lightCode, userId, userName, isAcknowledged, error, body } =
+      record;
     const photos = [];
     for (const key of getPhotoKeys(record))
       photos.push({ key, jpegBase64: await repositories.photos.readBase64(key) });
