@@ -1,5 +1,6 @@
 """Fonts, colours and text for the PDFs that the server writes."""
 
+import unicodedata
 from functools import cache
 from pathlib import Path
 from xml.sax.saxutils import escape
@@ -7,7 +8,7 @@ from xml.sax.saxutils import escape
 import matplotlib
 from reportlab.lib.colors import HexColor
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase.pdfmetrics import registerFont
+from reportlab.pdfbase.pdfmetrics import getFont, registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Paragraph
 
@@ -36,6 +37,15 @@ def create_text_style(size: float, *, font_name: str = REGULAR_FONT, **attribute
 def create_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
     """Lay out `text` literally. ReportLab would otherwise parse it as markup."""
     return Paragraph(escape(text).replace("\n", "<br/>"), style)
+
+
+def can_render_text(text: str, style: ParagraphStyle) -> bool:
+    """Return False if the font lacks a character, or if the text runs from right to left."""
+    glyphs = getFont(style.fontName).face.charToGlyph
+    return all(
+        ord(character) in glyphs and unicodedata.bidirectional(character) not in {"R", "AL"}
+        for character in text
+    )
 
 
 @cache

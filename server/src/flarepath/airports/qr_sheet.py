@@ -16,6 +16,7 @@ from flarepath.pdf import (
     MONOSPACE_FONT,
     PRIMARY_COLOR,
     SECONDARY_TEXT_COLOR,
+    can_render_text,
     create_paragraph,
     create_text_style,
 )
@@ -56,13 +57,14 @@ def render_qr_sheet(airport: Airport, payload: str) -> bytes:
 
 
 def _build_content(airport: Airport, payload: str) -> list[Flowable]:
-    # Breaking lines between fields keeps the JSON valid when it is copied from the page.
-    payload_lines = json.dumps(json.loads(payload), separators=(",\n", ":"))
+    # Lines must break only between fields, or copied text is invalid JSON. The app takes the name from the
+    # server, so the ICAO code stands in for a name that could wrap or need escapes.
+    payload_lines = json.dumps({**json.loads(payload), "name": airport.icao}, separators=(",\n", ":"))
     return [
         create_paragraph("Flarepath", _BRAND_STYLE),
         HRFlowable(width="100%", thickness=2, color=ACCENT_COLOR, spaceBefore=2 * mm, spaceAfter=8 * mm),
         create_paragraph(airport.icao, _ICAO_STYLE),
-        create_paragraph(airport.name, _NAME_STYLE),
+        create_paragraph(airport.name if can_render_text(airport.name, _NAME_STYLE) else "", _NAME_STYLE),
         Image(BytesIO(render_qr_png(payload)), QR_CODE_SIDE, QR_CODE_SIDE),
         *(create_paragraph(step, _STEP_STYLE) for step in _STEPS),
         create_paragraph(_MANUAL_ENTRY_HINT, _HINT_STYLE),
