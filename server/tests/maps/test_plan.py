@@ -4,14 +4,7 @@ import pytest
 from pyproj import Geod
 from shapely.geometry import shape
 
-# 2,000 m along the equator, from west to east.
-CENTER_LINE = [[0, 0], [0.0179663, 0]]
-SQUARE = [[0, 0], [0.001, 0], [0.001, 0.001], [0, 0.001], [0, 0]]
-
-
-def create_feature(geometry_type, coordinates, **properties):
-    geometry = {"type": geometry_type, "coordinates": coordinates}
-    return {"type": "Feature", "properties": properties, "geometry": geometry}
+from tests.maps.features import CENTER_LINE, SQUARE, create_feature
 
 
 def get_area_m2(feature):
@@ -26,10 +19,10 @@ def get_labels(features):
 
 @pytest.fixture
 def import_plan_text(run_command, airport, tmp_path):
-    def import_plan_text(text):
+    def import_plan_text(text, *options):
         path = tmp_path / "plan.geojson"
         path.write_text(text)
-        return run_command("plan", "import", path, "--icao", "EGXX")
+        return run_command("plan", "import", path, "--icao", "EGXX", *options)
 
     return import_plan_text
 
@@ -103,11 +96,20 @@ def test_helipad_has_no_markings(import_plan):
 
 def test_taxiway_has_one_label_on_its_longest_section(import_plan, get_layer):
     import_plan(
-        create_feature("LineString", [[0, 0], [0.002, 0]], aeroway="taxiway", ref="A"),
+        create_feature("LineString", [[0.001, 0], [0.002, 0]], aeroway="taxiway", ref="A"),
         create_feature("LineString", [[0.002, 0], [0.01, 0]], Layer="Taxiway", Designator="a"),
     )
 
     assert get_labels(get_layer("taxiway_label")) == [("A", 0.006)]
+
+
+def test_long_taxiway_repeats_its_label_after_every_first_label(import_plan, get_layer):
+    import_plan(
+        create_feature("LineString", [[0, 0], [0.02, 0]], aeroway="taxiway", ref="A"),
+        create_feature("LineString", [[0, 0], [0, 0.001]], aeroway="taxiway", ref="B"),
+    )
+
+    assert get_labels(get_layer("taxiway_label")) == [("A", 0.01), ("B", 0), ("A", 0.002), ("A", 0.018)]
 
 
 def test_self_intersecting_outline_is_repaired(import_plan, get_layer):
@@ -137,15 +139,40 @@ def test_import_replaces_the_previous_plan(import_plan, get_layer):
     assert [feature["properties"]["designator"] for feature in get_layer("apron")] == ["NEW"]
 
 
+def test_crs_option_converts_grid_coordinates(import_plan_text, get_layer):
+    feature = create_feature("LineString", [[500_000, 0], [500_000, 100]], aeroway="taxiway", ref="A")
+
+    import_plan_text(json.dumps({"features": [feature]}), "--crs", "EPSG:32631")
+
+    assert get_labels(get_layer("taxiway_label")) == [("A", 3)]
+
+
 def test_import_sets_plan_updated_at(import_plan, engineer, airport):
     import_plan(create_feature("Polygon", [SQUARE], aeroway="apron"))
 
     assert engineer.get(f"/airports/{airport.id}").json()["planUpdatedAt"] is not None
 
 
+def test_repeated_import_keeps_plan_updated_at(import_plan, engineer, airport):
+    import_plan(create_feature("Polygon", [SQUARE], aeroway="apron"))
+    updated_at = engineer.get(f"/airports/{airport.id}").json()["planUpdatedAt"]
+
+    import_plan(create_feature("Polygon", [SQUARE], aeroway="apron"))
+
+    assert engineer.get(f"/airports/{airport.id}").json()["planUpdatedAt"] == updated_at
+
+
+@pytest.mark.usefixtures("light")
+def test_plan_far_from_the_lights_is_refused(import_plan):
+    result = import_plan(create_feature("Polygon", [SQUARE], aeroway="apron"))
+
+    assert "km from the lights of EGXX" in result.stderr
+
+
 @pytest.mark.parametrize(
     ("feature", "expected_cause"),
     [
+        (create_feature("LineString", [[0, 0], [1, 0]], aeroway="taxiway"), "the pavement spans 111 km"),
         (
             create_feature("LineString", CENTER_LINE, aeroway="runway", width="wide"),
             "feature 1: width 'wide'",

@@ -118,6 +118,6 @@ export function fitCamera(lights, viewport) {
 export function focusCamera({ zoom, bearing }, light, { padding }) {
   return offsetCamera(
     { center: [light.lon, light.lat], zoom: Math.max(zoom, MIN_FOCUS_ZOOM), bearing },
-    padding,
+    { ...padding, left: 0, right: 0 },
   );
 }

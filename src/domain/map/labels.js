@@ -6,6 +6,11 @@ import { createProjection, getMetresPerPoint } from './projection';
 const MAX_LABEL_COUNT = 30;
 const MIN_RUNWAY_SPACING_POINTS = 24;
 const MIN_TAXIWAY_SPACING_POINTS = 44;
+// The width that a runway label takes up beside its runway.
+const RUNWAY_LABEL_REACH_POINTS = 60;
+const SAME_AXIS_TOLERANCE_METRES = 100;
+// A long taxiway repeats its label, so that one is in view when zoomed in.
+const MIN_REPETITION_SPACING_POINTS = 400;
 // Numbered taxiways, such as A1, are short links that would crowd the overview.
 const MIN_NUMBERED_TAXIWAY_ZOOM = 13.5;
 
@@ -26,6 +31,11 @@ export function listLabels(plan) {
     .sort((first, second) => second.isRunway - first.isRunway || first.text.length - second.text.length);
 }
 
+function getMinSpacing(label, other) {
+  if (label.text === other.text) return MIN_REPETITION_SPACING_POINTS;
+  return label.isRunway ? MIN_RUNWAY_SPACING_POINTS : MIN_TAXIWAY_SPACING_POINTS;
+}
+
 /**
  * Selects the labels that are on screen and clear of every label with a higher priority.
  *
@@ -42,9 +52,25 @@ export function selectVisibleLabels(labels, camera, { width, height }) {
     if (!label.isRunway && camera.zoom < MIN_NUMBERED_TAXIWAY_ZOOM && /\d/.test(label.text)) continue;
     const { x, y } = project(...label.position);
     if (Math.abs(x) > (width / 2) * scale || Math.abs(y) > (height / 2) * scale) continue;
-    const spacing = (label.isRunway ? MIN_RUNWAY_SPACING_POINTS : MIN_TAXIWAY_SPACING_POINTS) * scale;
-    if (selected.every((other) => Math.hypot(other.x - x, other.y - y) >= spacing))
-      selected.push({ label, x, y });
+    const isClearOf = (other) =>
+      Math.hypot(other.x - x, other.y - y) >= getMinSpacing(label, other.label) * scale;
+    if (selected.every(isClearOf)) selected.push({ label, x, y });
   }
   return selected.map(({ label }) => label);
+}
+
+/**
+ * Returns the side of an upright runway on which its label goes: the left, unless it would then lie on a
+ * parallel runway and seem to name that one.
+ *
+ * @returns {'left' | 'right'}
+ */
+export function getRunwayLabelSide(label, labels, camera) {
+  const { project } = createProjection(label.position, camera.bearing);
+  const reachMetres = RUNWAY_LABEL_REACH_POINTS * getMetresPerPoint(camera);
+  const hasRunwayOnLeft = labels
+    .filter(({ isRunway }) => isRunway)
+    .map(({ position }) => -project(...position).x)
+    .some((distance) => distance > SAME_AXIS_TOLERANCE_METRES && distance < reachMetres);
+  return hasRunwayOnLeft ? 'right' : 'left';
 }

@@ -13,6 +13,10 @@ from flarepath.maps.projection import LocalProjection
 from flarepath.maps.runways import create_runway_markings, fit_runway_frame, locate_runway_labels
 from flarepath.maps.schemas import Plan, PlanFeature, PlanGeometry, PlanLayer, PlanProperties
 
+DEFAULT_WIDTHS_M = {PlanLayer.RUNWAY: 45, PlanLayer.TAXIWAY: 23, PlanLayer.APRON: 23}
+LABEL_SPACING_M = 600
+# Positions along a centre line at which a label is tried, in order.
+LABEL_FRACTIONS = (0.5, 0.1, 0.9, 0.3, 0.7)
 SIMPLIFY_TOLERANCE_M = 0.15
 COORDINATE_DECIMALS = 7
 
@@ -33,12 +37,13 @@ def build_plan(pavements: list[Pavement]) -> Plan:
 
 
 def _create_outline(pavement: Pavement) -> _Shape:
-    if pavement.width_m is None:
+    if not pavement.is_center_line:
         # A zero buffer keeps only the polygonal parts of the repaired geometry.
         outline = shapely.make_valid(pavement.geometry).buffer(0)
     else:
         cap_style = "flat" if pavement.layer is PlanLayer.RUNWAY else "round"
-        outline = pavement.geometry.buffer(pavement.width_m / 2, quad_segs=4, cap_style=cap_style)
+        width_m = pavement.width_m or DEFAULT_WIDTHS_M[pavement.layer]
+        outline = pavement.geometry.buffer(width_m / 2, quad_segs=4, cap_style=cap_style)
     return _Shape(pavement.layer, pavement.designator, outline.simplify(SIMPLIFY_TOLERANCE_M))
 
 
@@ -56,17 +61,24 @@ def _generate_runway_details(outlines: list[_Shape]) -> Iterator[_Shape]:
 
 
 def _generate_taxiway_labels(pavements: list[Pavement]) -> Iterator[_Shape]:
-    """Yield one label per designator, on its longest section. Longer taxiways come first."""
-    longest_sections: dict[str, Pavement] = {}
-    for pavement in sorted(pavements, key=lambda pavement: -pavement.geometry.length):
-        if pavement.layer is PlanLayer.TAXIWAY and pavement.designator:
-            longest_sections.setdefault(pavement.designator, pavement)
-    for designator, section in longest_sections.items():
-        if isinstance(section.geometry, shapely.LineString | shapely.MultiLineString):
-            point = section.geometry.interpolate(0.5, normalized=True)
-        else:
-            point = section.geometry.point_on_surface()
-        yield _Shape(PlanLayer.TAXIWAY_LABEL, designator, point)
+    """Yield the label on each taxiway's longest section, longest first, and then its repetitions."""
+    points_by_designator: defaultdict[str, list[shapely.Point]] = defaultdict(list)
+    for section in sorted(pavements, key=lambda pavement: -pavement.geometry.length):
+        if section.layer is PlanLayer.TAXIWAY and section.designator:
+            points = points_by_designator[section.designator]
+            for candidate in _list_label_candidates(section):
+                if all(candidate.distance(point) >= LABEL_SPACING_M for point in points):
+                    points.append(candidate)
+    for designator, points in points_by_designator.items():
+        yield _Shape(PlanLayer.TAXIWAY_LABEL, designator, points[0])
+    for designator, points in points_by_designator.items():
+        yield from (_Shape(PlanLayer.TAXIWAY_LABEL, designator, point) for point in points[1:])
+
+
+def _list_label_candidates(section: Pavement) -> list[shapely.Point]:
+    if not section.is_center_line:
+        return [section.geometry.point_on_surface()]
+    return [section.geometry.interpolate(fraction, normalized=True) for fraction in LABEL_FRACTIONS]
 
 
 def _create_feature(shape: _Shape, projection: LocalProjection) -> PlanFeature:

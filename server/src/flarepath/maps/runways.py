@@ -22,7 +22,7 @@ DASH_WIDTH_M = 0.9
 AIMING_POINT_START_M = 300
 AIMING_POINT_LENGTH_M = 45
 
-_DIRECTION = re.compile(r"\b((\d{1,2})[LCR]?)\b")
+_DIRECTION = re.compile(r"\b((0?[1-9]|[12]\d|3[0-6])[LCR]?)\b")
 
 
 @dataclass(frozen=True)

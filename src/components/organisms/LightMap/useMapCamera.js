@@ -3,8 +3,8 @@ import { createStore } from 'zustand';
 
 import { excludeOutliers, fitCamera, focusCamera } from '@domain/map/camera';
 
-// Leaves room for the buttons on the right, the scale bar at the bottom and runway designators on the left.
-const FIT_PADDING = { top: 16, right: 64, bottom: 32, left: 48 };
+// Leaves room for the runway designators, the buttons on the right and the scale bar at the bottom.
+const FIT_PADDING = { top: 32, right: 96, bottom: 40, left: 48 };
 
 /**
  * Tracks the size and camera of a map view. It opens on the selected light, or else on the lights that
