@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@dev/testing/pressButton';
 import { renderFaults } from '@dev/testing/renderFaults';
@@ -64,4 +64,13 @@ test('offers an engineer no airport history', async () => {
   await renderFaults(FAULTS);
 
   expect(screen.queryByRole('button', { name: 'Airport history' })).toBeNull();
+});
+
+test("a decommissioned light's fault leaves the list and its count", async () => {
+  const { server, lights } = await renderFaults(FAULTS);
+
+  await act(() => server.decommissionLight(lights[0].id));
+
+  await screen.findByRole('radio', { name: 'Open: 1' });
+  expect(getListedCodes()).toEqual(['L-2']);
 });
