@@ -12,6 +12,7 @@ from flarepath.errors import CommandError
         ("51-28-39.000N", "000-29-06.000W"),
         ("51:28.65n", "0:29.1w"),
         ("512839.00N", "0002906.00W"),
+        ("5128.650N", "00029.100W"),
         ("51d28m39s", "0d29m06sW"),
         ("51.4775° N", "0.485° W"),
         ("51.4775°", "−0.485°"),
@@ -55,7 +56,8 @@ def test_grid_coordinates_are_converted_and_preferred_with_crs(parse_register):
         ("lat,lon\n-0.5,51.5\n", None, "the axes seem swapped"),
         ("lat,lon\n-51.5,-0.5\n", None, "the latitudes seem to have the wrong sign"),
         ("lat,lon\n51.5,-0.5\n", "EPSG:27700", "the coordinates are degrees"),
-        ("X,Y\n5705429,500000\n", "EPSG:32630", "the axes seem swapped"),
+        ("X,Y\n5705429,500000\n", "EPSG:32630", "outside the area of --crs EPSG:32630"),
+        ("lat,lon\n0,0\n", None, "row 2: 0, 0 is not a position"),
         ("X,Y\n500000,5705429\n", "EPSG:32660", "check --crs EPSG:32660"),
         ("X,Y\n90000000,1\n", "EPSG:32630", "row 2: the position is outside --crs EPSG:32630"),
         ("X,Y\n500000,176000\n", "EPSG:1", "'EPSG:1' is not a known horizontal coordinate system"),
@@ -64,3 +66,16 @@ def test_grid_coordinates_are_converted_and_preferred_with_crs(parse_register):
 def test_implausible_location_is_refused_with_the_cause(parse_register, content, crs, expected_cause):
     with pytest.raises(CommandError, match=expected_cause):
         parse_register(content, crs=crs)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        "Latitude;N/S;Longitude;E/W\n51.4775;N;0.485;W\n",
+        "Latitude (N);Longitude (W)\n51.4775;0.485\n",
+        "Lat (deg);Lat (min);Lat (sec);Lon (deg);Lon (min);Lon (sec);Hemisphere\n51;28;39;0;29;6;West\n",
+        "Side;Latitude;Longitude\nS;51.4775;-0.485\n",
+    ],
+)
+def test_hemispheres_minutes_and_seconds_can_be_outside_the_cell(parse_register, content):
+    assert parse_register(content) == [{"lat": 51.4775, "lon": -0.485}]

@@ -15,7 +15,8 @@ LAYOUTS = {
     "title_and_empty_rows": "Register, March, draft, v2\n\ncode;lat;lon\n;;\nA1;51.5;-0.5\n\n",
     "repeated_header": "code,lat,lon\nA1,51.5,-0.5\ncode,lat,lon\n",
     "total_row": "code,lat,lon\nA1,51.5,-0.5\nTotal,51.5,-0.5\n",
-    "trailing_separator": "code,lat,lon\nA1,51.5,-0.5,\n",
+    "trailing_separator": "code,lat,lon,\nA1,51.5,-0.5,\n",
+    "section_and_subtotal_rows": "code,lat,lon\nTaxiway A\nA1,51.5,-0.5\nSubtotal TCL,1\n",
 }
 
 
@@ -32,6 +33,8 @@ def test_layout_does_not_change_the_values(parse_register, content):
         ("code;north;lon\nA1;51.5;-0.5\n", "no column matches lat.*'code', 'north', 'lon'"),
         ("lat,Latitude,lon\n1,1,1\n", "the columns 'lat' and 'Latitude' both match lat"),
         ('lat,lon,type\n1,1,"Inset\n2,2,Elevated\n', "row 2 has an unbalanced quotation mark"),
+        ('lat,lon,type\n1,1,"\n2,2,"\n', "row 2 has an unbalanced quotation mark"),
+        ("lat,lat,lon\n1,1,1\n", "two columns are called 'lat'"),
         ("lat,lon\n51,5,-0,5\n", "row 2: has more cells than the header's 2"),
         ("lat,lon,requiredTorqueNm,boltCount\n1,1,40,\n2,2,40,5,\n", "row 3: has more cells"),
         ("lat,lon,type\n1,1,Encastré\n".encode("cp1252"), "is not UTF-8 text.*--encoding"),

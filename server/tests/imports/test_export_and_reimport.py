@@ -18,7 +18,7 @@ REGISTER = (
 )
 FORMULAS = ["=1+1", "+A1", "-A1", "@SUM(A1)", "''=1+1"]
 FORMULA_REGISTER = "code,lat,lon,model\n" + "".join(
-    f"F{index},51.5,-0.5,{text}\n" for index, text in enumerate(FORMULAS)
+    f"F{index},51.5,-0.50{index},{text}\n" for index, text in enumerate(FORMULAS)
 )
 
 

@@ -77,3 +77,26 @@ def test_rows_of_other_assets_are_skipped_and_counted(load_register):
 def test_unsupported_format_is_refused_with_the_alternatives(parse_register):
     with pytest.raises(CommandError, match=r"save register\.xls as CSV, XLSX or GeoJSON"):
         parse_register(b"", ".xls")
+
+
+def test_unique_names_are_preferred_to_a_numeric_id(parse_register):
+    assert parse_register("id,Name,lat,lon\n1,RCL-1,51.5,-0.5\n")[0]["code"] == "RCL-1"
+
+
+def test_removed_light_is_skipped_and_counted(load_register):
+    register = load_register("lat,lon,Status\n51.5,-0.5,In use\n51.5,-0.5,Removed\n")
+
+    assert register.skipped_counts == {"status 'Removed'": 1}
+
+
+@pytest.mark.parametrize(
+    "content",
+    ["lat,lon,Torque (Nm),Torque date\n51,1,41,2024-03-25\n", "lat,lon,Torque (Nm)\n51,1,41\n51,1,40\n"],
+)
+def test_torque_column_that_may_hold_measurements_needs_the_column_option(parse_register, content):
+    with pytest.raises(CommandError, match="could be the required or the last torque"):
+        parse_register(content)
+    assert (
+        parse_register(content, column_overrides={"requiredTorqueNm": "Torque (Nm)"})[0]["required_torque_nm"]
+        == 41
+    )

@@ -64,8 +64,8 @@ def test_date_that_contradicts_the_date_order_option_is_refused(parse_column):
         parse_column("installDate", "03/25/2024", date_order=DateOrder.DMY)
 
 
-def test_column_with_both_date_orders_settles_no_date(parse_column):
-    with pytest.raises(CommandError, match="'01/02/2024' could be"):
+def test_column_with_both_date_orders_is_refused(parse_column):
+    with pytest.raises(CommandError, match="mixes day-first and month-first dates"):
         parse_column("installDate", "25/03/2024", "03/25/2024", "01/02/2024")
 
 

@@ -55,11 +55,44 @@ def test_typed_cell_keeps_its_value(sheet, parse_values, header, value, expected
     assert parse_values() == [expected_value]
 
 
-def test_leading_zeros_of_a_number_format_are_kept(sheet, parse_values):
-    add_register(sheet, "serial", 123)
-    sheet["C2"].number_format = "00000"
+@pytest.mark.parametrize(
+    ("header", "value", "number_format", "expected_value"),
+    [
+        ("serial", 123, "00000", "00123"),
+        ("serial", 123, '"SN-"00000', "SN-00123"),
+        ("code", 1.1, "0.00", "1.10"),
+        ("requiredTorqueNm", 40.25, "0.0", 40.25),
+        ("requiredTorqueNm", 185, '0" in-lb"', 20.902),
+    ],
+)
+def test_number_format_adds_zeros_prefixes_and_units(
+    sheet, parse_values, header, value, number_format, expected_value
+):
+    add_register(sheet, header, value)
+    sheet["C2"].number_format = number_format
 
-    assert parse_values() == ["00123"]
+    assert parse_values() == [expected_value]
+
+
+@pytest.mark.parametrize("value", [date(2024, 2, 1), 1.23456789012346e17])
+def test_text_that_a_spreadsheet_has_converted_is_refused(sheet, parse_values, value):
+    add_register(sheet, "serial", value)
+
+    with pytest.raises(CommandError, match="was made a date or rounded by a spreadsheet"):
+        parse_values()
+
+
+def test_partly_converted_date_column_is_refused(sheet, parse_values):
+    add_register(sheet, "installDate", date(2024, 1, 2), "25/02/2024")
+
+    with pytest.raises(CommandError, match=r"row 2.*may have day and month swapped"):
+        parse_values()
+
+
+def test_rows_that_span_read_chunks_are_whole(sheet, parse_values):
+    add_register(sheet, "seriesPos", *range(2000))
+
+    assert parse_values() == list(range(2000))
 
 
 def test_merged_value_applies_to_each_of_its_rows(sheet, parse_values):

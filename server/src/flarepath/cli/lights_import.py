@@ -70,7 +70,9 @@ def _print_summary(summary: "RegisterSummary") -> None:
         typer.echo(f"Sheet: {register.sheet_title}")
     print_mapping(register.mapping)
     if register.skipped_counts:
-        typer.echo(format_list("Skipped, as they are not lights:", format_counts(register.skipped_counts)))
+        typer.echo(
+            format_list("Skipped, as they are not lights in service:", format_counts(register.skipped_counts))
+        )
     typer.echo(f"Centre: {summary.center}")
     typer.echo(
         f"Lights: {len(changes.added_lights):,} added, {len(changes.changed_lights):,} changed, "

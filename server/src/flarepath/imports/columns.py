@@ -45,6 +45,7 @@ class Column:
     field: Field
     # The unit that the header names.
     unit: Unit | None
+    is_fallback: bool
 
 
 @dataclass(frozen=True)
@@ -77,7 +78,13 @@ class HeaderMatcher:
         for field in self._ranks_by_field:
             self._check_matches(field, [headers[index] for index in indices_by_field.get(field, [])], headers)
         columns = [
-            Column(index, headers[index], field, _find_header_unit(headers[index], field))
+            Column(
+                index,
+                headers[index],
+                field,
+                _find_header_unit(headers[index], field),
+                is_fallback=self._rank_fields(headers[index])[field] > 0,
+            )
             for field, [index] in sorted(indices_by_field.items(), key=lambda item: item[1])
         ]
         used_indices = {column.index for column in columns}
@@ -100,6 +107,8 @@ class HeaderMatcher:
             return {}
         if exact_key in self._override_keys.values():
             return {field: 0 for field, key in self._override_keys.items() if key == exact_key}
+        if not exact_key[0].isalpha():
+            return {}
         plain_key = _normalize_header(_REMARKS.sub("", header))
         ranks = {}
         for field, ranks_by_key in self._ranks_by_field.items():
@@ -112,6 +121,8 @@ class HeaderMatcher:
     def _check_matches(self, field: Field, matches: list[str], headers: list[str]) -> None:
         hint = f"pass --column {field.name}=HEADER"
         header_list = "The headers are: " + ", ".join(map(repr, headers))[:MAX_LISTED_HEADERS_LENGTH]
+        if len(matches) > len(set(map(_normalize_header, matches))):
+            raise CommandError(f"two columns are called {matches[0]!r}: rename one")
         if len(matches) > 1:
             raise CommandError(
                 f"the columns {matches[0]!r} and {matches[1]!r} both match {field.name}: rename one or {hint}"

@@ -20,9 +20,9 @@ def check_file_size(path: Path) -> None:
     _check_limit(path.name, path.stat().st_size / BYTES_PER_MEGABYTE, MAX_FILE_MEGABYTES, "MB")
 
 
-def check_expanded_size(path: Path, byte_count: int) -> None:
+def check_expanded_size(byte_count: int) -> None:
     megabytes = byte_count / BYTES_PER_MEGABYTE
-    _check_limit(path.name, megabytes, MAX_EXPANDED_WORKBOOK_MEGABYTES, "MB when uncompressed")
+    _check_limit("the workbook", megabytes, MAX_EXPANDED_WORKBOOK_MEGABYTES, "MB when uncompressed")
 
 
 def check_table_size(row_count: int, cell_count: int = 0) -> None:

@@ -11,7 +11,8 @@ from flarepath.imports.options import ImportOptions
 from flarepath.imports.parsers.column import CellParser, ColumnContext
 from flarepath.imports.parsers.text import parse_text
 from flarepath.imports.progress import track_progress
-from flarepath.imports.readers.table import Cell, Table
+from flarepath.imports.readers.cells import Cell, TypedCell
+from flarepath.imports.readers.table import Table
 
 SAMPLE_ROW_COUNT = 1000
 MAX_QUOTED_LENGTH = 60
@@ -19,6 +20,7 @@ MAX_QUOTED_LENGTH = 60
 _EMPTY_MARKERS = {"", "-", "--", "–", "—", "n/a", "#n/a", "nan", "null", "<null>", "none"}
 # These can be real values of a text field: NA is a valid name for a taxiway.
 _NON_TEXT_EMPTY_MARKERS = {"na", "?", "unknown", "tbc", "tbd"}
+_DITTO_MARKS = {'"', "”", "〃", "ditto"}
 _SPREADSHEET_ERROR = re.compile(r"#[A-Z/0]+[!?]|#{3,}")
 
 
@@ -43,7 +45,10 @@ def parse_rows(
     for column in track_progress(columns, "Checking"):
         cells = [row.cells[column.index] for row in table.rows]
         distinct_cells = set(cells)
-        context = ColumnContext(_select_texts(distinct_cells), table_sample, column.unit, options, time_zone)
+        typed_values = [cell.value for cell in distinct_cells if isinstance(cell, TypedCell)]
+        context = ColumnContext(
+            _select_texts(distinct_cells), typed_values, table_sample, column.unit, options, time_zone
+        )
         values, causes = _parse_distinct_cells(distinct_cells, column.field, context)
         value_columns.append(list(map(values.get, cells)))
         if causes:
@@ -84,9 +89,14 @@ def _parse_distinct_cells(
 
 
 def _parse_cell(cell: Cell, parse_value: CellParser | None) -> object:
-    if not isinstance(cell, str):
-        # Scientific notation cannot be mistaken for digit grouping.
-        return parse_value(f"{cell:.17e}") if parse_value else str(cell)
+    if isinstance(cell, TypedCell):
+        if parse_value:
+            return parse_value(cell.value)
+        if cell.text is None:
+            raise ValueError("was made a date or rounded by a spreadsheet: format it as text and retype it")
+        return parse_text(cell.text)
+    if cell in _DITTO_MARKS:
+        raise ValueError("is a ditto mark: repeat the value")
     if _SPREADSHEET_ERROR.fullmatch(cell):
         raise ValueError("is a formula without a valid result: correct it and save the file")
     marker = cell.casefold()

@@ -13,6 +13,8 @@ class ColumnContext:
     """The evidence from which a parser infers the notation of a column."""
 
     texts: Collection[str]
+    # The values of the cells that the file stores as numbers or dates.
+    typed_values: Collection[str]
     # Texts from all mapped columns of the first rows.
     table_sample: Collection[str]
     header_unit: Unit | None

@@ -10,11 +10,13 @@ _GRID_DISTANCE = NumberFormat(-100_000_000, 100_000_000)
 _WKT_POINT = re.compile(r"(?:MULTI)?POINT ?[ZM ]*\(+ ?(?P<lon>\S+) (?P<lat>[^\s)]+)[^,]*\)", re.IGNORECASE)
 _DECIMAL_PAIR = re.compile(r"\(?(?P<lat>-?\d+\.\d+)°?[,;\s]+(?P<lon>-?\d+\.\d+)°?\)?")
 _HEMISPHERE_PAIR = re.compile(r"(?P<lat>\d[^NSEW]*[NS])[,;/\s]*(?P<lon>\d[^NSEW]*[EW])")
+_DECIMAL_DEGREES = re.compile(r"-?\d+\.\d+(?:e[+-]\d+)?")
 _PLAIN_NUMBER = re.compile(r"[+\-−]?[\d.,]+(?:[eE][+-]?\d+)?")
 _HEMISPHERE = re.compile(r"^[NSEW]|[NSEW]$", re.IGNORECASE)
 _LETTER_NOTATION = re.compile(r"(\d+)d ?(\d+)m ?([\d.,]+)s", re.IGNORECASE)
-# The notation of aeronautical publications: 512839.00N, 0002906.00W.
-_COMPACT_NOTATION = re.compile(r"^(\d{2,3})(\d\d)(\d\d(?:[.,]\d+)?)$")
+# The notation of aeronautical publications: 512839.00N, 0002906.00W, and with decimal minutes 5128.650N.
+_COMPACT_SECONDS = re.compile(r"^(\d{2,3})(\d\d)(\d\d(?:[.,]\d+)?)$")
+_COMPACT_MINUTES = re.compile(r"^(\d{2,3})(\d\d(?:[.,]\d+)?)$")
 _SEPARATORS = re.compile(r"""(?:[\s°º˚:'′’"″”]|(?<=\d)-)+""")
 _COMPONENTS = re.compile(r"([+\-−]?) ?((?:\d{1,3} )?(?:\d\d? )?\d{1,3}(?:[.,]\d+)?)")
 
@@ -31,6 +33,9 @@ class Axis:
         parse_number = NumberFormat(-self.limit_degrees, self.limit_degrees).create_parser(context)
 
         def parse_degrees(cell: str) -> object:
+            # Nearly every cell has this form, and is distinct from the others.
+            if _DECIMAL_DEGREES.fullmatch(cell) and abs(float(cell)) <= self.limit_degrees:
+                return float(cell)
             text = self._select_component(cell, _WKT_POINT, _DECIMAL_PAIR, _HEMISPHERE_PAIR)
             if not _PLAIN_NUMBER.fullmatch(text):
                 return self._parse_sexagesimal(text)
@@ -56,7 +61,9 @@ class Axis:
         text = _LETTER_NOTATION.sub(r"\1 \2 \3 ", cell).strip()
         hemisphere = "".join(_HEMISPHERE.findall(text)).upper()
         text = _SEPARATORS.sub(" ", _HEMISPHERE.sub("", text)).strip()
-        match = _COMPONENTS.fullmatch(_COMPACT_NOTATION.sub(r"\1 \2 \3", text))
+        if (compact := _COMPACT_MINUTES.match(text)) and len(compact[1]) == len(str(self.limit_degrees)):
+            text = " ".join(compact.groups())
+        match = _COMPONENTS.fullmatch(_COMPACT_SECONDS.sub(r"\1 \2 \3", text))
         if not match:
             raise ValueError("is not a coordinate, such as 51.4775 or 51°28'39\"N")
         if hemisphere not in ("", *self.hemispheres):

@@ -36,11 +36,16 @@ def create_timestamp_parser(context: ColumnContext) -> Callable[[str], datetime]
 
 
 def create_datetime_parser(context: ColumnContext) -> Callable[[str], datetime]:
-    date_order = context.options.date_order or _infer_date_order(context.texts)
+    date_orders = (
+        {context.options.date_order} if context.options.date_order else _infer_date_orders(context.texts)
+    )
+    swapped_values = _find_swapped_values(context)
     now = datetime.now(UTC)
 
     def parse_past_datetime(text: str) -> datetime:
-        value = _parse_datetime(_rewrite_numeric_date(text, date_order))
+        if text in swapped_values:
+            raise ValueError("may have day and month swapped, as other dates in its column are only text")
+        value = _parse_datetime(_rewrite_numeric_date(text, date_orders))
         if value.tzinfo is None:
             value = value.replace(tzinfo=context.time_zone)
         if value.year < MIN_YEAR:
@@ -82,16 +87,18 @@ def _get_utc_offset(abbreviation: str | None, offset_seconds: int | None) -> int
     return offset_seconds
 
 
-def _rewrite_numeric_date(text: str, date_order: DateOrder | None) -> str:
+def _rewrite_numeric_date(text: str, date_orders: set[DateOrder]) -> str:
     """Replace an all-numeric date in `text` with its ISO 8601 form."""
     match = _NUMERIC_DATE.search(text)
     if not match:
         return text
     candidates = _get_candidates(match)
-    if date_order and len(match[1]) < 4:
-        if date_order not in candidates:
-            raise ValueError(f"is not a date in {date_order} order")
-        candidates = {date_order: candidates[date_order]}
+    if candidates and len(match[1]) < 4:
+        if not date_orders:
+            raise ValueError("is in a column that mixes day-first and month-first dates")
+        candidates = {order: value for order, value in candidates.items() if order in date_orders}
+        if not candidates:
+            raise ValueError(f"is not a date in {' or '.join(date_orders)} order")
     values = sorted({value.isoformat() for value in candidates.values()})
     if not values:
         raise ValueError(_INVALID_DATE)
@@ -112,10 +119,25 @@ def _get_candidates(match: re.Match[str]) -> dict[DateOrder, date]:
     return candidates
 
 
-def _infer_date_order(texts: Iterable[str]) -> DateOrder | None:
-    """Return the only order in which all numeric dates are valid, ignoring those that start with a year."""
+def _infer_date_orders(texts: Iterable[str]) -> set[DateOrder]:
+    """Return the orders in which all numeric dates are valid, ignoring those that start with a year."""
     date_orders = set(DateOrder)
     for match in filter(None, map(_NUMERIC_DATE.search, texts)):
         if len(match[1]) < 4 and (candidates := _get_candidates(match)):
             date_orders &= candidates.keys()
-    return date_orders.pop() if len(date_orders) == 1 else None
+    return date_orders
+
+
+def _find_swapped_values(context: ColumnContext) -> set[str]:
+    """Return the dates that a spreadsheet in another locale may have misread.
+
+    It converts 01/02/2024 with day and month swapped, and leaves 25/02/2024 as text.
+    """
+    matches = list(filter(None, map(_NUMERIC_DATE.match, context.typed_values)))
+    if (
+        not matches
+        or any(int(match[4]) > 12 for match in matches)
+        or _infer_date_orders(context.texts) == set(DateOrder)
+    ):
+        return set()
+    return {match.string for match in matches if match[3] != match[4]}

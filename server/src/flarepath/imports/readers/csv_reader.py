@@ -27,7 +27,8 @@ def read_csv(path: Path, *, encoding: str | None, matcher: HeaderMatcher) -> Tab
     with open_text(path, encoding=encoding) as file:
         first_lines = file.readlines(SAMPLE_LENGTH)
         delimiter = _select_delimiter("".join(first_lines)[:SAMPLE_LENGTH], matcher)
-        rows = collect_rows(track_progress(_read_cells(chain(first_lines, file), delimiter), "Reading"))
+        cell_rows = track_progress(_read_cells(chain(first_lines, file), delimiter), "Reading")
+        rows = collect_rows(enumerate(cell_rows, start=1))
     table = create_table(rows, matcher)
     _check_cell_counts(table)
     return table
@@ -44,21 +45,24 @@ def _select_delimiter(sample: str, matcher: HeaderMatcher) -> str:
 
 
 def _read_cells(lines: Iterable[str], delimiter: str) -> Iterator[list[str]]:
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     row_number = 1
     try:
-        for cells in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True):
+        for cells in reader:
+            if reader.line_num > row_number and _has_embedded_row(cells, delimiter):
+                raise csv.Error("a quoted cell runs into the next row")
             yield [unescape_formula(cell) if "'" in cell else cell for cell in cells]
             row_number += 1
     except csv.Error as error:
         raise CommandError(f"row {row_number} has an unbalanced quotation mark: {error}") from error
 
 
+def _has_embedded_row(cells: list[str], delimiter: str) -> bool:
+    return any("\n" in cell and cell.count(delimiter) >= max(len(cells) - 1, 2) for cell in cells)
+
+
 def _check_cell_counts(table: Table) -> None:
-    """Refuse rows whose cells are shifted. A trailing separator is accepted if every row has one."""
+    """Refuse rows whose cells may be shifted, even if the extra cells are empty."""
     header_count = len(table.headers)
-    min_cell_count = min((len(row.cells) for row in table.rows), default=0)
-    shifted_rows = [
-        row for row in table.rows if len(row.cells) > min_cell_count or any(row.cells[header_count:])
-    ]
-    cause = f"has more cells than the header's {header_count}: quote values that contain the separator"
-    raise_on_problems([Problem(row.number, cause) for row in shifted_rows])
+    cause = f"has more cells than the header's {header_count}: remove or quote the extra separator"
+    raise_on_problems([Problem(row.number, cause) for row in table.rows if len(row.cells) > header_count])

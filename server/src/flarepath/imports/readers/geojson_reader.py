@@ -13,7 +13,8 @@ from flarepath.imports.crs import create_wgs84_transformer
 from flarepath.imports.errors import Problem, raise_on_problems
 from flarepath.imports.limits import check_table_size
 from flarepath.imports.progress import track_progress
-from flarepath.imports.readers.table import Cell, Row, Table
+from flarepath.imports.readers.cells import Cell, create_number_cell
+from flarepath.imports.readers.table import Row, Table
 from flarepath.imports.readers.text import open_text
 
 FEATURE_ID_HEADER = "feature id"
@@ -77,7 +78,7 @@ def read_point_table(path: Path, *, encoding: str | None, crs: str | None) -> Ta
     rows = [
         Row(
             features[index].number,
-            [*position, *map(_convert_to_cell, map(features[index].properties.get, keys))],
+            list(map(_convert_to_cell, [*position, *map(features[index].properties.get, keys)])),
         )
         for position, index in zip(track_progress(positions.tolist(), "Reading"), indices, strict=True)
     ]
@@ -104,6 +105,8 @@ def _load_document(path: Path, encoding: str | None) -> dict[str, Any]:
         raise CommandError(f"{path.name} is not valid JSON: {error}") from error
     if not isinstance(document, dict) or not isinstance(document.get("features"), list):
         raise CommandError(f"{path.name} is not a GeoJSON FeatureCollection: it has no 'features' array")
+    if "geometryType" in document or "spatialReference" in document:
+        raise CommandError(f"{path.name} is Esri JSON: export the layer as GeoJSON")
     return document
 
 
@@ -148,5 +151,5 @@ def _get_legacy_crs(document: dict[str, Any]) -> str | None:
 
 def _convert_to_cell(value: object) -> Cell:
     if isinstance(value, float) and math.isfinite(value):
-        return str(int(value)) if value.is_integer() else value
+        return create_number_cell(value)
     return "" if value is None else sys.intern(str(value).strip())

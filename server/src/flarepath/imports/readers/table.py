@@ -12,13 +12,11 @@ from flarepath.errors import CommandError
 from flarepath.imports.columns import HeaderMatcher
 from flarepath.imports.limits import check_table_size
 from flarepath.imports.parsers.units import is_unit
+from flarepath.imports.readers.cells import Cell
 
 HEADER_SEARCH_ROW_COUNT = 50
 
-# A float is a number that the file stores as one, so its notation is not ambiguous.
-Cell = str | float
-
-_TOTAL_LABEL = re.compile(r"(grand |sub-?)?totals?( lights)?(:.*)?", re.IGNORECASE)
+_TOTAL_LABEL = re.compile(r"sub-?total.*|(.* )?totals?( lights)?(:.*)?", re.IGNORECASE)
 
 
 class Row(NamedTuple):
@@ -52,10 +50,10 @@ def get_header_score(cells: Sequence[Cell], matcher: HeaderMatcher) -> tuple[boo
     return matcher.has_required_fields(headers), matcher.count_fields(headers), word_count
 
 
-def collect_rows(cell_rows: Iterable[Iterable[Cell]]) -> list[Row]:
-    """Number the rows, trim their cells and drop the empty ones. Equal texts share memory."""
+def collect_rows(numbered_rows: Iterable[tuple[int, Iterable[Cell]]]) -> list[Row]:
+    """Trim the cells and drop the empty rows. Equal texts share memory."""
     rows, cell_count = [], 0
-    for number, raw_cells in enumerate(cell_rows, start=1):
+    for number, raw_cells in numbered_rows:
         cells = [sys.intern(cell.strip()) if isinstance(cell, str) else cell for cell in raw_cells]
         if cells.count("") < len(cells):
             rows.append(Row(number, cells))
@@ -104,7 +102,11 @@ def _combine_headers(upper_row: list[str], lower_row: list[str], matcher: Header
     headers, group = [], ""
     for upper, lower in zip_longest(upper_row, lower_row, fillvalue=""):
         group = upper or group
-        candidates = [f"{group} {lower}", f"{lower} {group}", lower] if lower else []
+        candidates = (
+            [f"{group} {lower}", f"{lower} {group}", f"{group.partition('(')[0]} {lower}", lower]
+            if lower
+            else []
+        )
         matches = (candidate for candidate in candidates if matcher.count_fields([candidate]))
         headers.append(next(matches, f"{upper} {lower}").strip())
     return headers

@@ -1,58 +1,35 @@
-import re
 import warnings
 import zlib
-from collections.abc import Iterator
-from contextlib import closing
 from dataclasses import replace
 from itertools import islice
 from pathlib import Path
-from typing import Any, NamedTuple
 from zipfile import BadZipFile
 
-from openpyxl.reader.excel import ExcelReader
 from openpyxl.utils import range_boundaries
-from openpyxl.utils.escape import unescape
 
 from flarepath.errors import CommandError
 from flarepath.imports.columns import HeaderMatcher
-from flarepath.imports.limits import check_expanded_size, check_file_size, check_table_size
+from flarepath.imports.limits import check_file_size
 from flarepath.imports.progress import track_progress
 from flarepath.imports.readers.table import (
     HEADER_SEARCH_ROW_COUNT,
-    Cell,
     Row,
     Table,
     collect_rows,
     create_table,
     get_header_score,
 )
-
-MAX_SHEET_ROW_COUNT = 1_048_576
-# Has the form of a spreadsheet's error values, so that a mapped column refuses it.
-UNCALCULATED_FORMULA = "#UNCALCULATED!"
+from flarepath.imports.readers.xlsx_workbook import Workbook, Worksheet
 
 # openpyxl has no exception type for a damaged workbook.
 _DAMAGED_WORKBOOK_ERRORS = (BadZipFile, zlib.error, OSError, SyntaxError, LookupError, TypeError, ValueError)
-
-# In read-only mode, which large sheets need, openpyxl reports none of these three.
-_NON_EMPTY_ROW_END = re.compile(rb"</c>(?:<c [^<>]*/>)*</row>")
-_MERGED_RANGE = re.compile(rb'mergeCell ref="([A-Z]+\d+:[A-Z]+\d+)"')
-_FORMULA_WITHOUT_RESULT = re.compile(
-    rb'<c r="(\w+)"(?![^<>]*t="str")[^<>]*><f(?:[^<>]*/>|[^<]*</f>)(?:<v ?/>|<v></v>)?</c>'
-)
-
-
-class _SheetScan(NamedTuple):
-    row_count: int
-    merged_ranges: list[str]
-    uncalculated_coordinates: set[str]
 
 
 def read_xlsx(path: Path, *, sheet_title: str | None, matcher: HeaderMatcher) -> Table:
     """Read the sheet `sheet_title`, or else the only visible one that has the required columns."""
     check_file_size(path)
     try:
-        # openpyxl warns of the features that it does not load, such as conditional formatting.
+        # openpyxl warns of the features that it does not load, such as some defined names.
         with warnings.catch_warnings(action="ignore"):
             title, rows = _read_workbook(path, sheet_title, matcher)
     except _DAMAGED_WORKBOOK_ERRORS as error:
@@ -63,84 +40,38 @@ def read_xlsx(path: Path, *, sheet_title: str | None, matcher: HeaderMatcher) ->
 
 
 def _read_workbook(path: Path, sheet_title: str | None, matcher: HeaderMatcher) -> tuple[str, list[Row]]:
-    reader = ExcelReader(path, read_only=True, data_only=True, keep_links=False)
-    with closing(reader.archive) as archive:
-        check_expanded_size(path, sum(member.file_size for member in archive.infolist()))
-        scans = {name: _scan_sheet(archive.read(name)) for name in archive.namelist()}
-        reader.read()
-        worksheet = _select_sheet(reader.wb.worksheets, sheet_title, matcher)
-        scan = next(
-            scans[link.target] for sheet, link in reader.parser.find_sheets() if sheet.name == worksheet.title
-        )
-        cell_rows = _read_cells(worksheet, scan.uncalculated_coordinates)
-        rows = collect_rows(track_progress(cell_rows, "Reading", total=scan.row_count))
-    return worksheet.title, _apply_merged_ranges(rows, scan.merged_ranges)
+    merged_ranges: list[str] = []
+    with path.open("rb") as file:
+        workbook = Workbook(file)
+        worksheet = _get_sheet(workbook, sheet_title) if sheet_title else _select_sheet(workbook, matcher)
+        numbered_rows = workbook.read_rows(worksheet, merged_ranges)
+        rows = collect_rows(track_progress(numbered_rows, "Reading", total=worksheet.estimated_row_count))
+    return worksheet.title, _apply_merged_ranges(rows, merged_ranges)
 
 
-def _scan_sheet(xml: bytes) -> _SheetScan:
-    row_count = sum(1 for _ in _NON_EMPTY_ROW_END.finditer(xml))
-    check_table_size(row_count - 1)
-    coordinates = _FORMULA_WITHOUT_RESULT.findall(xml) if b"</f>" in xml else []
-    return _SheetScan(
-        row_count, list(map(bytes.decode, _MERGED_RANGE.findall(xml))), set(map(bytes.decode, coordinates))
-    )
+def _get_sheet(workbook: Workbook, title: str) -> Worksheet:
+    for worksheet in workbook.worksheets:
+        if worksheet.title.strip().casefold() == title.strip().casefold():
+            return worksheet
+    raise CommandError(f"--sheet {title!r} is not one of {_list_titles(workbook.worksheets)}")
 
 
-def _select_sheet(worksheets: list[Any], title: str | None, matcher: HeaderMatcher) -> Any:
-    if title is not None:
-        for worksheet in worksheets:
-            if worksheet.title.strip().casefold() == title.strip().casefold():
-                return worksheet
-        raise CommandError(f"--sheet {title!r} is not one of {_list_titles(worksheets)}")
+def _select_sheet(workbook: Workbook, matcher: HeaderMatcher) -> Worksheet:
+    def get_score(worksheet: Worksheet) -> tuple[bool, int, int]:
+        first_rows = islice(workbook.read_rows(worksheet, []), HEADER_SEARCH_ROW_COUNT)
+        return max((get_header_score(cells, matcher) for _, cells in first_rows), default=(False, 0, 0))
 
-    scores = {sheet: _score_sheet(sheet, matcher) for sheet in worksheets if sheet.sheet_state == "visible"}
-    importable_sheets = [
-        sheet for sheet, (has_required_fields, _, _) in scores.items() if has_required_fields
+    scores = {worksheet: get_score(worksheet) for worksheet in workbook.worksheets if worksheet.is_visible}
+    candidates = [
+        worksheet for worksheet, (has_required_fields, _, _) in scores.items() if has_required_fields
     ]
-    if len(importable_sheets) > 1:
-        raise CommandError(
-            f"several sheets have data: pass --sheet with one of {_list_titles(importable_sheets)}"
-        )
-    return max(scores, key=lambda sheet: scores[sheet])
+    if len(candidates) > 1:
+        raise CommandError(f"several sheets have data: pass --sheet with one of {_list_titles(candidates)}")
+    return max(scores, key=lambda worksheet: scores[worksheet])
 
 
-def _score_sheet(worksheet: Any, matcher: HeaderMatcher) -> tuple[bool, int, int]:
-    first_rows = islice(_read_cells(worksheet, set()), HEADER_SEARCH_ROW_COUNT)
-    return max((get_header_score(cells, matcher) for cells in first_rows), default=(False, 0, 0))
-
-
-def _list_titles(worksheets: list[Any]) -> str:
+def _list_titles(worksheets: list[Worksheet]) -> str:
     return ", ".join(repr(worksheet.title) for worksheet in worksheets)
-
-
-def _read_cells(worksheet: Any, uncalculated_coordinates: set[str]) -> Iterator[list[Cell]]:
-    # Some programs declare a wrong extent, at which openpyxl would stop.
-    worksheet.reset_dimensions()
-    for cells in islice(worksheet.iter_rows(), MAX_SHEET_ROW_COUNT):
-        values = [_convert_cell(cell, uncalculated_coordinates) for cell in cells]
-        while values and values[-1] == "":
-            values.pop()
-        yield values
-
-
-def _convert_cell(cell: Any, uncalculated_coordinates: set[str]) -> Cell:
-    value = cell.value
-    if isinstance(value, str):
-        return str(unescape(value))
-    if value is None:
-        is_uncalculated = (
-            uncalculated_coordinates and getattr(cell, "coordinate", "") in uncalculated_coordinates
-        )
-        return UNCALCULATED_FORMULA if is_uncalculated else ""
-    if cell.data_type != "n":
-        return str(value)
-    number_format = cell.number_format
-    if number_format.endswith("%"):
-        return f"{value:%}"
-    if value % 1:
-        return float(value)
-    # A format such as 00000 shows leading zeros, which are part of a code or serial.
-    return str(int(value)).zfill(0 if number_format.strip("0") else len(number_format))
 
 
 def _apply_merged_ranges(rows: list[Row], merged_ranges: list[str]) -> list[Row]:

@@ -36,7 +36,7 @@ DEGREE_FIELDS = (
         "lat",
         "lat",
         LATITUDE.create_degree_parser,
-        "Latitude, GPS lat, GPS latitude, WGS84 lat",
+        "Latitude, GPS lat, GPS latitude, WGS84 lat, Latitude N, Latitude S",
         f"Y, Point Y, Y coord, Y coordinate, {_POSITION_HEADERS}, Northing, Northings",
         is_required=True,
     ),
@@ -44,7 +44,7 @@ DEGREE_FIELDS = (
         "lon",
         "lon",
         LONGITUDE.create_degree_parser,
-        "Longitude, Long, Lng, GPS lon, GPS long, GPS longitude, WGS84 lon",
+        "Longitude, Long, Lng, GPS lon, GPS long, GPS longitude, WGS84 lon, Longitude E, Longitude W",
         f"X, Point X, X coord, X coordinate, {_POSITION_HEADERS}, Easting, Eastings",
         is_required=True,
     ),
@@ -69,14 +69,14 @@ GRID_FIELDS = (
 )
 ATTRIBUTE_FIELDS = (
     Field("type", "type", aliases="Light type, Fitting type, Fixture type", fallbacks="Type, Asset type"),
-    Field("manufacturer", "manufacturer", aliases="Make, Maker, Mfr, Mfg, Brand"),
+    Field("manufacturer", "manufacturer", aliases="Make, Maker, Mfr, Mfg, Brand, MANUFACTUR"),
     Field("model", "model", aliases="Model No, Model name", fallbacks="Part No"),
     Field("serial", "register_serial", aliases="Serial No, S/N"),
     Field(
         "installDate",
         "install_date",
         create_date_parser,
-        "Installation date, Date installed, Installed, Installed on",
+        "Installation date, Date installed, Installed, Installed on, INSTALL_DA",
     ),
     Field(
         "circuitId",
@@ -143,7 +143,12 @@ ATTRIBUTE_FIELDS = (
         aliases="Light system, Light kind",
         fallbacks="navigationaid, Kind, System, Function, Service, light:aviation",
     ),
-    Field("surfaceDesignator", "surface_designator", aliases="Runway/Taxiway, RWY/TWY"),
+    Field(
+        "surfaceDesignator",
+        "surface_designator",
+        aliases="Runway/Taxiway, RWY/TWY",
+        fallbacks="Runway, Taxiway",
+    ),
     Field("lightRowId", "light_row_id", aliases="Light row"),
     Field("lightRowIndex", "light_row_index", _INDEX.create_parser),
     Field("barretteId", "barrette_id", aliases="Barrette"),

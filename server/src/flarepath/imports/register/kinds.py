@@ -42,11 +42,14 @@ _WORD_REPLACEMENTS = {
     **dict.fromkeys(("light", "lights", "lighting", "fitting", "unit", "inset", "elevated", "led"), ""),
 }
 _NON_LIGHT_NAME = re.compile(
-    r"(?:.*[\s_-])?(?:sign|wind ?sock|wind ?cone|manhole|handhole|pit|duct|cable|transformer|regulator|ccr"
+    r"(?!.*\blights?\b)(?:.*[\s_-])?"
+    r"(?:sign|wind ?sock|wind ?cone|manhole|handhole|pit|duct|cable|transformer|regulator|ccr"
     r"|ils|vor|dme|ndb|tacan|locali[sz]er|glide ?slope|glide ?path)s?",
     re.IGNORECASE,
 )
+_HEADING = re.compile(r"[^\W\d]{3}:? \w")
 _LIGHT_AEROWAY = re.compile(r"navigationaid|papi|vasi|.*light.*", re.IGNORECASE)
+_REMOVED_STATUSES = ("removed", "decommissioned", "retired", "disposed", "abandoned", "deleted")
 _LAYER_HEADERS = ("layer", "category", "class", "assettype", "assetclass", "featuretype")
 
 
@@ -64,15 +67,28 @@ def select_light_rows(table: Table, mapping: ColumnMapping) -> tuple[list[Row], 
     kind_indices = [column.index for column in kind_columns]
     kind_indices += [index for index, key in enumerate(keys) if key in _LAYER_HEADERS]
     aeroway_index = keys.index("aeroway") if "aeroway" in keys else None
+    status_index = keys.index("status") if "status" in keys else None
 
     light_rows, skipped_counts = [], Counter[str]()
     for row in table.rows:
         aeroway = None if aeroway_index is None else str(row.cells[aeroway_index])
-        if name := _find_non_light_name(aeroway, *(str(row.cells[index]) for index in kind_indices)):
+        kinds = (str(row.cells[index]) for index in kind_indices)
+        if name := _describe_non_asset(row, status_index) or _find_non_light_name(aeroway, *kinds):
             skipped_counts[name] += 1
         else:
             light_rows.append(row)
     return light_rows, skipped_counts
+
+
+def _describe_non_asset(row: Row, status_index: int | None) -> str | None:
+    """Describe a row that is a removed asset, or only a heading or note of several words."""
+    if status_index is not None and str(row.cells[status_index]).casefold() in _REMOVED_STATUSES:
+        return f"status {row.cells[status_index]!r}"
+    if row.cells.count("") == len(row.cells) - 1:
+        text = "".join(map(str, row.cells))
+        if _HEADING.search(text):
+            return f"text {text[:60]!r}"
+    return None
 
 
 @cache

@@ -6,7 +6,7 @@ from importlib.resources import files
 from zoneinfo import ZoneInfo
 
 from flarepath.errors import CommandError
-from flarepath.imports.crs import create_wgs84_transformer, is_grid_crs
+from flarepath.imports.crs import create_wgs84_transformer, is_grid_crs, parse_crs
 from flarepath.imports.errors import Problem, raise_on_problems
 from flarepath.imports.register.positions import Position, get_distance_km, get_median_position
 from flarepath.imports.rows import ParsedRow
@@ -15,9 +15,11 @@ from flarepath.imports.rows import ParsedRow
 COORDINATE_DECIMALS = 8
 SUSPICIOUS_ZONE_DISTANCE_KM = 1500
 MAX_ZONE_DISTANCE_KM = 5000
+# Countries use one zone of a grid well beyond its nominal longitudes.
+CRS_MARGIN_DEGREES = 10
 
 
-def convert_positions(rows: list[ParsedRow], *, crs: str | None) -> None:
+def convert_positions(rows: list[ParsedRow], *, crs: str | None, item_name: str) -> None:
     """Replace each row's `lon` and `lat`, which are in `crs`, with rounded WGS 84 degrees."""
     lons, lats = [row.values["lon"] for row in rows], [row.values["lat"] for row in rows]
     if is_grid_crs(crs) and max(map(abs, lons + lats)) <= 180:
@@ -26,16 +28,34 @@ def convert_positions(rows: list[ParsedRow], *, crs: str | None) -> None:
         lons, lats = create_wgs84_transformer(crs).transform(lons, lats)
     problems = []
     for row, lon, lat in zip(rows, lons, lats, strict=True):
+        if row.values["lon"] == row.values["lat"] == 0:
+            problems.append(Problem(row.number, "0, 0 is not a position: enter one, or remove the light"))
         row.values.update(lon=round(lon, COORDINATE_DECIMALS), lat=round(lat, COORDINATE_DECIMALS))
         if not math.isfinite(lon + lat):
             problems.append(Problem(row.number, f"the position is outside --crs {crs}"))
-    raise_on_problems(problems)
+    raise_on_problems(problems, item_name=item_name)
+
+
+def _check_crs_area(center: Position, crs: str) -> None:
+    area = parse_crs(crs).area_of_use
+    if area is None:
+        return
+    # An area that crosses the antimeridian has west > east.
+    width = (area.east - area.west) % 360 or 360
+    is_lon_inside = (center.lon - area.west + CRS_MARGIN_DEGREES) % 360 <= width + 2 * CRS_MARGIN_DEGREES
+    if not (is_lon_inside and area.south - 1 <= center.lat <= area.north + 1):
+        raise CommandError(
+            f"the lights are at {center}, outside the area of --crs {crs}. "
+            "If X is the northing, pass --column lat=X --column lon=Y"
+        )
 
 
 def check_location(rows: list[ParsedRow], *, time_zone: ZoneInfo, crs: str | None) -> None:
     """Detect swapped axes, a missing sign or a wrong `crs` by the distance from the time zone's city."""
     city = _find_zone_city(time_zone)
     center = get_median_position([row.values for row in rows])
+    if crs:
+        _check_crs_area(center, crs)
     if city is None or (distance_km := get_distance_km(center, city)) < SUSPICIOUS_ZONE_DISTANCE_KM:
         return
     lat, lon = center

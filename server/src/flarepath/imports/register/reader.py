@@ -11,10 +11,13 @@ from flarepath.imports.crs import is_grid_crs
 from flarepath.imports.errors import format_counts, format_list
 from flarepath.imports.options import ImportOptions
 from flarepath.imports.readers.formats import read_table
+from flarepath.imports.readers.table import Table
+from flarepath.imports.register.coordinate_columns import join_coordinate_columns
 from flarepath.imports.register.fields import list_register_fields
 from flarepath.imports.register.kinds import select_light_rows
 from flarepath.imports.register.lighting_systems import resolve_lighting_systems
 from flarepath.imports.register.location import check_location, convert_positions
+from flarepath.imports.register.vague_columns import check_torque_column, find_name_header
 from flarepath.imports.rows import ParsedRow, parse_rows
 
 
@@ -29,23 +32,30 @@ class Register:
 
 
 def read_register(path: Path, *, options: ImportOptions, time_zone: ZoneInfo) -> Register:
-    crs = options.crs
-    matcher = HeaderMatcher(list_register_fields(is_grid=is_grid_crs(crs)), options.column_overrides)
-    table = read_table(path, options=options, matcher=matcher)
+    table, mapping = _read_light_table(path, options)
+    mapping = join_coordinate_columns(table, mapping)
+    rows = parse_rows(table, mapping.columns, options=options, time_zone=time_zone)
+    check_torque_column(rows, mapping)
+    convert_positions(rows, crs=None if table.has_geometry else options.crs, item_name=table.item_name)
+    check_location(rows, time_zone=time_zone, crs=options.crs)
+    kind_counts = resolve_lighting_systems(rows)
+    return Register(rows, mapping, table.item_name, table.sheet_title, table.skipped_counts, kind_counts)
+
+
+def _read_light_table(path: Path, options: ImportOptions) -> tuple[Table, ColumnMapping]:
+    fields, overrides = list_register_fields(is_grid=is_grid_crs(options.crs)), options.column_overrides
+    table = read_table(path, options=options, matcher=HeaderMatcher(fields, overrides))
     if table.has_geometry:
         # The reader has converted the geometry, which takes precedence over coordinates in properties.
-        crs = None
-        geometry_columns = {"lon": table.headers[0], "lat": table.headers[1]}
-        matcher = HeaderMatcher(list_register_fields(), {**geometry_columns, **options.column_overrides})
-    mapping = matcher.map_columns(table.headers)
+        fields = list_register_fields()
+        overrides = {"lon": table.headers[0], "lat": table.headers[1], **overrides}
+    mapping = HeaderMatcher(fields, overrides).map_columns(table.headers)
 
-    light_rows, non_light_counts = select_light_rows(table, mapping)
-    skipped_counts = table.skipped_counts + non_light_counts
-    if not light_rows and (skipped_counts or table.has_geometry):
-        heading = f"{path.name} has no lights. Skipped: {skipped_counts.total():,}"
-        raise CommandError(format_list(heading, format_counts(skipped_counts)))
-    rows = parse_rows(replace(table, rows=light_rows), mapping.columns, options=options, time_zone=time_zone)
-    convert_positions(rows, crs=crs)
-    check_location(rows, time_zone=time_zone, crs=options.crs)
-    unresolved_kind_counts = resolve_lighting_systems(rows)
-    return Register(rows, mapping, table.item_name, table.sheet_title, skipped_counts, unresolved_kind_counts)
+    light_rows, skipped_counts = select_light_rows(table, mapping)
+    table = replace(table, rows=light_rows, skipped_counts=table.skipped_counts + skipped_counts)
+    if not light_rows and (table.skipped_counts or table.has_geometry):
+        heading = f"{path.name} has no lights. Skipped: {table.skipped_counts.total():,}"
+        raise CommandError(format_list(heading, format_counts(table.skipped_counts)))
+    if name_header := find_name_header(table, mapping):
+        mapping = HeaderMatcher(fields, {"code": name_header, **overrides}).map_columns(table.headers)
+    return table, mapping

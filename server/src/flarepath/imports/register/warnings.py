@@ -20,7 +20,11 @@ def list_warnings(register: Register, changes: RegisterChanges, center: Position
         "these lights move, so check that their codes are right:": list(_describe_moves(changes)),
         "these lights stay decommissioned (see `lights recommission`):": changes.decommissioned_codes,
     }
-    return [format_list(heading, items) for heading, items in items_by_heading.items() if items]
+    warnings = [format_list(heading, items) for heading, items in items_by_heading.items() if items]
+    position_count = len({get_position(row.values) for row in register.rows})
+    if 2 * position_count < len(register.rows):
+        warnings.append("most lights share their position with others, so the coordinates may be rounded")
+    return warnings
 
 
 def _describe_outliers(register: Register, center: Position) -> Iterator[str]:

@@ -1,0 +1,141 @@
+"""Streams the cells of a workbook.
+
+openpyxl reads the workbook's structure, strings and styles. Its own cell reader is not used: it is several
+times slower, and in streaming mode reports neither merged cells nor formulas without a saved result.
+"""
+
+import re
+from collections.abc import Iterator
+from functools import cached_property
+from typing import BinaryIO, NamedTuple
+from xml.etree.ElementTree import Element, TreeBuilder, XMLParser, fromstring
+
+from openpyxl.reader.excel import ExcelReader
+from openpyxl.styles.numbers import BUILTIN_FORMATS, is_date_format
+from openpyxl.utils import column_index_from_string
+from openpyxl.utils.datetime import from_excel
+from openpyxl.utils.escape import unescape
+from openpyxl.xml.constants import ARC_STYLE, SHEET_MAIN_NS
+
+from flarepath.imports.limits import check_expanded_size, check_table_size
+from flarepath.imports.readers.cells import Cell, TypedCell, create_number_cell
+
+CHUNK_BYTES = 65_536
+# Has the form of a spreadsheet's error values, so that a mapped column refuses it.
+UNCALCULATED_FORMULA = "#UNCALCULATED!"
+
+_VALUE, _FORMULA, _TEXT = (f"{{{SHEET_MAIN_NS}}}{name}" for name in "vft")
+_NON_EMPTY_ROW = re.compile(rb"<row[^<>]*>(?:<c [^<>]*/>)*<c[^<>/]*><(?:v|is)>")
+
+
+class Worksheet(NamedTuple):
+    title: str
+    is_visible: bool
+    member_name: str
+    estimated_row_count: int
+
+
+class Workbook:
+    def __init__(self, file: BinaryIO) -> None:
+        reader = ExcelReader(file, keep_links=False)
+        self._archive = reader.archive
+        check_expanded_size(sum(member.file_size for member in self._archive.infolist()))
+        reader.read_manifest()
+        reader.read_workbook()
+        self._reader = reader
+        self._number_formats = self._read_number_formats()
+        self._date_formats = set(filter(is_date_format, self._number_formats.values()))
+        self.worksheets = [
+            Worksheet(
+                sheet.name, sheet.state == "visible", link.target, self._estimate_row_count(link.target)
+            )
+            for sheet, link in reader.parser.find_sheets()
+        ]
+        for worksheet in self.worksheets:
+            check_table_size(worksheet.estimated_row_count - 1)
+
+    def _estimate_row_count(self, member_name: str) -> int:
+        """Count the rows that have a value, without parsing. The result may be too low."""
+        with self._archive.open(member_name) as file:
+            chunks = iter(lambda: file.read(100 * CHUNK_BYTES), b"")
+            return sum(len(_NON_EMPTY_ROW.findall(chunk)) for chunk in chunks)
+
+    def read_rows(self, worksheet: Worksheet, merged_ranges: list[str]) -> Iterator[tuple[int, list[Cell]]]:
+        """Yield each row's number and cells, and then append the sheet's merged ranges to `merged_ranges`."""
+        builder = TreeBuilder()
+        document = builder.start("document", {})
+        parser = XMLParser(target=builder)
+        number = 0
+        with self._archive.open(worksheet.member_name) as file:
+            while chunk := file.read(CHUNK_BYTES):
+                parser.feed(chunk)
+                for row in _detach_rows(document, is_complete=not file.peek()):
+                    number = int(row.get("r", number + 1))
+                    yield number, self._convert_row(row)
+        parser.close()
+        merged_ranges += (merge.attrib["ref"] for merge in document.iterfind("*/{*}mergeCells/*"))
+
+    @cached_property
+    def _shared_strings(self) -> list[str]:
+        self._reader.read_strings()
+        return list(self._reader.shared_strings)
+
+    def _read_number_formats(self) -> dict[str | None, str]:
+        """Return the number format of each style index."""
+        if ARC_STYLE not in self._archive.namelist():
+            return {}
+        styles = fromstring(self._archive.read(ARC_STYLE))
+        custom_formats = {
+            int(item.attrib["numFmtId"]): item.attrib["formatCode"]
+            for item in styles.iterfind("{*}numFmts/*")
+        }
+        formats = BUILTIN_FORMATS | custom_formats
+        return {
+            str(index): formats.get(int(style.get("numFmtId", 0)), "")
+            for index, style in enumerate(styles.iterfind("{*}cellXfs/*"))
+        }
+
+    def _convert_row(self, row: Element) -> list[Cell]:
+        cells: list[Cell] = []
+        column = 0
+        for element in row:
+            coordinate = element.get("r")
+            column = column_index_from_string(coordinate.rstrip("0123456789")) if coordinate else column + 1
+            if len(element) and (cell := self._convert_cell(element)) != "":
+                if column - 1 > len(cells):
+                    cells += [""] * (column - 1 - len(cells))
+                cells.append(cell)
+        return cells
+
+    def _convert_cell(self, element: Element) -> Cell:
+        cell_type, text = element.get("t", "n"), element.findtext(_VALUE)
+        if cell_type == "inlineStr":
+            text = "".join([part.text or "" for part in element.iter(_TEXT)])
+        elif not text:
+            return UNCALCULATED_FORMULA if cell_type != "str" and element.find(_FORMULA) is not None else ""
+        elif cell_type == "d":
+            return TypedCell(text, text=None)
+        elif cell_type == "n":
+            return self._convert_number(text, self._number_formats.get(element.get("s"), ""))
+        elif cell_type == "s":
+            text = self._shared_strings[int(text)]
+        return str(unescape(text)) if "_x" in text else text
+
+    def _convert_number(self, text: str, number_format: str) -> Cell:
+        value = float(text)
+        if number_format in self._date_formats:
+            try:
+                return TypedCell(str(from_excel(value, self._reader.wb.epoch)), text=None)
+            except OverflowError:
+                return "#VALUE!"
+        return create_number_cell(value, number_format)
+
+
+def _detach_rows(document: Element, *, is_complete: bool) -> list[Element]:
+    """Remove and return the rows parsed so far. The last may be unfinished until the sheet `is_complete`."""
+    sheet_data = document.find("*/{*}sheetData")
+    if sheet_data is None:
+        return []
+    rows = sheet_data[:] if is_complete else sheet_data[:-1]
+    del sheet_data[: len(rows)]
+    return rows
