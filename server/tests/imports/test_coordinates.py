@@ -35,6 +35,7 @@ def test_one_column_can_hold_both_coordinates(parse_register, text):
         ("0°29'06\"W", "has the hemisphere W, expected N or S"),
         ("-51.5N", "has both a minus sign and the hemisphere N"),
         ("51 75 00", "exceeds 90 degrees, 60 minutes or 60 seconds"),
+        ("51.5-", "is not a coordinate"),
         ("51.5 28", "is not a coordinate"),
         ("176000", "grid coordinates need --crs"),
     ],

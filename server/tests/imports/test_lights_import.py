@@ -1,3 +1,6 @@
+from flarepath.lights.state import derive_light_states
+from tests.support.records import fetch_light
+
 LIGHT_FIELDS = {
     "code": "RCL-09L-038",
     "lat": 51.4775123,
@@ -167,3 +170,14 @@ def test_new_torque_date_is_not_paired_with_the_old_value(import_lights):
     result = import_lights("code,lat,lon,lastTorqueAt\nA1,51.5,-0.5,2024-06-01\n")
 
     assert "row 2: lastTorqueAt changes, so add a lastTorqueNm column" in result.stderr
+
+
+def test_state_of_a_new_light_equals_its_derived_state(import_lights, get_lights, engineer, session_factory):
+    import_lights(FULL_REGISTER)
+    [light] = get_lights().values()
+    imported_state = fetch_light(engineer, light)
+
+    with session_factory.begin() as session:
+        derive_light_states(session, light_ids=[light.id], changed_at=light.updated_at)
+
+    assert fetch_light(engineer, light) == imported_state

@@ -1,0 +1,7 @@
+import atexit
+import gc
+
+# Loading the libraries and importing a register allocate millions of objects that stay alive. Searching
+# them for cycles, at the default frequency and again at exit, would only delay the command.
+gc.set_threshold(100_000)
+atexit.register(gc.freeze)

@@ -1,4 +1,3 @@
-import gc
 from pathlib import Path
 from typing import TYPE_CHECKING, Annotated
 
@@ -23,9 +22,6 @@ from flarepath.imports.options import ImportOptions, TorqueUnit
 if TYPE_CHECKING:
     from flarepath.imports.register.service import RegisterSummary
 
-# An import allocates millions of objects that stay alive, which frequent collections only traverse.
-GARBAGE_COLLECTION_THRESHOLD = 100_000
-
 
 def import_lights(
     path: Annotated[
@@ -45,7 +41,6 @@ def import_lights(
     tenant_id: TenantIdOption = None,
 ) -> None:
     """Add and update lights from a register. If any row is invalid, nothing changes."""
-    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     # Deferred, so that other commands start without loading the geometry libraries.
     from flarepath.imports.register.service import import_register
 

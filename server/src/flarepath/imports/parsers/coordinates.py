@@ -17,7 +17,7 @@ _LETTER_NOTATION = re.compile(r"(\d+)d ?(\d+)m ?([\d.,]+)s", re.IGNORECASE)
 # The notation of aeronautical publications: 512839.00N, 0002906.00W, and with decimal minutes 5128.650N.
 _COMPACT_SECONDS = re.compile(r"^(\d{2,3})(\d\d)(\d\d(?:[.,]\d+)?)$")
 _COMPACT_MINUTES = re.compile(r"^(\d{2,3})(\d\d(?:[.,]\d+)?)$")
-_SEPARATORS = re.compile(r"""(?:[\s°º˚:'′’"″”]|(?<=\d)-)+""")
+_SEPARATORS = re.compile(r"""(?:[\s°º˚:'′’"″”]|(?<=\d)-(?=\d))+""")
 _COMPONENTS = re.compile(r"([+\-−]?) ?((?:\d{1,3} )?(?:\d\d? )?\d{1,3}(?:[.,]\d+)?)")
 
 

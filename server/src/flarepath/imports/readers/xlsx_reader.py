@@ -22,7 +22,16 @@ from flarepath.imports.readers.table import (
 from flarepath.imports.readers.xlsx_workbook import Workbook, Worksheet
 
 # openpyxl has no exception type for a damaged workbook.
-_DAMAGED_WORKBOOK_ERRORS = (BadZipFile, zlib.error, OSError, SyntaxError, LookupError, TypeError, ValueError)
+_DAMAGED_WORKBOOK_ERRORS = (
+    BadZipFile,
+    zlib.error,
+    OSError,
+    SyntaxError,
+    LookupError,
+    AttributeError,
+    TypeError,
+    ValueError,
+)
 
 
 def read_xlsx(path: Path, *, sheet_title: str | None, matcher: HeaderMatcher) -> Table:

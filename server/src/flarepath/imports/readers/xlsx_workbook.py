@@ -1,6 +1,6 @@
 """Streams the cells of a workbook.
 
-openpyxl reads the workbook's structure, strings and styles. Its own cell reader is not used: it is several
+openpyxl reads the workbook's structure and converts dates. Its own cell reader is not used: it is several
 times slower, and in streaming mode reports neither merged cells nor formulas without a saved result.
 """
 
@@ -8,14 +8,14 @@ import re
 from collections.abc import Iterator
 from functools import cached_property
 from typing import BinaryIO, NamedTuple
-from xml.etree.ElementTree import Element, TreeBuilder, XMLParser, fromstring
+from xml.etree.ElementTree import Element, TreeBuilder, XMLParser, fromstring, iterparse
 
 from openpyxl.reader.excel import ExcelReader
 from openpyxl.styles.numbers import BUILTIN_FORMATS, is_date_format
 from openpyxl.utils import column_index_from_string
 from openpyxl.utils.datetime import from_excel
 from openpyxl.utils.escape import unescape
-from openpyxl.xml.constants import ARC_STYLE, SHEET_MAIN_NS
+from openpyxl.xml.constants import ARC_STYLE, SHARED_STRINGS, SHEET_MAIN_NS
 
 from flarepath.imports.limits import check_expanded_size, check_table_size
 from flarepath.imports.readers.cells import Cell, TypedCell, create_number_cell
@@ -24,7 +24,9 @@ CHUNK_BYTES = 65_536
 # Has the form of a spreadsheet's error values, so that a mapped column refuses it.
 UNCALCULATED_FORMULA = "#UNCALCULATED!"
 
-_VALUE, _FORMULA, _TEXT = (f"{{{SHEET_MAIN_NS}}}{name}" for name in "vft")
+_VALUE, _FORMULA, _TEXT, _RUN, _STRING_ITEM = (
+    f"{{{SHEET_MAIN_NS}}}{name}" for name in ("v", "f", "t", "r", "si")
+)
 _NON_EMPTY_ROW = re.compile(rb"<row[^<>]*>(?:<c [^<>]*/>)*<c[^<>/]*><(?:v|is)>")
 
 
@@ -77,8 +79,13 @@ class Workbook:
 
     @cached_property
     def _shared_strings(self) -> list[str]:
-        self._reader.read_strings()
-        return list(self._reader.shared_strings)
+        strings = []
+        with self._archive.open(self._reader.package.find(SHARED_STRINGS).PartName.lstrip("/")) as file:
+            for _event, element in iterparse(file):
+                if element.tag == _STRING_ITEM:
+                    strings.append(_get_text(element))
+                    element.clear()
+        return strings
 
     def _read_number_formats(self) -> dict[str | None, str]:
         """Return the number format of each style index."""
@@ -110,16 +117,14 @@ class Workbook:
     def _convert_cell(self, element: Element) -> Cell:
         cell_type, text = element.get("t", "n"), element.findtext(_VALUE)
         if cell_type == "inlineStr":
-            text = "".join([part.text or "" for part in element.iter(_TEXT)])
-        elif not text:
+            return _get_text(element[-1])
+        if not text:
             return UNCALCULATED_FORMULA if cell_type != "str" and element.find(_FORMULA) is not None else ""
-        elif cell_type == "d":
-            return TypedCell(text, text=None)
-        elif cell_type == "n":
+        if cell_type == "s":
+            return self._shared_strings[int(text)]
+        if cell_type == "n":
             return self._convert_number(text, self._number_formats.get(element.get("s"), ""))
-        elif cell_type == "s":
-            text = self._shared_strings[int(text)]
-        return str(unescape(text)) if "_x" in text else text
+        return TypedCell(text, text=None) if cell_type == "d" else text
 
     def _convert_number(self, text: str, number_format: str) -> Cell:
         value = float(text)
@@ -129,6 +134,12 @@ class Workbook:
             except OverflowError:
                 return "#VALUE!"
         return create_number_cell(value, number_format)
+
+
+def _get_text(item: Element) -> str:
+    """Return the text of a plain or rich string, without its phonetic runs."""
+    text = item.findtext(_TEXT) or "".join(run.findtext(_TEXT, "") for run in item.findall(_RUN))
+    return str(unescape(text)) if "_x" in text else text
 
 
 def _detach_rows(document: Element, *, is_complete: bool) -> list[Element]:

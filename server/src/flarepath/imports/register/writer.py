@@ -22,7 +22,12 @@ _DEFAULT_VALUES = {field.key: field.default for field in list_register_fields()}
 
 def load_stored_lights(session: Session, *, airport_id: UUID) -> list[LightValues]:
     """Return the register values and their derived counterparts. Equal texts share memory."""
-    keys = [*_DEFAULT_VALUES, *(key for group in DERIVED_KEY_GROUPS for key in group), "decommissioned_at"]
+    keys = [
+        *_DEFAULT_VALUES,
+        *(key for group in DERIVED_KEY_GROUPS for key in group),
+        "decommissioned_at",
+        "id",
+    ]
     statement = select(*(Light.__table__.c[key] for key in keys)).where(Light.airport_id == airport_id)
     return [
         {
@@ -34,14 +39,15 @@ def load_stored_lights(session: Session, *, airport_id: UUID) -> list[LightValue
 
 
 def write_changes(session: Session, *, airport_id: UUID, changes: RegisterChanges) -> None:
-    updates = [(_DEFAULT_VALUES, values) for values in changes.added_lights] + changes.changed_lights
+    updates = changes.changed_lights + [(_DEFAULT_VALUES, values) for values in changes.added_lights]
     upsert = _build_upsert()
     for start in track_progress(range(0, len(updates), ROWS_PER_CHANGE_TIMESTAMP), "Saving"):
         rows = [old | new for old, new in updates[start : start + ROWS_PER_CHANGE_TIMESTAMP]]
         changed_at = allocate_change_timestamp(session, airport_id=airport_id)
         parameters = {"airport": airport_id, "changed_at": changed_at, "rows": orjson.dumps(rows).decode()}
-        light_ids = session.connection().scalars(upsert, parameters).all()
-        derive_light_states(session, light_ids=light_ids, changed_at=changed_at)
+        session.connection().execute(upsert, parameters)
+        if stored_ids := [row["id"] for row in rows if "id" in row]:
+            derive_light_states(session, light_ids=stored_ids, changed_at=changed_at)
 
 
 def _build_upsert() -> Executable:
@@ -50,12 +56,16 @@ def _build_upsert() -> Executable:
     rows = func.json_populate_recordset(
         literal_column("NULL::lights"), cast(bindparam("rows", type_=Text), JSON)
     ).table_valued(*keys)
+    # A new light has no records, so its state is the register's. Deriving it would write the row twice.
+    initial_state = {key: rows.c[f"register_{key}"] for group in DERIVED_KEY_GROUPS for key in group}
+    initial_state["last_torque_attempt_at"] = rows.c.register_last_torque_at
     source = select(
         bindparam("airport", type_=Light.airport_id.type),
         bindparam("changed_at", type_=Light.updated_at.type),
         *rows.c,
+        *(column.label(key) for key, column in initial_state.items()),
     )
-    statement = insert(Light).from_select(["airport_id", "updated_at", *keys], source)
+    statement = insert(Light).from_select(["airport_id", "updated_at", *keys, *initial_state], source)
     return statement.on_conflict_do_update(
         index_elements=[Light.airport_id, Light.code], set_={key: statement.excluded[key] for key in keys}
     ).returning(Light.id)
