@@ -4,8 +4,9 @@ from io import BytesIO
 from zipfile import ZipFile
 
 from openpyxl import Workbook
-from openpyxl.xml.constants import SHEET_MAIN_NS
+from openpyxl.xml.constants import ARC_CONTENT_TYPES, SHARED_STRINGS, SHEET_MAIN_NS
 
+STRINGS_PART = f'<Override PartName="/xl/sharedStrings.xml" ContentType="{SHARED_STRINGS}"/>'.encode()
 STRINGS = "<si><t>lat</t></si><si><t>lon</t></si><si><r><t>Light </t></r><r><t>ID</t></r></si>"
 ROWS = (
     '<row><c t="s"><v>0</v></c><c t="s"><v>1</v></c><c r="D1" t="s"><v>2</v></c></row>'
@@ -23,6 +24,8 @@ def test_shared_strings_rich_text_and_formula_results_are_read(parse_register):
         members["xl/worksheets/sheet1.xml"] = (
             f'<worksheet xmlns="{SHEET_MAIN_NS}"><sheetData>{ROWS}</sheetData></worksheet>'
         )
+        manifest = members[ARC_CONTENT_TYPES]
+        members[ARC_CONTENT_TYPES] = manifest.replace(b"</Types>", STRINGS_PART + b"</Types>")
         for name, content in members.items():
             target.writestr(name, content)
 
