@@ -31,13 +31,13 @@ def test_layout_does_not_change_the_values(parse_register, content):
         ("\n\n", "the file is empty"),
         ("lat,lon\n", "the file has no rows below its header"),
         ("code;north;lon\nA1;51.5;-0.5\n", "no column matches lat.*'code', 'north', 'lon'"),
-        ("lat,Latitude,lon\n1,1,1\n", "the columns 'lat' and 'Latitude' both match lat"),
-        ('lat,lon,type\n1,1,"Inset\n2,2,Elevated\n', "row 2 has an unbalanced quotation mark"),
-        ('lat,lon,type\n1,1,"\n2,2,"\n', "row 2 has an unbalanced quotation mark"),
-        ("lat,lat,lon\n1,1,1\n", "two columns are called 'lat'"),
+        ("lat,Latitude,lon\n51,1,1\n", "the columns 'lat' and 'Latitude' both match lat"),
+        ('lat,lon,type\n51,1,"Inset\n2,2,Elevated\n', "row 2 has an unbalanced quotation mark"),
+        ('lat,lon,type\n51,1,"\n2,2,"\n', "row 2 has an unbalanced quotation mark"),
+        ("lat,lat,lon\n51,1,1\n", "two columns are called 'lat'"),
         ("lat,lon\n51,5,-0,5\n", "row 2: has more cells than the header's 2"),
-        ("lat,lon,requiredTorqueNm,boltCount\n1,1,40,\n2,2,40,5,\n", "row 3: has more cells"),
-        ("lat,lon,type\n1,1,Encastré\n".encode("cp1252"), "is not UTF-8 text.*--encoding"),
+        ("lat,lon,requiredTorqueNm,boltCount\n51,1,40,\n2,2,40,5,\n", "row 3: has more cells"),
+        ("lat,lon,type\n51,1,Encastré\n".encode("cp1252"), "is not UTF-8 text.*--encoding"),
     ],
 )
 def test_unreadable_file_is_refused_with_the_cause(parse_register, content, expected_message):
@@ -46,19 +46,19 @@ def test_unreadable_file_is_refused_with_the_cause(parse_register, content, expe
 
 
 def test_encoding_option_decodes_the_file(parse_register):
-    content = "lat,lon,type\n1,1,Encastré\n".encode("cp1252")
+    content = "lat,lon,type\n51,1,Encastré\n".encode("cp1252")
 
     assert parse_register(content, encoding="cp1252")[0]["type"] == "Encastré"
 
 
 def test_column_override_replaces_the_recognised_header(parse_register):
-    rows = parse_register("code,Tag,lat,lon\n7,A1,1,2\n", column_overrides={"code": "tag"})
+    rows = parse_register("code,Tag,lat,lon\n7,A1,51,2\n", column_overrides={"code": "tag"})
 
-    assert rows == [{"code": "A1", "lat": 1, "lon": 2}]
+    assert rows == [{"code": "A1", "lat": 51, "lon": 2}]
 
 
 def test_empty_column_override_ignores_the_column(parse_register):
-    assert parse_register("code,lat,lon\n7,1,2\n", column_overrides={"code": ""}) == [{"lat": 1, "lon": 2}]
+    assert parse_register("code,lat,lon\n7,51,2\n", column_overrides={"code": ""}) == [{"lat": 51, "lon": 2}]
 
 
 @pytest.mark.parametrize(
@@ -67,7 +67,7 @@ def test_empty_column_override_ignores_the_column(parse_register):
 )
 def test_invalid_column_override_is_refused(parse_register, overrides, expected_message):
     with pytest.raises(CommandError, match=expected_message):
-        parse_register("lat,lon\n1,2\n", column_overrides=overrides)
+        parse_register("lat,lon\n51,2\n", column_overrides=overrides)
 
 
 def test_row_numbers_count_title_and_empty_rows(parse_register):
@@ -89,4 +89,4 @@ def test_file_past_the_size_limit_is_refused(run_command, airport, write_registe
 
 def test_file_past_the_row_limit_is_refused(parse_register):
     with pytest.raises(CommandError, match="exceeds the limit of 250,000 rows"):
-        parse_register("lat,lon\n" + "1,1\n" * 250_001)
+        parse_register("lat,lon\n" + "51,1\n" * 250_001)

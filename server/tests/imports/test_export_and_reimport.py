@@ -137,3 +137,12 @@ def test_unknown_code_decommissions_nothing(run_command, import_lights, get_ligh
 
     assert result.stderr.endswith("these codes are unknown:\n  'A9'\n")
     assert get_lights()["A1"].decommissioned_at is None
+
+
+def test_old_export_does_not_restore_a_lifted_exemption(
+    run_command, export_lights, maintained_light, supervisor
+):
+    path = export_lights(".csv")
+    post_exemption(supervisor, maintained_light, torqueNever=False).raise_for_status()
+
+    assert "0 changed, 1 unchanged" in run_command("lights", "import", path, "--icao", "EGXX").stdout

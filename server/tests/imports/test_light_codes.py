@@ -77,6 +77,6 @@ def test_duplicate_code_is_refused_with_both_rows(import_lights, get_lights):
 
 
 def test_placeholder_position_without_codes_is_refused(import_lights):
-    result = import_lights("lat,lon\n" + "1,1\n" * 21)
+    result = import_lights("lat,lon\n" + "51,1\n" * 21)
 
-    assert "row 22: more than 20 rows without a code are at (1.0, 1.0)" in result.stderr
+    assert "row 22: more than 20 rows without a code are at (51.0, 1.0)" in result.stderr

@@ -122,7 +122,7 @@ def test_distant_light_is_imported_and_reported(import_lights):
 
 
 def test_kinds_become_lighting_systems(import_lights, get_lights):
-    import_lights("code,lat,lon,kind\nA1,1,1,txc\nA2,1,1,Runway Centreline\nA3,1,1,rgl\nA4,1,1,\n")
+    import_lights("code,lat,lon,kind\nA1,51,1,txc\nA2,51,1,Runway Centreline\nA3,51,1,rgl\nA4,51,1,\n")
 
     systems = {code: light.lighting_system for code, light in get_lights().items()}
     assert systems == {"A1": "taxiway_centerline", "A2": "runway_centerline", "A3": "other", "A4": None}
@@ -136,7 +136,7 @@ def test_approach_lights_are_split_450_metres_from_the_runway(import_lights, get
 
 
 def test_unknown_kind_is_reported_and_not_guessed(import_lights, get_lights):
-    result = import_lights("code,lat,lon,kind\nA1,1,1,lantern\n")
+    result = import_lights("code,lat,lon,kind\nA1,51,1,lantern\n")
 
     assert result.stdout.endswith("have no lighting system:\n  'lantern': 1\n")
     assert get_lights()["A1"].lighting_system is None

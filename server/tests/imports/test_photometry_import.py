@@ -68,3 +68,27 @@ def test_dry_run_saves_nothing(import_readings, get_lights):
 def test_invalid_file_stores_no_reading(import_readings, get_lights, content, expected_cause):
     assert expected_cause in import_readings(content).stderr
     assert get_lights()["A1"].last_intensity_cd is None
+
+
+@pytest.mark.parametrize("times", [(" 01:00", " 02:00", " 23:00"), ("", "", "")])
+def test_last_of_a_days_readings_counts_even_if_it_repeats_a_value(import_readings, get_lights, times):
+    import_readings(
+        "code,cd,date\nA1,0,2024-03-25{}\nA1,900,2024-03-25{}\nA1,0,2024-03-25{}\n".format(*times)
+    )
+
+    assert get_lights()["A1"].last_intensity_cd == 0
+
+
+def test_earlier_time_in_a_later_file_does_not_count(import_readings, get_lights):
+    import_readings("code,cd,date\nA1,50,2024-03-25 23:30\n")
+
+    result = import_readings("code,cd,date\nA1,50,2024-03-25 23:30\nA1,900,2024-03-25 01:00\n")
+
+    assert "1 added, 1 already stored" in result.stdout
+    assert get_lights()["A1"].last_intensity_cd == 50
+
+
+def test_reading_is_dated_at_the_airport(import_readings, get_lights):
+    import_readings("code,cd,date\nA1,50,2024-06-01T23:30Z\n")
+
+    assert get_lights()["A1"].photometric_date.isoformat() == "2024-06-02"

@@ -142,3 +142,12 @@ def test_torque_is_converted_from_the_unit_in_the_cell_or_header(parse_column, h
 
 def test_torque_unit_option_applies_only_where_no_unit_is_named(parse_column):
     assert parse_column("Torque", "185", "40 N·m", torque_unit=TorqueUnit.LBF_IN) == [20.902, 40]
+
+
+@pytest.mark.parametrize(
+    ("time", "expected_hour"), [("12:30 AM", 0), ("12:30 PM", 12), ("1:30:00 PM", 13), ("12:30", 12)]
+)
+def test_twelve_hour_clock_is_read(parse_column, time, expected_hour):
+    assert parse_column("lastTorqueAt", f"25/01/2024 {time}") == [
+        datetime(2024, 1, 25, expected_hour, 30, tzinfo=UTC)
+    ]

@@ -1,7 +1,9 @@
 """Imports photometric readings."""
 
 from dataclasses import dataclass, replace
+from datetime import UTC, datetime
 from pathlib import Path
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
@@ -11,7 +13,7 @@ from flarepath.errors import CommandError
 from flarepath.imports.columns import ColumnMapping, Field, HeaderMatcher
 from flarepath.imports.errors import format_list
 from flarepath.imports.options import ImportOptions
-from flarepath.imports.parsers.dates import create_datetime_parser
+from flarepath.imports.parsers.dates import create_datetime_parser, get_local_date, has_time_of_day
 from flarepath.imports.parsers.numbers import create_intensity_parser
 from flarepath.imports.parsers.units import INTENSITY_UNITS
 from flarepath.imports.readers.formats import read_table
@@ -54,14 +56,12 @@ def import_photometry(
     session: Session, *, airport: Airport, paths: list[Path], options: ImportOptions
 ) -> PhotometrySummary:
     """Store the readings of known lights. An invalid file raises CommandError before any is written."""
-    files = [_read_file(path, options, ZoneInfo(airport.time_zone)) for path in paths]
-    # Of a light's readings on one date, the last one stored counts.
-    rows = sorted(
-        (row.values for _, file_rows in files for row in file_rows), key=lambda row: row["measured_at"]
-    )
+    time_zone = ZoneInfo(airport.time_zone)
+    files = [_read_file(path, options, time_zone) for path in paths]
+    rows = [row.values for _, file_rows in files for row in file_rows]
     ids_by_code = load_light_ids(session, airport_id=airport.id)
     readings = [
-        Reading(light_id, row["measured_at"].date(), row["intensity_cd"])
+        _create_reading(light_id, row["measured_at"], row["intensity_cd"], time_zone)
         for row in rows
         if (light_id := ids_by_code.get(row["code"].casefold()))
     ]
@@ -78,6 +78,13 @@ def import_photometry(
         repeated_count=len(readings) - added_count,
         warnings=[warning] if unknown_codes else [],
     )
+
+
+def _create_reading(
+    light_id: UUID, measured_at: datetime, intensity_cd: float, time_zone: ZoneInfo
+) -> Reading:
+    timestamp = measured_at.astimezone(UTC) if has_time_of_day(measured_at) else None
+    return Reading(light_id, get_local_date(measured_at, time_zone), intensity_cd, timestamp)
 
 
 def _read_file(

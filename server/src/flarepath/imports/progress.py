@@ -2,9 +2,6 @@ import sys
 from collections.abc import Iterable
 from typing import TypeVar
 
-from rich.console import Console
-from rich.progress import track
-
 ItemT = TypeVar("ItemT")
 
 
@@ -12,4 +9,8 @@ def track_progress(items: Iterable[ItemT], description: str, *, total: int | Non
     """Show a progress bar while `items` are consumed, if standard error is a terminal."""
     if not sys.stderr.isatty():
         return items
+    # Deferred, because it is slow to load.
+    from rich.console import Console
+    from rich.progress import track
+
     return track(items, description, total=total, console=Console(stderr=True), transient=True)

@@ -21,13 +21,17 @@ class Reading(NamedTuple):
     light_id: UUID
     measured_on: date
     intensity_cd: float
+    # In UTC, or None if only the date is known.
+    measured_at: datetime | None = None
 
 
 def store_readings(session: Session, *, airport: Airport, readings: Sequence[Reading]) -> int:
     """Add the readings that are not stored yet, update their lights, and return how many were added.
 
-    Of two readings of one light on one date, the one added later counts.
+    Of two readings of one light with the same date and no time, the later one in `readings` counts.
     """
+    # Keeps the last occurrence of a repeated reading.
+    readings = list(dict.fromkeys(reversed(readings)))[::-1]
     return sum(
         _store_chunk(session, airport, readings[start : start + ROWS_PER_CHANGE_TIMESTAMP])
         for start in range(0, len(readings), ROWS_PER_CHANGE_TIMESTAMP)
@@ -36,11 +40,8 @@ def store_readings(session: Session, *, airport: Airport, readings: Sequence[Rea
 
 def _store_chunk(session: Session, airport: Airport, readings: Sequence[Reading]) -> int:
     changed_at = allocate_change_timestamp(session, airport_id=airport.id)
-    statement = select(
-        PhotometricReading.light_id, PhotometricReading.measured_on, PhotometricReading.intensity_cd
-    ).where(match_any_id(PhotometricReading.light_id, {reading.light_id for reading in readings}))
-    stored_readings = {Reading(*row) for row in session.execute(statement)}
-    new_readings = [reading for reading in dict.fromkeys(readings) if reading not in stored_readings]
+    stored_readings = _load_readings(session, {reading.light_id for reading in readings})
+    new_readings = [reading for reading in readings if reading not in stored_readings]
     insert_rows(
         session, PhotometricReading, [_build_row(airport, reading, changed_at) for reading in new_readings]
     )
@@ -50,12 +51,24 @@ def _store_chunk(session: Session, airport: Airport, readings: Sequence[Reading]
     return len(new_readings)
 
 
+def _load_readings(session: Session, light_ids: set[UUID]) -> set[Reading]:
+    """Return each stored reading both with and without its time."""
+    model = PhotometricReading
+    statement = select(model.light_id, model.measured_on, model.intensity_cd, model.occurred_at)
+    readings = {
+        Reading(*row) for row in session.execute(statement.where(match_any_id(model.light_id, light_ids)))
+    }
+    return readings | {reading._replace(measured_at=None) for reading in readings}
+
+
 def _build_row(airport: Airport, reading: Reading, received_at: datetime) -> dict[str, object]:
-    measured_at = datetime.combine(reading.measured_on, ASSUMED_TIME_OF_DAY, ZoneInfo(airport.time_zone))
+    assumed_at = datetime.combine(reading.measured_on, ASSUMED_TIME_OF_DAY, ZoneInfo(airport.time_zone))
     return {
-        **reading._asdict(),
+        "light_id": reading.light_id,
+        "measured_on": reading.measured_on,
+        "intensity_cd": reading.intensity_cd,
         "id": uuid4(),
         "airport_id": airport.id,
         "received_at": received_at,
-        "occurred_at": min(measured_at, received_at),
+        "occurred_at": reading.measured_at or min(assumed_at, received_at),
     }

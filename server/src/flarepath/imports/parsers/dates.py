@@ -3,7 +3,9 @@
 import re
 from collections.abc import Callable, Iterable
 from contextlib import suppress
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
+from functools import cache
+from zoneinfo import ZoneInfo
 
 from dateutil import parser as dateutil_parser
 
@@ -13,6 +15,7 @@ from flarepath.imports.parsers.column import ColumnContext
 MIN_YEAR = 1950
 
 _NUMERIC_DATE = re.compile(r"(\d{1,4})([-/. ]) ?(\d{1,2})\2 ?(\d{1,4})(?![\d:])")
+_CLOCK_TIME = re.compile(r" (0?\d|1[0-2])((?::\d\d){1,2})(?: ?([AP])M)?$")
 _COMPACT_DATE = re.compile(r"\d{5,7}(?!\d)")
 # As ArcGIS writes dates in GeoJSON.
 _EPOCH_MILLISECONDS = re.compile(r"(?:1\d|[3-9])\d{11}")
@@ -23,10 +26,19 @@ _DEFAULTS = datetime(2000, 1, 1), datetime(2004, 3, 3)  # noqa: DTZ001 (the time
 _INVALID_DATE = "is not a complete date, such as 2024-03-31"
 
 
+def has_time_of_day(value: datetime) -> bool:
+    """Files write a plain date as midnight, often in UTC."""
+    return value.time() != time.min
+
+
+def get_local_date(value: datetime, time_zone: ZoneInfo) -> date:
+    return (value.astimezone(time_zone) if has_time_of_day(value) else value).date()
+
+
 def create_date_parser(context: ColumnContext) -> Callable[[str], date]:
-    """Return a parser for past dates. A time of day is ignored."""
+    """Return a parser for past dates. A time of day only decides the date at the airport."""
     parse_past_datetime = create_datetime_parser(context)
-    return lambda text: parse_past_datetime(text).date()
+    return lambda text: get_local_date(parse_past_datetime(text), context.time_zone)
 
 
 def create_timestamp_parser(context: ColumnContext) -> Callable[[str], datetime]:
@@ -61,7 +73,7 @@ def _parse_datetime(text: str) -> datetime:
     if _EPOCH_MILLISECONDS.fullmatch(text):
         return datetime.fromtimestamp(int(text) / 1000, UTC)
     with suppress(ValueError):
-        return datetime.fromisoformat(text)
+        return datetime.fromisoformat(_CLOCK_TIME.sub(_convert_to_24_hours, text))
     if _COMPACT_DATE.match(text):
         raise ValueError("is a number, not a date: format the column as dates, such as 2024-03-31")
     try:
@@ -81,6 +93,12 @@ def _parse_datetime(text: str) -> datetime:
     return values[0]
 
 
+def _convert_to_24_hours(match: re.Match[str]) -> str:
+    """Give "2:30 PM" its ISO 8601 form, which is parsed far faster than by dateutil."""
+    hour = int(match[1]) % 12 + (12 if match[3] == "P" else 0) if match[3] else int(match[1])
+    return f" {hour:02}{match[2]}"
+
+
 def _get_utc_offset(abbreviation: str | None, offset_seconds: int | None) -> int | None:
     if abbreviation and offset_seconds is None:
         raise LookupError(abbreviation)
@@ -92,7 +110,7 @@ def _rewrite_numeric_date(text: str, date_orders: set[DateOrder]) -> str:
     match = _NUMERIC_DATE.search(text)
     if not match:
         return text
-    candidates = _get_candidates(match)
+    candidates = _get_candidates(*match.group(1, 3, 4))
     if candidates and len(match[1]) < 4:
         if not date_orders:
             raise ValueError("is in a column that mixes day-first and month-first dates")
@@ -107,11 +125,12 @@ def _rewrite_numeric_date(text: str, date_orders: set[DateOrder]) -> str:
     return text[: match.start()] + values[0] + text[match.end() :]
 
 
-def _get_candidates(match: re.Match[str]) -> dict[DateOrder, date]:
-    """Return the date under each order in which the three numbers of `match` are valid."""
+@cache
+def _get_candidates(*numbers: str) -> dict[DateOrder, date]:
+    """Return the date under each order in which the three `numbers` are valid."""
     candidates = {}
     for date_order in DateOrder:
-        parts = dict(zip(date_order.value, match.group(1, 3, 4), strict=True))
+        parts = dict(zip(date_order.value, numbers, strict=True))
         if len(parts["y"]) in (2, 4) and len(parts["d"]) <= 2:
             year = dateutil_parser.DEFAULTPARSER.info.convertyear(int(parts["y"]), len(parts["y"]) == 4)
             with suppress(ValueError):
@@ -123,7 +142,7 @@ def _infer_date_orders(texts: Iterable[str]) -> set[DateOrder]:
     """Return the orders in which all numeric dates are valid, ignoring those that start with a year."""
     date_orders = set(DateOrder)
     for match in filter(None, map(_NUMERIC_DATE.search, texts)):
-        if len(match[1]) < 4 and (candidates := _get_candidates(match)):
+        if len(match[1]) < 4 and (candidates := _get_candidates(*match.group(1, 3, 4))):
             date_orders &= candidates.keys()
     return date_orders
 

@@ -9,7 +9,7 @@ _BOOLEANS = {
 }
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f\ud800-\udfff]")
 _ZERO_WIDTH_CHARACTER = re.compile("[\u200b\u200e\u200f\u2060\ufeff]")
-_SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+")
+_SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d\d")
 
 
 def normalize_key(text: str) -> str:
@@ -19,7 +19,9 @@ def normalize_key(text: str) -> str:
 
 def parse_text(text: str) -> str | None:
     """Return `text` in NFC on one line, or None if it has no visible character."""
-    value = " ".join(_ZERO_WIDTH_CHARACTER.sub("", unicodedata.normalize("NFC", text)).split())
+    if not text.isascii():
+        text = _ZERO_WIDTH_CHARACTER.sub("", unicodedata.normalize("NFC", text))
+    value = " ".join(text.split())
     if len(value) > MAX_TEXT_LENGTH:
         raise ValueError(f"is longer than {MAX_TEXT_LENGTH} characters")
     if _CONTROL_CHARACTER.search(value):

@@ -1,4 +1,5 @@
 import csv
+import sys
 from collections.abc import Iterable, Iterator
 from io import StringIO
 from itertools import chain, islice
@@ -8,6 +9,7 @@ from flarepath.errors import CommandError
 from flarepath.imports.columns import HeaderMatcher
 from flarepath.imports.errors import Problem, raise_on_problems
 from flarepath.imports.progress import track_progress
+from flarepath.imports.readers.cells import Cell
 from flarepath.imports.readers.table import (
     HEADER_SEARCH_ROW_COUNT,
     Table,
@@ -44,14 +46,15 @@ def _select_delimiter(sample: str, matcher: HeaderMatcher) -> str:
     return max(DELIMITERS, key=get_score)
 
 
-def _read_cells(lines: Iterable[str], delimiter: str) -> Iterator[list[str]]:
+def _read_cells(lines: Iterable[str], delimiter: str) -> Iterator[list[Cell]]:
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     row_number = 1
     try:
         for cells in reader:
             if reader.line_num > row_number and _has_embedded_row(cells, delimiter):
                 raise csv.Error("a quoted cell runs into the next row")
-            yield [unescape_formula(cell) if "'" in cell else cell for cell in cells]
+            # Interning makes equal texts share memory.
+            yield [sys.intern((unescape_formula(cell) if "'" in cell else cell).strip()) for cell in cells]
             row_number += 1
     except csv.Error as error:
         raise CommandError(f"row {row_number} has an unbalanced quotation mark: {error}") from error

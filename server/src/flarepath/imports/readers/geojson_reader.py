@@ -65,8 +65,11 @@ def read_features(path: Path, *, encoding: str | None, crs: str | None = None) -
 def read_point_table(path: Path, *, encoding: str | None, crs: str | None) -> Table:
     """Return one row per point, with a column for each property."""
     features, skipped_counts = [], Counter[str]()
-    for feature in read_features(path, encoding=encoding, crs=crs):
-        if shapely.get_dimensions(feature.geometry) == 0 and not feature.geometry.is_empty:
+    all_features = read_features(path, encoding=encoding, crs=crs)
+    geometries = [feature.geometry for feature in all_features]
+    point_flags = (shapely.get_dimensions(geometries) == 0) & ~shapely.is_empty(geometries)
+    for feature, is_point in zip(all_features, point_flags, strict=True):
+        if is_point:
             features.append(feature)
         else:
             skipped_counts["no geometry" if feature.geometry.is_empty else feature.geometry.geom_type] += 1

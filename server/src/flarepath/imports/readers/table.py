@@ -1,7 +1,6 @@
 """The format-independent result of a reader."""
 
 import re
-import sys
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
@@ -47,14 +46,14 @@ def get_header_score(cells: Sequence[Cell], matcher: HeaderMatcher) -> tuple[boo
     """Return a sort key that is highest for the most plausible header row."""
     headers = list(map(str, cells))
     word_count = sum(any(map(str.isalpha, header)) for header in headers)
-    return matcher.has_required_fields(headers), matcher.count_fields(headers), word_count
+    field_count = matcher.count_fields(headers)
+    return field_count > 0 and matcher.has_required_fields(headers), field_count, word_count
 
 
-def collect_rows(numbered_rows: Iterable[tuple[int, Iterable[Cell]]]) -> list[Row]:
-    """Trim the cells and drop the empty rows. Equal texts share memory."""
+def collect_rows(numbered_rows: Iterable[tuple[int, list[Cell]]]) -> list[Row]:
+    """Drop the empty rows, and enforce the size limits. The cells must be trimmed."""
     rows, cell_count = [], 0
-    for number, raw_cells in numbered_rows:
-        cells = [sys.intern(cell.strip()) if isinstance(cell, str) else cell for cell in raw_cells]
+    for number, cells in numbered_rows:
         if cells.count("") < len(cells):
             rows.append(Row(number, cells))
             cell_count += len(cells)

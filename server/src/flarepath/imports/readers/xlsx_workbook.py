@@ -5,14 +5,15 @@ times slower, and in streaming mode reports neither merged cells nor formulas wi
 """
 
 import re
+import sys
 from collections.abc import Iterator
-from functools import cached_property
+from functools import cached_property, lru_cache
 from typing import BinaryIO, NamedTuple
 from xml.etree.ElementTree import Element, TreeBuilder, XMLParser, fromstring, iterparse
 
 from openpyxl.reader.excel import ExcelReader
 from openpyxl.styles.numbers import BUILTIN_FORMATS, is_date_format
-from openpyxl.utils import column_index_from_string
+from openpyxl.utils import column_index_from_string, get_column_letter
 from openpyxl.utils.datetime import from_excel
 from openpyxl.utils.escape import unescape
 from openpyxl.xml.constants import ARC_STYLE, SHARED_STRINGS, SHEET_MAIN_NS
@@ -20,13 +21,14 @@ from openpyxl.xml.constants import ARC_STYLE, SHARED_STRINGS, SHEET_MAIN_NS
 from flarepath.imports.limits import check_expanded_size, check_table_size
 from flarepath.imports.readers.cells import Cell, TypedCell, create_number_cell
 
-CHUNK_BYTES = 65_536
+CHUNK_BYTES = 16_384
+CELL_CACHE_SIZE = 16_384
 # Has the form of a spreadsheet's error values, so that a mapped column refuses it.
 UNCALCULATED_FORMULA = "#UNCALCULATED!"
 
-_VALUE, _FORMULA, _TEXT, _RUN, _STRING_ITEM = (
-    f"{{{SHEET_MAIN_NS}}}{name}" for name in ("v", "f", "t", "r", "si")
-)
+# Without this declaration, tags are short and parsing takes half the time. Prefixed tags keep a namespace.
+_DEFAULT_NAMESPACE = f' xmlns="{SHEET_MAIN_NS}"'.encode()
+_STRING_ITEM = f"{{{SHEET_MAIN_NS}}}si"
 _NON_EMPTY_ROW = re.compile(rb"<row[^<>]*>(?:<c [^<>]*/>)*<c[^<>/]*><(?:v|is)>")
 
 
@@ -47,6 +49,7 @@ class Workbook:
         self._reader = reader
         self._number_formats = self._read_number_formats()
         self._date_formats = set(filter(is_date_format, self._number_formats.values()))
+        self._get_cached_cell = lru_cache(CELL_CACHE_SIZE)(self._create_cell)
         self.worksheets = [
             Worksheet(
                 sheet.name, sheet.state == "visible", link.target, self._estimate_row_count(link.target)
@@ -70,7 +73,7 @@ class Workbook:
         number = 0
         with self._archive.open(worksheet.member_name) as file:
             while chunk := file.read(CHUNK_BYTES):
-                parser.feed(chunk)
+                parser.feed(chunk if len(document) else chunk.replace(_DEFAULT_NAMESPACE, b"", 1))
                 for row in _detach_rows(document, is_complete=not file.peek()):
                     number = int(row.get("r", number + 1))
                     yield number, self._convert_row(row)
@@ -104,30 +107,27 @@ class Workbook:
 
     def _convert_row(self, row: Element) -> list[Cell]:
         cells: list[Cell] = []
-        column = 0
+        namespace = row.tag.removesuffix("row")
+        value_tag, row_number = namespace + "v", row.get("r", "")
         for element in row:
             coordinate = element.get("r")
-            column = column_index_from_string(coordinate.rstrip("0123456789")) if coordinate else column + 1
-            if len(element) and (cell := self._convert_cell(element)) != "":
-                if column - 1 > len(cells):
-                    cells += [""] * (column - 1 - len(cells))
-                cells.append(cell)
+            # Empty cells are left out of the file.
+            if coordinate and coordinate != get_column_letter(len(cells) + 1) + row_number:
+                cells += [""] * (column_index_from_string(coordinate.rstrip("0123456789")) - 1 - len(cells))
+            if text := element.findtext(value_tag):
+                cells.append(self._get_cached_cell(text, element.get("t", "n"), element.get("s")))
+            else:
+                cells.append(_convert_cell_without_value(element, namespace) if len(element) else "")
+        while cells and not cells[-1]:
+            cells.pop()
         return cells
 
-    def _convert_cell(self, element: Element) -> Cell:
-        cell_type, text = element.get("t", "n"), element.findtext(_VALUE)
-        if cell_type == "inlineStr":
-            return _get_text(element[-1])
-        if not text:
-            return UNCALCULATED_FORMULA if cell_type != "str" and element.find(_FORMULA) is not None else ""
+    def _create_cell(self, text: str, cell_type: str, style_index: str | None) -> Cell:
         if cell_type == "s":
             return self._shared_strings[int(text)]
-        if cell_type == "n":
-            return self._convert_number(text, self._number_formats.get(element.get("s"), ""))
-        return TypedCell(text, text=None) if cell_type == "d" else text
-
-    def _convert_number(self, text: str, number_format: str) -> Cell:
-        value = float(text)
+        if cell_type != "n":
+            return TypedCell(text, text=None) if cell_type == "d" else text.strip()
+        value, number_format = float(text), self._number_formats.get(style_index, "")
         if number_format in self._date_formats:
             try:
                 return TypedCell(str(from_excel(value, self._reader.wb.epoch)), text=None)
@@ -136,10 +136,18 @@ class Workbook:
         return create_number_cell(value, number_format)
 
 
+def _convert_cell_without_value(element: Element, namespace: str) -> str:
+    if element.get("t") == "inlineStr":
+        return _get_text(element[-1])
+    has_formula = element.find(namespace + "f") is not None
+    return UNCALCULATED_FORMULA if has_formula and element.get("t") != "str" else ""
+
+
 def _get_text(item: Element) -> str:
     """Return the text of a plain or rich string, without its phonetic runs."""
-    text = item.findtext(_TEXT) or "".join(run.findtext(_TEXT, "") for run in item.findall(_RUN))
-    return str(unescape(text)) if "_x" in text else text
+    namespace = item.tag[: item.tag.find("}") + 1]
+    text = item.findtext(namespace + "t") or "".join(part.text or "" for part in item.iterfind("{*}r/{*}t"))
+    return sys.intern((unescape(text) if "_x" in text else text).strip())
 
 
 def _detach_rows(document: Element, *, is_complete: bool) -> list[Element]:

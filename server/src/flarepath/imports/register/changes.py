@@ -88,6 +88,8 @@ def _is_same_value(first: object, second: object, time_zone: ZoneInfo) -> bool:
 
 def _is_superseded(group: tuple[str, ...], values: LightValues, stored: LightValues) -> bool:
     is_recorded = any(stored[key] != stored[f"register_{key}"] for key in group)
+    # A lifted exemption can equal the register's value.
+    is_recorded |= "torque_never" in group and stored["has_exemption"]
     file_value, current_value = values.get(f"register_{group[0]}"), stored[group[0]]
     return is_recorded and not (isinstance(file_value, date) and file_value > current_value)
 
@@ -96,11 +98,7 @@ def _find_incomplete_pairs(values: LightValues, stored: LightValues) -> Iterator
     """Yield a cause for each change that would attribute a stored measurement to another date."""
     for group in DERIVED_KEY_GROUPS:
         for key, partner_key in permutations(group, 2):
-            old_value, old_partner = stored[f"register_{key}"], stored[f"register_{partner_key}"]
-            is_changed = values.get(f"register_{key}") not in (None, old_value)
-            if (
-                is_changed
-                and None not in (old_value, old_partner)
-                and f"register_{partner_key}" not in values
-            ):
+            is_changed = values.get(f"register_{key}") not in (None, stored[f"register_{key}"])
+            has_partner = stored[partner_key] is not None or stored[f"register_{partner_key}"] is not None
+            if is_changed and has_partner and f"register_{partner_key}" not in values:
                 yield f"{to_camel(key)} changes, so add a {to_camel(partner_key)} column, even if empty"

@@ -8,7 +8,8 @@ import shapely
 
 from flarepath.imports.errors import Problem, raise_on_problems
 from flarepath.imports.register.changes import LightValues
-from flarepath.imports.register.positions import project_lights
+from flarepath.imports.register.kinds import APPROACH
+from flarepath.imports.register.positions import find_nearest_lights, project_lights
 from flarepath.imports.register.reader import Register
 from flarepath.imports.rows import ParsedRow
 from flarepath.lights.models import LightingSystem
@@ -18,7 +19,8 @@ MATCH_DISTANCE_M = 0.8
 MAX_UNCODED_ROWS_PER_POSITION = 20
 
 _DEFAULT_PREFIX = "LGT"
-_PREFIXES: dict[LightingSystem | None, str] = {
+_PREFIXES: dict[str | None, str] = {
+    APPROACH: "APP",
     LightingSystem.APPROACH_INNER: "APP",
     LightingSystem.APPROACH_OUTER: "APP",
     LightingSystem.RUNWAY_CENTERLINE: "RCL",
@@ -58,6 +60,19 @@ def assign_codes(register: Register, stored_lights: list[LightValues]) -> int:
     return len(new_rows)
 
 
+def describe_recoded_lights(added_lights: list[LightValues], unlisted_lights: list[LightValues]) -> list[str]:
+    """Describe each added light that seems to be an unlisted one under another code."""
+    if not added_lights or not unlisted_lights:
+        return []
+    neighbors = find_nearest_lights(added_lights, unlisted_lights)
+    return [
+        f"{light['code']} at {stored['code']}"
+        for light, (stored, distance_m) in zip(added_lights, neighbors, strict=True)
+        if distance_m <= MATCH_DISTANCE_M
+        and _is_same_kind(light["lighting_system"], stored["lighting_system"])
+    ]
+
+
 def _get_sort_key(row: ParsedRow) -> tuple[float, float, str]:
     return row.values["lon"], row.values["lat"], repr(sorted(row.values.items()))
 
@@ -81,12 +96,13 @@ def _find_shared_positions(rows: list[ParsedRow]) -> Iterator[Problem]:
 
 
 def _match_by_position(rows: list[ParsedRow], lights: list[LightValues]) -> None:
-    """Pair rows with lights within MATCH_DISTANCE_M: the nearest first, then the most similar."""
+    """Pair rows with lights within MATCH_DISTANCE_M: those in service, the nearest, the most similar."""
     points = project_lights([*(row.values for row in rows), *lights])
     row_points, light_points = points[: len(rows)], points[len(rows) :]
     index_pairs = shapely.STRtree(light_points).query(row_points, "dwithin", MATCH_DISTANCE_M).T.tolist()
     candidates = [
         (
+            lights[light_index]["decommissioned_at"] is not None,
             row_points[row_index].distance(light_points[light_index]),
             sum(lights[light_index][key] != value for key, value in rows[row_index].values.items()),
             row_index,
@@ -98,13 +114,13 @@ def _match_by_position(rows: list[ParsedRow], lights: list[LightValues]) -> None
         )
     ]
     matched_codes = set()
-    for _distance_m, _difference_count, row_index, code in sorted(candidates):
+    for *_rank, row_index, code in sorted(candidates):
         if code not in matched_codes and not rows[row_index].values.get("code"):
             rows[row_index].values["code"] = code
             matched_codes.add(code)
 
 
-def _is_same_kind(first: LightingSystem | None, second: LightingSystem | None) -> bool:
+def _is_same_kind(first: str | None, second: str | None) -> bool:
     return first is None or second is None or _PREFIXES.get(first) == _PREFIXES.get(second)
 
 

@@ -48,7 +48,8 @@ def _find_part_indices(table: Table, column: Column) -> list[int]:
     for index, header in enumerate(table.headers):
         is_adjacent = index in (column.index - 1, column.index + len(indices) + 1)
         if _HEMISPHERE_HEADER.search(header) or (is_adjacent and not header):
-            values = {str(row.cells[index]).upper() for row in table.rows} - {""}
-            if values and set(map(_HEMISPHERE_LETTERS.get, values)) <= letters:
+            values = (str(row.cells[index]).upper() for row in table.rows if row.cells[index])
+            is_all_letters = all(_HEMISPHERE_LETTERS.get(value) in letters for value in values)
+            if is_all_letters and any(row.cells[index] for row in table.rows):
                 return [*indices, index]
     return indices

@@ -67,7 +67,7 @@ def select_light_rows(table: Table, mapping: ColumnMapping) -> tuple[list[Row], 
     kind_indices = [column.index for column in kind_columns]
     kind_indices += [index for index, key in enumerate(keys) if key in _LAYER_HEADERS]
     aeroway_index = keys.index("aeroway") if "aeroway" in keys else None
-    status_index = keys.index("status") if "status" in keys else None
+    status_index = _find_status_index(table)
 
     light_rows, skipped_counts = [], Counter[str]()
     for row in table.rows:
@@ -78,6 +78,19 @@ def select_light_rows(table: Table, mapping: ColumnMapping) -> tuple[list[Row], 
         else:
             light_rows.append(row)
     return light_rows, skipped_counts
+
+
+def list_removed_codes(table: Table, mapping: ColumnMapping) -> set[str]:
+    """Return the case-folded codes of the rows whose status says that they are out of service."""
+    column, status_index = mapping.find_column("code"), _find_status_index(table)
+    if column is None or status_index is None:
+        return set()
+    removed_rows = (row for row in table.rows if str(row.cells[status_index]).casefold() in _REMOVED_STATUSES)
+    return {str(row.cells[column.index]).casefold() for row in removed_rows}
+
+
+def _find_status_index(table: Table) -> int | None:
+    return next((index for index, name in enumerate(table.headers) if normalize_key(name) == "status"), None)
 
 
 def _describe_non_asset(row: Row, status_index: int | None) -> str | None:

@@ -1,17 +1,17 @@
 """Gives the rows of a register their lighting systems."""
 
 from collections import Counter
-
-import shapely
+from typing import Any
 
 from flarepath.imports.register.kinds import APPROACH, find_lighting_system
-from flarepath.imports.register.positions import project_lights
+from flarepath.imports.register.positions import find_nearest_lights
 from flarepath.imports.rows import ParsedRow
 from flarepath.lights.models import LightingSystem
 
 # 450 m plus half the 30 m barrette spacing, as a tolerance for surveyed positions.
 INNER_APPROACH_DISTANCE_M = 465
 
+_APPROACH_SYSTEMS = {LightingSystem.APPROACH_INNER, LightingSystem.APPROACH_OUTER}
 _RUNWAY_SYSTEMS = {
     LightingSystem.THRESHOLD,
     LightingSystem.RUNWAY_END,
@@ -20,21 +20,19 @@ _RUNWAY_SYSTEMS = {
 }
 
 
-def resolve_lighting_systems(rows: list[ParsedRow]) -> Counter[str]:
-    """Replace each row's `lighting_system` text with a LightingSystem, in place.
+def parse_kinds(rows: list[ParsedRow]) -> Counter[str]:
+    """Replace each row's `lighting_system` text with a LightingSystem or APPROACH, in place.
 
-    Without that column, a `type` that names a system is used. A row whose kind cannot be resolved gets
+    Without that column, a `type` that names a system is used. A row whose kind is not recognised gets
     no `lighting_system`, so a stored one stays. Return the row count of each such kind.
     """
     kinds = [row.values.get("lighting_system", row.values.get("type")) for row in rows]
     systems = [find_lighting_system(kind) if kind else None for kind in kinds]
     # If no type names a system, the column holds something else, such as the mounting.
     has_kind_column = "lighting_system" in rows[0].values or any(systems)
-    approach_systems = _classify_approach_lights(rows, systems)
     unresolved_counts = Counter[str]()
-    for index, (row, kind) in enumerate(zip(rows, kinds, strict=True)):
-        system = approach_systems.get(index, systems[index])
-        if isinstance(system, LightingSystem):
+    for row, kind, system in zip(rows, kinds, systems, strict=True):
+        if system:
             row.values["lighting_system"] = system
         elif kind and has_kind_column:
             row.values.pop("lighting_system", None)
@@ -42,17 +40,45 @@ def resolve_lighting_systems(rows: list[ParsedRow]) -> Counter[str]:
     return unresolved_counts
 
 
-def _classify_approach_lights(rows: list[ParsedRow], systems: list[str | None]) -> dict[int, LightingSystem]:
-    """Return inner or outer by row index, from each approach light's distance to the nearest runway light."""
-    approach_indices = [index for index, system in enumerate(systems) if system == APPROACH]
-    runway_indices = [index for index, system in enumerate(systems) if system in _RUNWAY_SYSTEMS]
-    if not approach_indices or not runway_indices:
-        return {}
-    points = project_lights([row.values for row in rows])
-    _, distances_m = shapely.STRtree([points[index] for index in runway_indices]).query_nearest(
-        [points[index] for index in approach_indices], return_distance=True, all_matches=False
+def complete_lighting_systems(
+    rows: list[ParsedRow], stored_lights: list[dict[str, Any]], *, is_from_type: bool
+) -> Counter[str]:
+    """Settle the systems that the file only implies, in place. An implied one never replaces a stored one.
+
+    Return the row count of each kind that stays unresolved.
+    """
+    stored_by_code = {light["code"]: light for light in stored_lights}
+    for _, values in rows:
+        stored_system = stored_by_code.pop(values["code"], {}).get("lighting_system")
+        system = values.get("lighting_system", stored_system)
+        is_implied = is_from_type or (system == APPROACH and stored_system in _APPROACH_SYSTEMS)
+        values["lighting_system"] = stored_system if stored_system and is_implied else system
+
+    lights = [*(row.values for row in rows), *stored_by_code.values()]
+    approach_lights = [light for light in lights if light["lighting_system"] == APPROACH]
+    runway_lights = [
+        light
+        for light in lights
+        if light["lighting_system"] in _RUNWAY_SYSTEMS and not light.get("decommissioned_at")
+    ]
+    for light, system in zip(
+        approach_lights, _classify_approach_lights(approach_lights, runway_lights), strict=True
+    ):
+        light["lighting_system"] = system
+    return Counter(
+        "approach, with no runway light to measure from" for _ in approach_lights if not runway_lights
     )
-    return {
-        index: LightingSystem.APPROACH_INNER if is_inner else LightingSystem.APPROACH_OUTER
-        for index, is_inner in zip(approach_indices, distances_m <= INNER_APPROACH_DISTANCE_M, strict=True)
-    }
+
+
+def _classify_approach_lights(
+    lights: list[dict[str, Any]], runway_lights: list[dict[str, Any]]
+) -> list[LightingSystem | None]:
+    """Return inner or outer for each light, by its distance from the nearest runway light."""
+    if not lights or not runway_lights:
+        return [None] * len(lights)
+    return [
+        LightingSystem.APPROACH_INNER
+        if distance_m <= INNER_APPROACH_DISTANCE_M
+        else LightingSystem.APPROACH_OUTER
+        for _, distance_m in find_nearest_lights(lights, runway_lights)
+    ]

@@ -67,8 +67,8 @@ def check_location(rows: list[ParsedRow], *, time_zone: ZoneInfo, crs: str | Non
     causes = [
         cause for cause, position in corrections.items() if get_distance_km(position, city) < distance_km / 3
     ]
-    if crs and distance_km > MAX_ZONE_DISTANCE_KM:
-        causes.append(f"check --crs {crs}, and which column is the easting")
+    if distance_km > MAX_ZONE_DISTANCE_KM:
+        causes.append(f"check --crs {crs}" if crs else "check --icao and that time zone")
     if causes:
         raise CommandError(
             f"the lights are at {center}, {distance_km:,.0f} km from the airport's time zone "

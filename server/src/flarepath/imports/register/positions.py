@@ -37,3 +37,14 @@ def project_lights(lights: Sequence[Mapping[str, Any]]) -> list[shapely.Point]:
     """Return each light's position in metres from the median position of `lights`."""
     lons, lats = [light["lon"] for light in lights], [light["lat"] for light in lights]
     return LocalProjection(lons, lats).project_points(lons, lats)
+
+
+def find_nearest_lights(
+    lights: Sequence[Mapping[str, Any]], candidates: Sequence[Mapping[str, Any]]
+) -> list[tuple[Mapping[str, Any], float]]:
+    """Return the nearest of `candidates` to each light, with its distance in metres. Neither is empty."""
+    points = project_lights([*lights, *candidates])
+    (_, indices), distances_m = shapely.STRtree(points[len(lights) :]).query_nearest(
+        points[: len(lights)], return_distance=True, all_matches=False
+    )
+    return [(candidates[index], distance_m) for index, distance_m in zip(indices, distances_m, strict=True)]

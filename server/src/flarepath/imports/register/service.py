@@ -7,9 +7,11 @@ from sqlalchemy.orm import Session
 from flarepath.airports.models import Airport
 from flarepath.changes.cursor import allocate_change_timestamp
 from flarepath.errors import CommandError
+from flarepath.imports.errors import format_list
 from flarepath.imports.options import ImportOptions
 from flarepath.imports.register.changes import RegisterChanges, find_changes
-from flarepath.imports.register.codes import assign_codes
+from flarepath.imports.register.codes import assign_codes, describe_recoded_lights
+from flarepath.imports.register.lighting_systems import complete_lighting_systems
 from flarepath.imports.register.positions import Position, get_distance_km, get_median_position
 from flarepath.imports.register.reader import Register, read_register
 from flarepath.imports.register.warnings import list_warnings
@@ -39,12 +41,28 @@ def import_register(
         allocate_change_timestamp(session, airport_id=airport.id)
     stored_lights = load_stored_lights(session, airport_id=airport.id)
     generated_code_count = assign_codes(register, stored_lights)
+    is_from_type = register.mapping.find_column("lighting_system") is None
+    unresolved_counts = complete_lighting_systems(register.rows, stored_lights, is_from_type=is_from_type)
+    register.unresolved_kind_counts.update(unresolved_counts)
     changes = find_changes(register, stored_lights, time_zone=time_zone)
     _check_same_airport(airport, center, changes)
+    recoded_lights = _check_recoded_lights(changes)
     if not is_dry_run:
         write_changes(session, airport_id=airport.id, changes=changes)
-    warnings = list_warnings(register, changes, center)
+    warnings = list_warnings(register, changes, center, recoded_lights)
     return RegisterSummary(register, changes, center, generated_code_count, warnings)
+
+
+def _check_recoded_lights(changes: RegisterChanges) -> list[str]:
+    """Refuse a file that mostly adds stored lights again under other codes. Return the cases if few."""
+    descriptions = describe_recoded_lights(changes.added_lights, changes.unlisted_lights)
+    if 2 * len(descriptions) > len(changes.added_lights):
+        heading = (
+            "these new codes are at the positions of lights that the file omits. Check the code column; "
+            "if they are new lights, list the old ones too or decommission them:"
+        )
+        raise CommandError(format_list(heading, descriptions))
+    return descriptions
 
 
 def _check_same_airport(airport: Airport, center: Position, changes: RegisterChanges) -> None:

@@ -13,11 +13,17 @@ OUTLIER_DISTANCE_KM = 8
 MOVE_DISTANCE_KM = 0.025
 
 
-def list_warnings(register: Register, changes: RegisterChanges, center: Position) -> list[str]:
+def list_warnings(
+    register: Register, changes: RegisterChanges, center: Position, recoded_lights: list[str]
+) -> list[str]:
+    unlisted_codes = (light["code"] for light in changes.unlisted_lights)
+    removed_codes = [code for code in unlisted_codes if code.casefold() in register.removed_codes]
     items_by_heading = {
         "lights of these kinds have no lighting system:": format_counts(register.unresolved_kind_counts),
         "these lights are far from the rest:": list(_describe_outliers(register, center)),
         "these lights move, so check that their codes are right:": list(_describe_moves(changes)),
+        "these new lights are at the positions of lights that the file omits:": recoded_lights,
+        "these are marked as removed, but stay in service until `lights decommission`:": removed_codes,
         "these lights stay decommissioned (see `lights recommission`):": changes.decommissioned_codes,
     }
     warnings = [format_list(heading, items) for heading, items in items_by_heading.items() if items]

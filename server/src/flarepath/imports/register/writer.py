@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import JSON, insert
 from sqlalchemy.orm import Session
 
 from flarepath.changes.cursor import ROWS_PER_CHANGE_TIMESTAMP, allocate_change_timestamp
+from flarepath.exemptions.models import TorqueExemption
 from flarepath.imports.progress import track_progress
 from flarepath.imports.register.changes import DERIVED_KEY_GROUPS, LightValues, RegisterChanges
 from flarepath.imports.register.fields import list_register_fields
@@ -28,11 +29,13 @@ def load_stored_lights(session: Session, *, airport_id: UUID) -> list[LightValue
         "decommissioned_at",
         "id",
     ]
-    statement = select(*(Light.__table__.c[key] for key in keys)).where(Light.airport_id == airport_id)
+    has_exemption = Light.id.in_(select(TorqueExemption.light_id).filter_by(airport_id=airport_id))
+    columns = {**{key: Light.__table__.c[key] for key in keys}, "has_exemption": has_exemption}
+    statement = select(*columns.values()).where(Light.airport_id == airport_id)
     return [
         {
             key: sys.intern(value) if type(value) is str else value
-            for key, value in zip(keys, row, strict=True)
+            for key, value in zip(columns, row, strict=True)
         }
         for row in session.connection().execute(statement.execution_options(yield_per=FETCH_ROW_COUNT))
     ]
