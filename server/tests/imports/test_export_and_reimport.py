@@ -146,3 +146,15 @@ def test_old_export_does_not_restore_a_lifted_exemption(
     post_exemption(supervisor, maintained_light, torqueNever=False).raise_for_status()
 
     assert "0 changed, 1 unchanged" in run_command("lights", "import", path, "--icao", "EGXX").stdout
+
+
+@pytest.mark.parametrize("suffix", [".csv", ".xlsx"])
+def test_unusual_recorded_values_import_back(run_command, export_lights, factory, airport, engineer, suffix):
+    for index, serial in enumerate(["###", "#REF!", "1E+11", '"', "n/a", "A\x1d\x7fB"]):
+        light = factory.create_light(airport, f"A{index}", required_torque_nm=None)
+        engineer.post("/actions", json=build_replace(light, newSerial=serial)).raise_for_status()
+        post_torque(engineer, light, torqueNm=0.001, createdAt="1930-06-01T02:00:00.000Z").raise_for_status()
+
+    result = run_command("lights", "import", export_lights(suffix), "--icao", "EGXX")
+
+    assert "0 added, 0 changed, 6 unchanged" in result.stdout

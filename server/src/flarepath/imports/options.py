@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Container, Mapping
 from dataclasses import dataclass, field
 from enum import StrEnum, auto
 
@@ -30,5 +30,7 @@ class ImportOptions:
     torque_unit: TorqueUnit | None = None
     date_order: DateOrder | None = None
     decimal_separator: DecimalSeparator | None = None
+    # By field name, texts that are real values even if they look damaged, like the serial "1E+11".
+    trusted_texts: Mapping[str, Container[object]] = field(default_factory=dict)
     # Header by field name. An empty header leaves the field unmapped.
     column_overrides: Mapping[str, str] = field(default_factory=dict)

@@ -75,10 +75,11 @@ def _parse_distinct_cells(
 ) -> tuple[dict[Cell, object], dict[Cell, str]]:
     """Return the value of each valid cell and the error cause of each invalid one."""
     parse_value = field.create_parser(context) if field.create_parser else None
+    trusted_texts = context.options.trusted_texts.get(field.name, ())
     values, causes = {}, {}
     for cell in cells:
         try:
-            value = _parse_cell(cell, parse_value)
+            value = cell if cell in trusted_texts else _parse_cell(cell, parse_value)
         except ValueError as error:
             causes[cell] = f"{str(cell)[:MAX_QUOTED_LENGTH]!r} {error}"
             continue

@@ -8,7 +8,7 @@ Value = str | float | bool | date | datetime | None
 # Leading apostrophes match too, so that removing one on import restores any text.
 FORMULA_PREFIX = re.compile(r"'*\s*[=+\-@]")
 
-_XML_ILLEGAL_CHARACTER = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
+_XML_ILLEGAL_CHARACTER = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ufffe\uffff]")
 
 
 @dataclass(frozen=True)

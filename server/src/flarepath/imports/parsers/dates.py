@@ -13,6 +13,7 @@ from flarepath.imports.options import DateOrder
 from flarepath.imports.parsers.column import ColumnContext
 
 MIN_YEAR = 1950
+MIN_TIMESTAMP_YEAR = 1900
 
 _NUMERIC_DATE = re.compile(r"(\d{1,4})([-/. ]) ?(\d{1,2})\2 ?(\d{1,4})(?![\d:])")
 _CLOCK_TIME = re.compile(r" (0?\d|1[0-2])((?::\d\d){1,2})(?: ?([AP])M)?$")
@@ -60,7 +61,8 @@ def create_datetime_parser(context: ColumnContext) -> Callable[[str], datetime]:
         value = _parse_datetime(_rewrite_numeric_date(text, date_orders))
         if value.tzinfo is None:
             value = value.replace(tzinfo=context.time_zone)
-        if value.year < MIN_YEAR:
+        # An early plain date is a placeholder. With a time, it is the export of a phone's wrong clock.
+        if value.year < (MIN_TIMESTAMP_YEAR if has_time_of_day(value) else MIN_YEAR):
             raise ValueError(f"is before {MIN_YEAR}")
         if value > now:
             raise ValueError("is in the future")

@@ -91,7 +91,14 @@ def create_torque_parser(context: ColumnContext) -> CellParser:
     """Return a parser that gives N·m. No unit is assumed, because 185 is as plausible in lbf·in."""
     option = context.options.torque_unit
     default_unit = TORQUE_UNITS_BY_OPTION[option] if option else None
-    return NumberFormat(0.01, MAX_TORQUE_NM, TORQUE_UNITS).create_parser(context, default_unit)
+    parse_number = NumberFormat(0, MAX_TORQUE_NM, TORQUE_UNITS).create_parser(context, default_unit)
+
+    def parse_torque(text: str) -> object:
+        if torque_nm := parse_number(text):
+            return torque_nm
+        raise ValueError("is not greater than 0: leave the cell empty for no torque")
+
+    return parse_torque
 
 
 def create_intensity_parser(context: ColumnContext) -> CellParser:

@@ -1,7 +1,8 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from flarepath.airports.models import Airport
@@ -16,6 +17,7 @@ from flarepath.imports.register.positions import Position, get_distance_km, get_
 from flarepath.imports.register.reader import Register, read_register
 from flarepath.imports.register.warnings import list_warnings
 from flarepath.imports.register.writer import load_stored_lights, write_changes
+from flarepath.lights.models import Light
 
 MAX_AIRPORT_DISTANCE_KM = 20
 
@@ -34,6 +36,11 @@ def import_register(
 ) -> RegisterSummary:
     """Add and update the airport's lights. An invalid file raises CommandError before any is written."""
     time_zone = ZoneInfo(airport.time_zone)
+    # An export must import back with any serial that an engineer has recorded.
+    replaced_serials = select(Light.serial).where(
+        Light.airport_id == airport.id, Light.last_replaced_at.is_not(None)
+    )
+    options = replace(options, trusted_texts={"serial": set(session.scalars(replaced_serials))})
     register = read_register(path, options=options, time_zone=time_zone)
     center = get_median_position([row.values for row in register.rows])
     if not is_dry_run:
