@@ -29,6 +29,7 @@ from flarepath.mail import MailServerProbe
 from flarepath.maps.router import router as maps_router
 from flarepath.organizations.router import router as organizations_router
 from flarepath.photos.router import router as photos_router
+from flarepath.rounds.router import router as rounds_router
 from flarepath.settings import ServerSettings, load_settings
 
 ROUTERS = [
@@ -40,6 +41,7 @@ ROUTERS = [
     exemptions_router,
     faults_router,
     inspections_router,
+    rounds_router,
     photos_router,
     organizations_router,
     history_router,

@@ -10,7 +10,8 @@ import flarepath.lights.models
 import flarepath.maps.models
 import flarepath.organizations.models
 import flarepath.photometry.models
-import flarepath.photos.models  # noqa: F401
+import flarepath.photos.models
+import flarepath.rounds.models  # noqa: F401
 from flarepath.database import Base
 
 metadata = Base.metadata

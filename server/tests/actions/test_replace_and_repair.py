@@ -111,7 +111,7 @@ def test_repair_requires_a_note(engineer, light, note):
     )
 
 
-@pytest.mark.parametrize("fields", [{"torqueNm": 40}, {"newSerial": "SN-2"}])
+@pytest.mark.parametrize("fields", [{"torqueNm": 40}, {"newSerial": "SN-2"}, {"wrenchId": "TW-07"}])
 def test_refuses_a_field_of_another_action_type(engineer, light, fields):
     assert get_refusal(engineer.post("/actions", json=build_repair(light, **fields))) == (
         422,

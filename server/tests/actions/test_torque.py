@@ -108,3 +108,26 @@ def test_invalid_torque_names_the_limits_and_changes_nothing(engineer, light, to
     assert get_refusal(response) == (422, "invalid_torque")
     assert response.json()["message"] == "The torque must be greater than 0 and no more than 500 N·m."
     assert (fetch_light(engineer, light), fetch_history(engineer, light)) == (light_before, [])
+
+
+def test_records_an_expired_wrench_without_changing_the_result(engineer, light):
+    reply = post_torque(engineer, light, wrenchId=" TW-07 ", wrenchCalibrationDueDate="2024-02-29").json()
+
+    assert (reply["wrenchId"], reply["wrenchCalibrationDueDate"], reply["complete"]) == (
+        "TW-07",
+        "2024-02-29",
+        True,
+    )
+
+
+def test_recognizes_a_repeated_torque_with_a_wrench(engineer, light):
+    body = build_torque(light, wrenchId="TW-07", wrenchCalibrationDueDate="2024-06-30")
+
+    assert [engineer.post("/actions", json=body).status_code for _ in range(2)] == [201, 200]
+
+
+@pytest.mark.parametrize("due_date", ["2023-02-29", "30/06/2024", "0001-01-01", 0])
+def test_refuses_an_invalid_calibration_due_date(engineer, light, due_date):
+    reply = post_torque(engineer, light, wrenchCalibrationDueDate=due_date).json()
+
+    assert reply["message"] == "The calibration due date isn't valid."

@@ -29,6 +29,8 @@ def test_reply_is_the_stored_record_with_the_current_light(engineer, light, time
         "receivedAt": "2024-03-01T04:00:00.000Z",
         "isFutureDated": False,
         "complete": True,
+        "wrenchId": None,
+        "wrenchCalibrationDueDate": None,
         "newSerial": None,
         "previousSerial": None,
         "faultId": None,

@@ -26,7 +26,7 @@ EXEMPTION = (5, "torque_exemption")
 @pytest.fixture
 def mixed_records(engineer, supervisor, factory, airport, light):
     edge_light = factory.create_light(airport, "REL-007", circuit_id="EDGE-A")
-    post_torque(engineer, edge_light, createdAt=format_hour(1), note="100% tight")
+    post_torque(engineer, edge_light, createdAt=format_hour(1), note="100% tight", wrenchId="TW-07")
     engineer.post("/inspections", json=build_inspection(light, createdAt=format_hour(2)))
     fault_id = create_fault(engineer, light, createdAt=format_hour(3), description="Cracked prism")
     post_event(engineer, light, fault_id, "resolved", createdAt=format_hour(4))
@@ -53,6 +53,7 @@ def summarize_items(items):
         ({"circuitId": "EDGE-A", "category": "faults"}, []),
         ({"search": " rel-0 "}, [TORQUE]),
         ({"search": "PRISM"}, [RESOLUTION, REPORT]),
+        ({"search": "tw-07"}, [TORQUE]),
         ({"search": "%"}, [TORQUE]),
     ],
 )

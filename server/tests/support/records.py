@@ -34,6 +34,19 @@ def build_fault(light, **fields):
     )
 
 
+def build_round(airport, **fields):
+    coverage = [
+        {
+            "surfaceDesignator": "09/27",
+            "lightingSystem": "runway_edge",
+            "lightCount": 120,
+            "checkedAt": format_hour(1),
+        },
+        {"surfaceDesignator": None, "lightingSystem": None, "lightCount": 8, "checkedAt": None},
+    ]
+    return build_record(airportId=str(airport.id), startedAt=format_hour(0), coverage=coverage) | fields
+
+
 def post_exemption(client, light, **fields):
     body = build_record(torqueNever=True, note="Bonded base") | fields
     return client.post(f"/lights/{light.id}/torque-exemptions", json=body)

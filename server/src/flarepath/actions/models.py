@@ -1,3 +1,4 @@
+from datetime import date
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -24,6 +25,8 @@ class Action(LightRecord):
     type: Mapped[ActionType]
     torque_nm: Mapped[float | None]
     bolts_checked: Mapped[int | None]
+    wrench_id: Mapped[str | None]
+    wrench_calibration_due_date: Mapped[date | None]
     new_serial: Mapped[str | None]
     previous_serial: Mapped[str | None]
     fault_id: Mapped[UUID | None] = mapped_column(ForeignKey(Fault.id))

@@ -10,6 +10,8 @@ from flarepath.errors import ApiError, ErrorCode
 _ACTION_TYPES_BY_FIELD = {
     "torque_nm": TORQUE_ACTION_TYPES,
     "bolts_checked": TORQUE_ACTION_TYPES,
+    "wrench_id": TORQUE_ACTION_TYPES,
+    "wrench_calibration_due_date": TORQUE_ACTION_TYPES,
     "new_serial": (ActionType.REPLACE,),
     "previous_serial": (ActionType.REPLACE,),
 }

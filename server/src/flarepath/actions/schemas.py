@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field, SkipValidation, StrictBool
 
 from flarepath.actions.models import ActionType
-from flarepath.api.schemas import ApiModel, FiniteNumber, Note, TrimmedText
+from flarepath.api.schemas import ApiModel, CalendarDate, FiniteNumber, Note, TrimmedText
 from flarepath.faults.schemas import CurrentState
 from flarepath.records.schemas import LightRecordRequest, RecordError, StoredRecord
 
@@ -16,6 +16,8 @@ class ActionRequest(LightRecordRequest):
     type: ActionType
     torque_nm: FiniteNumber | None = Field(default=None, description="Greater than 0 and at most 500.")
     bolts_checked: Annotated[int, Field(strict=True, ge=1, le=MAX_BOLT_COUNT)] | None = None
+    wrench_id: TrimmedText | None = None
+    wrench_calibration_due_date: CalendarDate | None = None
     new_serial: TrimmedText | None = None
     previous_serial: TrimmedText | None = Field(
         default=None, description="The serial that the device showed."
@@ -32,6 +34,8 @@ class Action(StoredRecord):
     type: ActionType
     torque_nm: float | None
     bolts_checked: int | None
+    wrench_id: str | None
+    wrench_calibration_due_date: CalendarDate | None
     new_serial: str | None
     previous_serial: str | None
     fault_id: UUID | None

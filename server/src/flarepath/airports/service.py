@@ -19,14 +19,19 @@ _SELECT_ACCESSIBLE_AIRPORT = select(Airport).filter_by(
 )
 
 
+class AirportNotFoundError(ApiError):
+    def __init__(self, airport_id: UUID) -> None:
+        super().__init__(
+            ErrorCode.AIRPORT_NOT_FOUND, f"airportId={airport_id} is not in the caller's organisation"
+        )
+
+
 def get_accessible_airport(session: Session, *, user: AuthenticatedUser, airport_id: UUID) -> Airport:
     """Return the airport. Raise the same 404 for an unknown id as for another organisation's."""
     parameters = {"airport_id": airport_id, "organization_id": user.organization_id}
     airport = session.scalar(_SELECT_ACCESSIBLE_AIRPORT, parameters)
     if airport is None:
-        raise ApiError(
-            ErrorCode.AIRPORT_NOT_FOUND, f"airportId={airport_id} is not in the caller's organisation"
-        )
+        raise AirportNotFoundError(airport_id)
     return airport
 
 

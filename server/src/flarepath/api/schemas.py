@@ -1,7 +1,7 @@
 """The base model and field types of all request and response bodies."""
 
 from contextlib import suppress
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
@@ -43,6 +43,15 @@ def _check_timestamp(timestamp: datetime) -> datetime:
     return normalize_timestamp(timestamp)
 
 
+def _parse_date(value: object) -> date:
+    """Accept only ISO 8601 text, as `_parse_timestamp` does."""
+    if isinstance(value, str):
+        with suppress(ValueError):
+            if MIN_YEAR <= (day := date.fromisoformat(value)).year <= MAX_YEAR:
+                return day
+    raise ValueError(f"Input should be an ISO 8601 date in the years {MIN_YEAR} to {MAX_YEAR}")
+
+
 def _check_text(text: str) -> str:
     """Refuse NUL, which PostgreSQL cannot store. Pydantic's length check refuses lone surrogates."""
     if "\0" in text:
@@ -57,6 +66,7 @@ Timestamp = Annotated[
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
+CalendarDate = Annotated[date, BeforeValidator(_parse_date)]
 ShortText = Annotated[str, Field(max_length=MAX_SHORT_TEXT_LENGTH), AfterValidator(_check_text)]
 TrimmedText = Annotated[ShortText, AfterValidator(str.strip)]
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), AfterValidator(_check_text)]

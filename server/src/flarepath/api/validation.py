@@ -22,6 +22,8 @@ _LABELS_BY_FIELD: dict[str | int, str] = {
     "photoKeys": "number of photos",
     "search": "search text",
     "torqueNm": "torque",
+    "wrenchCalibrationDueDate": "calibration due date",
+    "wrenchId": "wrench ID",
 }
 
 

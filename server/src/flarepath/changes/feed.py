@@ -8,9 +8,10 @@ from pydantic import BeforeValidator, Field
 from sqlalchemy import ColumnElement, Integer, bindparam, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from flarepath.airports.models import Airport
+from flarepath.airports.service import get_accessible_airport
 from flarepath.api.schemas import ApiModel, Timestamp
 from flarepath.api.sql_json import cast_to_fragment
+from flarepath.auth.sessions import AuthenticatedUser
 from flarepath.timestamps import EARLIEST_TIMESTAMP, format_timestamp
 
 DEFAULT_PAGE_SIZE = 2000
@@ -53,8 +54,11 @@ class ChangeFeed:
         if first_page_condition is not None:
             self._select_first_page = self._select_page.where(first_page_condition)
 
-    def read_page(self, session: Session, *, airport: Airport, query: FeedQuery) -> dict[str, object]:
+    def read_page(
+        self, session: Session, *, user: AuthenticatedUser, airport_id: UUID, query: FeedQuery
+    ) -> dict[str, object]:
         """Return the body of a `ChangePage`."""
+        airport = get_accessible_airport(session, user=user, airport_id=airport_id)
         connection = session.connection()
         parameters = {"airport_id": airport.id, "since": query.since or EARLIEST_TIMESTAMP}
         statement = self._select_page if query.since else self._select_first_page

@@ -3,7 +3,6 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from flarepath.airports.service import get_accessible_airport
 from flarepath.api.dependencies import Database
 from flarepath.api.responses import JsonResponse
 from flarepath.auth.dependencies import CurrentUser
@@ -29,8 +28,7 @@ def list_changed_faults(
 ) -> JsonResponse:
     """List the faults that changed after `since`. Without it, omit those closed over 12 months ago."""
     with database.begin() as session:
-        airport = get_accessible_airport(session, user=user, airport_id=airport_id)
-        return JsonResponse(FAULT_FEED.read_page(session, airport=airport, query=query))
+        return JsonResponse(FAULT_FEED.read_page(session, user=user, airport_id=airport_id, query=query))
 
 
 @router.post("/faults", **describe_record_route(FaultReply))

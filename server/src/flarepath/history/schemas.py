@@ -9,12 +9,14 @@ from flarepath.exemptions.schemas import TorqueExemption
 from flarepath.faults.schemas import FaultEventRecord
 from flarepath.inspections.schemas import Inspection
 from flarepath.photometry.schemas import PhotometricReading
+from flarepath.rounds.schemas import InspectionRound
 
 
 class HistoryKind(StrEnum):
     ACTION = auto()
     FAULT_EVENT = auto()
     INSPECTION = auto()
+    INSPECTION_ROUND = auto()
     PHOTOMETRIC_READING = auto()
     TORQUE_EXEMPTION = auto()
 
@@ -41,11 +43,11 @@ class HistoryItem(ApiModel):
     id: UUID
     kind: HistoryKind
     occurred_at: Timestamp
-    light_id: UUID
-    light_code: str
+    light_id: UUID | None = Field(description="Null for an inspection round, as is `lightCode`.")
+    light_code: str | None
     user_id: UUID | None = Field(description="Null for an imported reading, as is `userName`.")
     user_name: str | None
-    record: Action | FaultEventRecord | Inspection | PhotometricReading | TorqueExemption
+    record: Action | FaultEventRecord | Inspection | InspectionRound | PhotometricReading | TorqueExemption
 
 
 class HistoryPage(Page[HistoryItem]):

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    Select,
     SQLColumnExpression,
     and_,
     desc,
@@ -24,7 +25,7 @@ from flarepath.history.schemas import AirportHistoryQuery
 from flarepath.history.sources import HISTORY_SOURCES, HistorySource
 from flarepath.lights.models import Light
 from flarepath.lights.service import LightNotFoundError
-from flarepath.records.models import Record
+from flarepath.records.models import Entry, LightEntry, Record
 
 PAGE_SIZE = 50
 
@@ -37,9 +38,12 @@ def read_light_history(
     """Return the body of a `HistoryPage`."""
     if not find_owning_airports(session, user=user, model=Light, ids=[light_id]):
         raise LightNotFoundError(light_id)
-    return _read_page(
-        session, {source: source.model.light_id == light_id for source in HISTORY_SOURCES}, cursor
-    )
+    conditions = {
+        source: source.model.light_id == light_id
+        for source in HISTORY_SOURCES
+        if issubclass(source.model, LightEntry)
+    }
+    return _read_page(session, conditions, cursor)
 
 
 def read_airport_history(
@@ -72,10 +76,16 @@ def _generate_conditions(
     if query.user_id:
         yield model.user_id == query.user_id if issubclass(model, Record) else false()
     if query.circuit_id:
-        yield model.light_id.in_(light_ids.where(Light.circuit_id == query.circuit_id))
+        yield _match_lights(model, light_ids.where(Light.circuit_id == query.circuit_id))
     if query.search:
         matching_light_ids = light_ids.where(_match_any_text([Light.code, Light.circuit_id], query.search))
-        yield model.light_id.in_(matching_light_ids) | _match_any_text(source.searchable_texts, query.search)
+        yield _match_lights(model, matching_light_ids) | _match_any_text(
+            source.searchable_texts, query.search
+        )
+
+
+def _match_lights(model: type[Entry], light_ids: Select[UUID]) -> ColumnElement[bool]:
+    return model.light_id.in_(light_ids) if issubclass(model, LightEntry) else false()
 
 
 def _match_any_text(texts: Iterable[SQLColumnExpression[Any]], search: str) -> ColumnElement[bool]:

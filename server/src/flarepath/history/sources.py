@@ -21,33 +21,40 @@ from flarepath.inspections.models import Inspection
 from flarepath.lights.models import Light
 from flarepath.photometry import schemas as photometry_schemas
 from flarepath.photometry.models import PhotometricReading
-from flarepath.records.models import LightEntry, Record
+from flarepath.records.models import Entry, LightEntry, Record
 from flarepath.records.serialization import build_record_json, select_author_name
+from flarepath.rounds.models import InspectionRound
+from flarepath.rounds.service import ROUND_JSON
 
 
 @dataclass(frozen=True, eq=False)
 class HistorySource:
     kind: HistoryKind
-    model: type[LightEntry]
+    model: type[Entry]
     record_json: ColumnElement[Any]
     conditions_by_category: Mapping[HistoryCategory, ColumnElement[bool]]
-    searchable_texts: Sequence[SQLColumnExpression[str]]
+    searchable_texts: Sequence[SQLColumnExpression[str | None]]
 
     @cached_property
     def item_statement(self) -> Select[*tuple[Any, ...]]:
         """Selects the sort key and the `HistoryItem` of each row, newest first."""
+        model = self.model
+        fields: dict[str, SQLColumnExpression[Any]] = {
+            name: null() for name in ("light_id", "light_code", "user_id", "user_name")
+        }
+        if issubclass(model, LightEntry):
+            fields.update(
+                light_id=model.light_id, light_code=select_related(Light.code, Light.id, model.light_id)
+            )
+        if issubclass(model, Record):
+            fields.update(user_id=model.user_id, user_name=select_author_name(model))
         item_json = build_json_object(
-            HistoryItem,
-            self.model,
-            kind=literal(self.kind.value),
-            light_code=select_related(Light.code, Light.id, self.model.light_id),
-            user_id=self.model.user_id if issubclass(self.model, Record) else null(),
-            user_name=select_author_name(self.model) if issubclass(self.model, Record) else null(),
-            record=self.record_json,
+            HistoryItem, model, kind=literal(self.kind.value), record=self.record_json, **fields
         )
-        return select(
-            self.model.occurred_at, self.model.sequence_number, cast_to_fragment(item_json).label("item")
-        ).order_by(self.model.occurred_at.desc(), self.model.sequence_number.desc())
+        statement = select(
+            model.occurred_at, model.sequence_number, cast_to_fragment(item_json).label("item")
+        )
+        return statement.order_by(model.occurred_at.desc(), model.sequence_number.desc())
 
 
 HISTORY_SOURCES = [
@@ -59,7 +66,7 @@ HISTORY_SOURCES = [
             HistoryCategory.TORQUES: Action.type.in_(TORQUE_ACTION_TYPES),
             HistoryCategory.FAULTS: Action.type.not_in(TORQUE_ACTION_TYPES),
         },
-        searchable_texts=[Action.note],
+        searchable_texts=[Action.note, Action.wrench_id],
     ),
     HistorySource(
         kind=HistoryKind.FAULT_EVENT,
@@ -74,6 +81,13 @@ HISTORY_SOURCES = [
         record_json=build_record_json(inspection_schemas.Inspection, Inspection),
         conditions_by_category={HistoryCategory.INSPECTIONS: true()},
         searchable_texts=[Inspection.note],
+    ),
+    HistorySource(
+        kind=HistoryKind.INSPECTION_ROUND,
+        model=InspectionRound,
+        record_json=ROUND_JSON,
+        conditions_by_category={HistoryCategory.INSPECTIONS: true()},
+        searchable_texts=[InspectionRound.note],
     ),
     HistorySource(
         kind=HistoryKind.TORQUE_EXEMPTION,

@@ -3,7 +3,6 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from flarepath.airports.service import get_accessible_airport
 from flarepath.api.dependencies import Database
 from flarepath.api.responses import JsonResponse
 from flarepath.auth.dependencies import CurrentUser
@@ -20,5 +19,4 @@ def list_changed_lights(
 ) -> JsonResponse:
     """List the lights that changed after `since`, oldest change first, decommissioned ones included."""
     with database.begin() as session:
-        airport = get_accessible_airport(session, user=user, airport_id=airport_id)
-        return JsonResponse(LIGHT_FEED.read_page(session, airport=airport, query=query))
+        return JsonResponse(LIGHT_FEED.read_page(session, user=user, airport_id=airport_id, query=query))

@@ -26,11 +26,11 @@ def build_record_json(
 
 
 def select_replies(
-    schema: type[StoredRecord], model: type[LightRecord], /, **expressions: SQLColumnExpression[Any]
+    schema: type[StoredRecord], model: type[Record], /, **expressions: SQLColumnExpression[Any]
 ) -> Select[UUID, Fragment]:
     """Build a writer's `reply_statement`. `fault` is null unless `expressions` has it."""
-    current_state = {"light": select_related(LIGHT_JSON, Light.id, model.light_id), "fault": null()}
-    reply_json = build_record_json(schema, model, **{**current_state, **expressions})
+    light = select_related(LIGHT_JSON, Light.id, model.light_id) if issubclass(model, LightRecord) else null()
+    reply_json = build_record_json(schema, model, **{"light": light, "fault": null(), **expressions})
     return select(model.id, cast_to_fragment(reply_json)).where(
         match_any_id(model.id, parameter_name="record_ids")
     )

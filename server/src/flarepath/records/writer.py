@@ -38,6 +38,8 @@ class RecordWriter(ABC, Generic[RequestT]):
     def __init__(self, session: Session, upload: Upload) -> None:
         self.session = session
         self.upload = upload
+        # By the id of each locked airport.
+        self.change_timestamps: dict[UUID, datetime] = {}
         self._rows_by_id: dict[UUID, RecordRow] = {}
         self._new_rows: list[RecordRow] = []
 
@@ -45,7 +47,6 @@ class RecordWriter(ABC, Generic[RequestT]):
     def find_airport_ids(self, requests: Sequence[RequestT]) -> set[UUID]:
         """Return the caller's airports that `requests` refer to. This runs before they are locked."""
 
-    @abstractmethod
     def load_state(self, requests: Sequence[RequestT], airport_ids: set[UUID]) -> None:
         """Read what `apply_request` needs, from `airport_ids` only. Those airports are locked."""
 
@@ -53,7 +54,6 @@ class RecordWriter(ABC, Generic[RequestT]):
     def apply_request(self, request: RequestT) -> RecordRow:
         """Return `airport_id` and the kind's computed columns, or raise ApiError to reject the record."""
 
-    @abstractmethod
     def derive_state(self, rows: Sequence[RecordRow], changed_at: datetime) -> None:
         """Update the state that depends on one airport's newly inserted `rows`."""
 
@@ -62,14 +62,14 @@ class RecordWriter(ABC, Generic[RequestT]):
         parsed_items = [self._parse_item(item) for item in items]
         requests = [request for _, request in parsed_items if not isinstance(request, ApiError)]
         airport_ids = self.find_airport_ids(requests)
-        change_timestamps = self._lock_airports(airport_ids)
+        self.change_timestamps = self._lock_airports(airport_ids)
         self._load_stored_rows(record_id for record_id, _ in parsed_items if record_id)
         self.load_state(requests, airport_ids)
 
         results = [self._process_item(record_id, request) for record_id, request in parsed_items]
 
         insert_rows(self.session, self.model, self._new_rows)
-        for airport_id, changed_at in change_timestamps.items():
+        for airport_id, changed_at in self.change_timestamps.items():
             self.derive_state([row for row in self._new_rows if row["airport_id"] == airport_id], changed_at)
         self._attach_replies([result for result in results if result.is_reply_allowed])
         return results
