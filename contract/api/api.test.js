@@ -9,7 +9,9 @@ import { describeHistory } from './cases/history';
 import { describeLightRecords } from './cases/lightRecords';
 import { describePhotos } from './cases/photos';
 import { describeRegister } from './cases/register';
+import { describeRounds } from './cases/rounds';
 import { describeSchemas } from './cases/schemas';
+import { describeWrenches } from './cases/wrenches';
 import { createFixture } from './createFixture';
 
 describe.each([
@@ -30,6 +32,8 @@ describe.each([
   describeErrors(api);
   describeAirports(api);
   describeActions(api);
+  describeWrenches(api);
+  describeRounds(api);
   describeLightRecords(api);
   describeFaults(api);
   describePhotos(api);

@@ -79,6 +79,7 @@ export async function createFixture(backend) {
     engineer,
     supervisor: createClient(await createToken(SUPERVISOR)),
     outsider: createClient(tokens.outsider),
+    airport,
     airportPath,
     createClient,
     createToken,

@@ -34,6 +34,20 @@ export function createInspection(light, overrides) {
   return createRequest({ lightId: light.id, items, note: '', photoKeys: [], ...overrides });
 }
 
+export function createRound(airport, overrides) {
+  const coverage = [
+    {
+      surfaceDesignator: '09L',
+      lightingSystem: 'papi',
+      lightCount: 4,
+      checkedAt: '2025-01-06T01:30:00.000Z',
+    },
+    { surfaceDesignator: null, lightingSystem: null, lightCount: 196, checkedAt: null },
+  ];
+  const round = { startedAt: '2025-01-06T01:20:00.000Z', coverage, faultIds: [], note: '' };
+  return createRequest({ airportId: airport.id, ...round, ...overrides });
+}
+
 export function createFaultReport(light, overrides) {
   const report = { category: 'water_ingress', severity: 'high', description: 'Flickers', photoKeys: [] };
   return createRequest({ lightId: light.id, ...report, ...overrides });

@@ -9,7 +9,7 @@ from flarepath.exemptions.service import TorqueExemptionWriter
 from flarepath.inspections.service import InspectionWriter
 from flarepath.lights.models import Light
 
-from .fault_records import FAULT_TEMPLATES, PASSED_ITEMS, generate_fault_records
+from .fault_records import FAULT_TEMPLATES, PASSED_ITEMS, WRENCH_FIELDS, generate_fault_records
 from .records import DemoRecord
 
 # State and category by code. The first two are neighbours.
@@ -47,7 +47,7 @@ def generate_activity(icao: str, lights: list[Light]) -> Iterator[DemoRecord]:
     yield from _generate_faults(lights, RANDOM_FAULT_COUNTS[icao])
     for light, age_days, minute in _schedule_visits(lights, TORQUE_AGE_DAYS):
         torque = {"type": "torque", "torqueNm": Random(light.code).choice((40, 40, 41)), "boltsChecked": 6}
-        body = {"lightId": light.id, **torque, **TORQUE_DEVIATIONS.get(light.code, {})}
+        body = {"lightId": light.id, **torque, **WRENCH_FIELDS, **TORQUE_DEVIATIONS.get(light.code, {})}
         yield DemoRecord(ActionWriter, age_days, minute, body)
     for light, age_days, minute in _schedule_visits(lights, INSPECTION_AGE_DAYS):
         body = {"lightId": light.id, "items": PASSED_ITEMS}

@@ -11,9 +11,13 @@ from flarepath.inspections.service import InspectionWriter
 from flarepath.lights.models import Light
 
 from .photos import draw_photos
-from .records import DemoRecord
+from .records import DemoRecord, get_shift_time
 
 WORK_MINUTES = (40, 218)
+WRENCH_FIELDS = {
+    "wrenchId": "TW-07",
+    "wrenchCalibrationDueDate": str(get_shift_time(age_days=-140, minute=0).date()),
+}
 PASSED_ITEMS = {"lensClean": "pass", "noDamage": "pass", "lampLit": "pass", "fixingSecure": "pass"}
 
 
@@ -98,4 +102,4 @@ def _generate_resolution(
     yield DemoRecord(ActionWriter, age_days, minute, {**link, **action, "resolvesFault": True})
     if light.required_torque_nm:
         torque = {"type": "retorque", "torqueNm": light.required_torque_nm, "boltsChecked": light.bolt_count}
-        yield DemoRecord(ActionWriter, age_days, minute + 3, {"lightId": light.id, **torque})
+        yield DemoRecord(ActionWriter, age_days, minute + 3, {"lightId": light.id, **torque, **WRENCH_FIELDS})

@@ -4,7 +4,7 @@ import asyncio
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime, time, timedelta
 from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
@@ -48,9 +48,8 @@ def upload_records(
 
 
 def _upload_batch(session: Session, batch: list[DemoRecord], user: User) -> None:
-    shift_start = _get_latest_shift_start() - timedelta(days=batch[0].age_days)
     items = [
-        {"id": uuid4(), "createdAt": shift_start + timedelta(minutes=record.minute), **record.body}
+        {"id": uuid4(), "createdAt": get_shift_time(record.age_days, record.minute), **record.body}
         for record in batch
     ]
     author = AuthenticatedUser(
@@ -61,16 +60,16 @@ def _upload_batch(session: Session, batch: list[DemoRecord], user: User) -> None
         user.is_supervisor,
         auth_session_id=uuid4(),
     )
-    upload = Upload(author, shift_start + timedelta(minutes=SHIFT_DURATION_MINUTES), timedelta(0))
+    upload = Upload(author, get_shift_time(batch[0].age_days, SHIFT_DURATION_MINUTES), timedelta(0))
     for result in batch[0].writer(session, upload).store_records(items):
         if result.error:
             raise result.error
 
 
-def _get_latest_shift_start() -> datetime:
-    """Return the UTC midnight at which the latest finished shift began."""
-    latest_start = datetime.now(UTC) - timedelta(minutes=SHIFT_DURATION_MINUTES)
-    return latest_start.replace(hour=0, minute=0, second=0, microsecond=0)
+def get_shift_time(age_days: int, minute: float) -> datetime:
+    """Shifts begin at UTC midnight. `age_days` is 0 for the latest finished one."""
+    latest_day = (datetime.now(UTC) - timedelta(minutes=SHIFT_DURATION_MINUTES)).date()
+    return datetime.combine(latest_day, time.min, UTC) + timedelta(days=-age_days, minutes=minute)
 
 
 async def _store_photos(photos: dict[UUID, bytes], media_directory: Path) -> None:

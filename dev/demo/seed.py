@@ -19,15 +19,18 @@ from flarepath.maps.plan_import import import_plan
 from flarepath.maps.schemas import Plan
 from flarepath.maps.service import get_plan_json
 from flarepath.organizations.administration import create_organization, create_user
-from flarepath.organizations.models import Organization
+from flarepath.organizations.models import Organization, User
+from flarepath.photometry.service import store_readings
 from flarepath.settings import MediaSettings, load_settings
 
 from .activity import generate_activity
 from .imagery import write_imagery
 from .layouts import create_airfields
 from .plan import write_plan
+from .readings import list_readings
 from .records import upload_records
 from .register import write_register
+from .rounds import generate_rounds
 
 ICAO_WITH_IMAGERY = "EGXX"
 
@@ -48,7 +51,6 @@ def seed_demo(session: Session) -> None:
         )
         for user in demo["users"]
     ]
-    media_directory = load_settings(MediaSettings).media_directory
     for entry in demo["airports"]:
         airport = create_airport(
             session,
@@ -58,9 +60,17 @@ def seed_demo(session: Session) -> None:
             time_zone=entry["timeZone"],
         )
         _import_airfield(session, airport)
-        lights = session.scalars(select(Light).filter_by(airport_id=airport.id))
-        records = generate_activity(airport.icao, sorted(lights, key=lambda light: light.code))
-        upload_records(session, records, users=users, media_directory=media_directory)
+        _add_history(session, airport, users)
+
+
+def _add_history(session: Session, airport: Airport, users: list[User]) -> None:
+    statement = select(Light).filter_by(airport_id=airport.id)
+    lights = sorted(session.scalars(statement), key=lambda light: light.code)
+    records = list(generate_activity(airport.icao, lights))
+    rounds = list(generate_rounds(lights, records))
+    media_directory = load_settings(MediaSettings).media_directory
+    upload_records(session, records + rounds, users=users, media_directory=media_directory)
+    store_readings(session, airport=airport, readings=list_readings(lights))
 
 
 def _import_airfield(session: Session, airport: Airport) -> None:

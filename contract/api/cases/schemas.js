@@ -1,5 +1,12 @@
 import openApi from '../../../server/openapi.json';
-import { createFaultReport, createInspection, createRequest, createTorque, storeFault } from '../requests';
+import {
+  createFaultReport,
+  createInspection,
+  createRequest,
+  createRound,
+  createTorque,
+  storeFault,
+} from '../requests';
 
 function getFieldNames(object) {
   return Object.keys(object).sort();
@@ -13,6 +20,7 @@ export function describeSchemas(api) {
       ['Light', () => api.takeLight()],
       ['ActionReply', () => postRecord('/actions', createTorque(api.takeLight()))],
       ['InspectionReply', () => postRecord('/inspections', createInspection(api.takeLight()))],
+      ['InspectionRoundReply', () => postRecord('/inspection-rounds', createRound(api.airport))],
       ['FaultReply', () => postRecord('/faults', createFaultReport(api.takeLight()))],
       ['Fault', () => storeFault(api, 'open')],
       ['FaultEvent', async () => (await storeFault(api, 'resolved')).events[1]],

@@ -16,6 +16,8 @@ import { requireLight } from './lights';
 import { createRecordSchema, textSchema, writeRecord } from './records';
 
 const MAX_BATCH_SIZE = 500;
+const MAX_WRENCH_ID_LENGTH = 254;
+const TORQUE_FIELDS = ['torqueNm', 'boltsChecked', 'wrenchId', 'wrenchCalibrationDueDate'];
 
 const actionSchema = createRecordSchema({
   lightId: string().required(),
@@ -24,6 +26,11 @@ const actionSchema = createRecordSchema({
   boltsChecked: number().integer().min(1).max(MAX_BOLT_COUNT).nullable().default(null),
   newSerial: string().trim().max(MAX_SERIAL_LENGTH).nullable().default(null),
   previousSerial: string().nullable().default(null),
+  wrenchId: string().trim().max(MAX_WRENCH_ID_LENGTH).nullable().default(null),
+  wrenchCalibrationDueDate: string()
+    .matches(/^\d{4}-\d\d-\d\d$/)
+    .nullable()
+    .default(null),
   faultId: string().nullable().default(null),
   resolvesFault: boolean().default(false),
   note: textSchema,
@@ -33,6 +40,10 @@ const batchSchema = object({ items: array().required().max(MAX_BATCH_SIZE) });
 
 function checkTypeRules(request, light) {
   const { type, torqueNm, newSerial, previousSerial, note } = request;
+  const torqueField = TORQUE_FIELDS.find((name) => request[name]);
+  if (torqueField && !isTorqueAction(request)) {
+    throw new RequestError('invalid_request', `${torqueField} does not apply to type=${type}.`);
+  }
   if (isTorqueAction(request) && !isValidTorque(torqueNm)) {
     throw new RequestError('invalid_torque', `torqueNm=${torqueNm} is outside (0, 500].`);
   }

@@ -27,6 +27,8 @@ const LABELS_BY_FIELD = {
   createdAt: "device's date",
   email: 'e-mail address',
   torqueNm: 'torque',
+  wrenchCalibrationDueDate: 'calibration due date',
+  wrenchId: 'wrench ID',
 };
 
 export class RequestError extends Error {

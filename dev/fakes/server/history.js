@@ -9,12 +9,12 @@ import { findFaultEventRecord } from './records';
 const CATEGORY_PREDICATES = {
   faults: ({ kind, record }) => kind === 'fault_event' || (kind === 'action' && !isTorqueAction(record)),
   torques: ({ kind, record }) => kind === 'torque_exemption' || (kind === 'action' && isTorqueAction(record)),
-  inspections: ({ kind }) => kind === 'inspection',
+  inspections: ({ kind }) => kind === 'inspection' || kind === 'inspection_round',
 };
 
 /** A fault's own records appear as its events. A linked action appears as itself and as its event. */
 function createHistoryItems(database, stored) {
-  const { id: lightId, code: lightCode } = database.lights.get(stored.lightId);
+  const { id: lightId = null, code: lightCode = null } = database.lights.get(stored.lightId) ?? {};
   const entries = [
     { kind: stored.kind, record: stored.kind.startsWith('fault') ? null : stored.record },
     { kind: 'fault_event', record: findFaultEventRecord(database, stored) },
@@ -28,9 +28,9 @@ function createHistoryItems(database, stored) {
 }
 
 /** Newest first, ties by reverse insertion order. */
-function listHistoryItems(database, matchesLight) {
+function listHistoryItems(database, matchesRecord) {
   return [...database.records.values()]
-    .filter((stored) => matchesLight(database.lights.get(stored.lightId)))
+    .filter((stored) => matchesRecord(stored.record, database.lights.get(stored.lightId)))
     .flatMap((stored) => createHistoryItems(database, stored))
     .sort((first, second) => compareTimestamps(first.occurredAt, second.occurredAt))
     .reverse();
@@ -45,12 +45,18 @@ function createHistoryPage({ database, query }, allItems) {
 
 export function getLightHistory(context, lightId) {
   requireLight(context, lightId);
-  const items = listHistoryItems(context.database, (light) => light.id === lightId);
+  const items = listHistoryItems(context.database, (_record, light) => light?.id === lightId);
   return { status: 200, body: createHistoryPage(context, items) };
 }
 
 function containsText(database, { lightId, lightCode, record }, search) {
-  const texts = [lightCode, database.lights.get(lightId).circuitId, record.note, record.description];
+  const texts = [
+    lightCode,
+    database.lights.get(lightId)?.circuitId,
+    record.note,
+    record.description,
+    record.wrenchId,
+  ];
   return texts.some((text) => text?.toLowerCase().includes(search.toLowerCase()));
 }
 
@@ -58,14 +64,14 @@ export function getAirportHistory(context, airportId) {
   requireAirport(context, airportId);
   requireSupervisor(context);
   const { from, to, category, circuitId, userId, search = '' } = context.query;
-  const matchesLight = (light) =>
-    light.airportId === airportId && (!circuitId || light.circuitId === circuitId);
+  const matchesRecord = (record, light) =>
+    (light ?? record).airportId === airportId && (!circuitId || light?.circuitId === circuitId);
   const matchesItem = (item) =>
     (!from || item.occurredAt >= from) &&
     (!to || item.occurredAt < to) &&
     (!category || CATEGORY_PREDICATES[category](item)) &&
     (!userId || item.userId === userId) &&
     containsText(context.database, item, search);
-  const items = listHistoryItems(context.database, matchesLight).filter(matchesItem);
+  const items = listHistoryItems(context.database, matchesRecord).filter(matchesItem);
   return { status: 200, body: { ...createHistoryPage(context, items), totalCount: items.length } };
 }

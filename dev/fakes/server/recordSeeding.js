@@ -3,11 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { createAction } from './actions';
 import { closeFault, reopenFault, reportFault } from './faults';
 import { createInspection } from './inspections';
+import { createInspectionRound } from './rounds';
 import { createTorqueExemption } from './torqueExemptions';
 
 const WRITERS_BY_KIND = {
   action: createAction,
   inspection: createInspection,
+  inspection_round: createInspectionRound,
   fault: reportFault,
   fault_close: (context) => closeFault(context, context.body.faultId),
   fault_reopen: (context) => reopenFault(context, context.body.faultId),

@@ -32,7 +32,10 @@ export function findFaultEventRecord(database, { faultId, record }) {
 
 function createReply(database, stored) {
   const { kind, record, lightId, faultId } = stored;
-  const currentState = { light: database.lights.get(lightId), fault: database.faults.get(faultId) ?? null };
+  const currentState = {
+    light: database.lights.get(lightId) ?? null,
+    fault: database.faults.get(faultId) ?? null,
+  };
   if (kind === 'fault') return { ...currentState.fault, ...record, ...currentState };
   if (kind.startsWith('fault_')) return { ...findFaultEventRecord(database, stored), ...currentState };
   return { ...record, ...currentState };
@@ -90,7 +93,7 @@ function deriveState(database, { kind, lightId, record }) {
  * Handles the upload in `context.body`. A repeated id is checked before any other rule.
  * @param {object} writer
  * @param {(context: object, request: object, occurredAt: string) => object} writer.checkRequest Throws a
- *   refusal, or returns the record's `light` and any `computedFields`.
+ *   refusal, or returns the record's `light` (null if it has none) and any `computedFields`.
  */
 export function writeRecord(context, { kind, schema, checkRequest }) {
   const body = Object.fromEntries(
@@ -104,8 +107,8 @@ export function writeRecord(context, { kind, schema, checkRequest }) {
   const { light, computedFields } = checkRequest(context, request, times.occurredAt);
   const record = { ...request, ...computedFields, ...times, userId: user.id, userName: user.displayName };
   const faultId = kind === 'fault' ? request.id : request.faultId;
-  const stored = { kind, lightId: light.id, faultId, request, record };
+  const stored = { kind, lightId: light?.id ?? null, faultId, request, record };
   database.records.set(request.id, stored);
-  deriveState(database, stored);
+  if (light) deriveState(database, stored);
   return { status: 201, body: createReply(database, stored) };
 }

@@ -15,6 +15,7 @@ import { createInspection } from './inspections';
 import { getLightFeed } from './lights';
 import { getMapStyle, getPlan, getTile } from './maps';
 import { downloadPhoto, uploadPhoto } from './photos';
+import { createInspectionRound, getRoundFeed } from './rounds';
 import { createTorqueExemption } from './torqueExemptions';
 
 /** `handle` receives the request context, then the value of each `{parameter}` in `template`. */
@@ -34,6 +35,7 @@ const ROUTES = [
   defineRoute('GET /airports/{id}/plan', getPlan),
   defineRoute('GET /airports/{id}/lights', getLightFeed),
   defineRoute('GET /airports/{id}/faults', getFaultFeed),
+  defineRoute('GET /airports/{id}/inspection-rounds', getRoundFeed),
   defineRoute('GET /airports/{id}/history', getAirportHistory),
   defineRoute('GET /airports/{id}/map-style', getMapStyle),
   defineRoute('GET /airports/{id}/tiles/{z}/{x}/{y}', getTile),
@@ -42,6 +44,7 @@ const ROUTES = [
   defineRoute('POST /actions', createAction),
   defineRoute('POST /actions/batch', createActionBatch),
   defineRoute('POST /inspections', createInspection),
+  defineRoute('POST /inspection-rounds', createInspectionRound),
   defineRoute('POST /faults', reportFault),
   defineRoute('POST /faults/{id}/close', closeFault),
   defineRoute('POST /faults/{id}/reopen', reopenFault),
