@@ -14,13 +14,16 @@ import { createLifecycle } from '@sync/createLifecycle';
 import { createLiveUpdates } from '@sync/createLiveUpdates';
 import { createPhotos } from '@sync/createPhotos';
 import { createPhotoUploader } from '@sync/createPhotoUploader';
+import { createPositionTracker } from '@sync/createPositionTracker';
 import { createPreferences } from '@sync/createPreferences';
+import { createProgress } from '@sync/createProgress';
 import { createQueue } from '@sync/createQueue';
 import { createRecordCommands } from '@sync/createRecordCommands';
 import { createRecordSharing } from '@sync/createRecordSharing';
 import { createScheduler } from '@sync/createScheduler';
 import { createSessions } from '@sync/createSessions';
 import { createSynchronizer } from '@sync/createSynchronizer';
+import { createUndoHolds } from '@sync/createUndoHolds';
 import { createUploader } from '@sync/createUploader';
 
 /** Builds the data layer's modules in dependency order. Each factory destructures the ones it needs. */
@@ -41,6 +44,8 @@ function createModules({ adapters, config }) {
   const uploadRecords = (serverUrl) => modules.uploader.uploadRecords(serverUrl);
   modules.photoUploader = createPhotoUploader({ ...modules, uploadRecords });
   modules.uploader = createUploader(modules);
+  modules.undoHolds = createUndoHolds(modules);
+  modules.progress = createProgress(modules);
   modules.downloader = createDownloader(modules);
   modules.synchronizer = createSynchronizer(modules);
   return modules;
@@ -61,8 +66,10 @@ export function createRuntime({ adapters, config }) {
     auth: createAuthCommands(modules),
     airports: createAirportCommands(modules),
     imagery: createImagery(modules),
+    position: createPositionTracker(modules),
     records: { ...createRecordCommands(modules), ...createRecordSharing(modules) },
     drafts,
+    progress: modules.progress.commands,
     photos: { addPhoto, loadPhoto: modules.photos.loadPhoto },
     preferences: { updatePreferences: preferences.updatePreferences },
     sync: { syncNow: synchronizer.syncNow, ...createLiveUpdates(modules) },

@@ -47,14 +47,14 @@ function createDeviceCommands(device, { server, airport, lights }) {
     await advanceTime();
   }
 
-  async function saveRecord(kind, overrides) {
+  async function saveRecord(kind, overrides, options) {
     const body = {
       id: device.adapters.createUuid(),
       lightId: lights[0].id,
       ...DEFAULT_BODIES[kind],
       ...overrides,
     };
-    const record = await device.runtime.records.saveRecord({ kind, airportId: airport.id, body });
+    const record = await device.runtime.records.saveRecord({ kind, airportId: airport.id, body, ...options });
     await advanceTime();
     return record;
   }

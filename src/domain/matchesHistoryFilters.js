@@ -3,7 +3,7 @@ import { isTorqueAction } from './actions';
 const CATEGORY_PREDICATES = {
   faults: ({ kind, record }) => kind === 'fault_event' || (kind === 'action' && !isTorqueAction(record)),
   torques: ({ kind, record }) => kind === 'torque_exemption' || (kind === 'action' && isTorqueAction(record)),
-  inspections: ({ kind }) => kind === 'inspection',
+  inspections: ({ kind }) => kind === 'inspection' || kind === 'inspection_round',
 };
 
 function matchesSearch({ record }, light, search) {

@@ -14,6 +14,6 @@ export function useAirportHistory(airportId, { from, to, category, circuitId, us
     [airportId, from, to, category, circuitId, userId, search],
   );
   const { items, status, error, hasMore, totalCount, loadMore, reload } = usePagedHistory(query);
-  const entries = useHistoryEntries(query, { items, includesCachedFaults: status === 'offline' });
+  const entries = useHistoryEntries(query, { items, includesCachedFeeds: status === 'offline' });
   return { entries, status, error, hasMore, totalCount, loadMore, reload };
 }

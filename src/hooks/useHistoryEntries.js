@@ -13,7 +13,7 @@ import { useStoredAirport } from './useStoredAirport';
  * Merges the `items` fetched for `query` with the device's own records and faults.
  * @returns {import('@stores/mergeHistoryEntries').HistoryEntry[]}
  */
-export function useHistoryEntries(query, { items, includesCachedFaults }) {
+export function useHistoryEntries(query, { items, includesCachedFeeds }) {
   const airport = useStoredAirport(query.airportId);
   const view = useRuntimeStore('views', (state) => selectView(state, query.airportId));
   const records = useRuntimeStore(
@@ -26,6 +26,6 @@ export function useHistoryEntries(query, { items, includesCachedFaults }) {
 
   return useMemo(() => {
     const editableIds = new Set(ownRecords.filter(({ isEditable }) => isEditable).map(({ id }) => id));
-    return mergeHistoryEntries({ query, items, records, view, editableIds, includesCachedFaults });
-  }, [query, items, records, view, ownRecords, includesCachedFaults]);
+    return mergeHistoryEntries({ query, items, records, view, editableIds, includesCachedFeeds });
+  }, [query, items, records, view, ownRecords, includesCachedFeeds]);
 }

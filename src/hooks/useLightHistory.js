@@ -23,6 +23,6 @@ export function useLightHistory(airportId, lightId) {
     query,
     light?.updatedAt,
   );
-  const entries = useHistoryEntries(query, { items, includesCachedFaults: !isFetched || error !== null });
+  const entries = useHistoryEntries(query, { items, includesCachedFeeds: !isFetched || error !== null });
   return { entries, status, error, hasMore, loadMore, reload };
 }

@@ -4,6 +4,7 @@ import { createHistoryRepository } from './createHistoryRepository';
 import { createJsonStorage } from './createJsonStorage';
 import { createPhotoRepository } from './createPhotoRepository';
 import { createPlanRepository } from './createPlanRepository';
+import { createProgressRepository } from './createProgressRepository';
 import { createSessionRepository } from './createSessionRepository';
 import { ensureStorageFormat, getCachePrefix } from './storageFormat';
 
@@ -27,6 +28,7 @@ export function createRepositories({ keyValueStorage, secureStorage, files }) {
     drafts: createEntityRepository({ storage, keyPrefix: 'drafts/' }),
     interruptedDraft: createValueRepository({ storage, key: 'interruptedDraft' }),
     photos: createPhotoRepository({ storage, files }),
+    progress: createProgressRepository({ storage, files }),
     feeds: createFeedRepository({ storage }),
     plans: createPlanRepository({ files }),
     history: createHistoryRepository({ storage }),

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createAirportStore } from './airportStore';
 import { createMapViewStore } from './mapViewStore';
+import { createProgressStore } from './progressStore';
 import { createQueueStore } from './queueStore';
 import { createSessionStore } from './sessionStore';
 import { createSyncStore } from './syncStore';
@@ -22,7 +23,9 @@ export function createStores() {
     preferences: createStore(() => DEFAULT_PREFERENCES),
     airports,
     sync: createSyncStore(),
+    progress: createProgressStore(),
     mapView: createMapViewStore(),
+    position: createStore(() => ({ isGranted: null, position: null })),
     imagery: createStore(() => ({ packsByAirportId: {} })),
     cache,
     queue,

@@ -24,12 +24,23 @@ function createEventItem(fault, event, view) {
   return createItem({ kind: 'fault_event', record, lightId, id }, view);
 }
 
+/** Adds to a queued record's body the fields that the server gives every stored record. */
+export function convertToStoredRecord({ body, userId, userName }) {
+  return { ...body, userId, userName, occurredAt: body.createdAt, receivedAt: null, isFutureDated: false };
+}
+
+/** @returns {HistoryItem} */
+export function convertRoundToItem(round, view) {
+  return createItem({ kind: 'inspection_round', record: round, lightId: null }, view);
+}
+
 /**
  * Converts a queued record to the item that the server will return for it.
  * @returns {HistoryItem[]} Empty when the record's light or fault is not in `view`.
  */
 export function convertRecordToItems(queuedRecord, view) {
-  const { kind, lightId, body, userId, userName } = queuedRecord;
+  const { kind, lightId, body } = queuedRecord;
+  if (kind === 'inspection_round') return [convertRoundToItem(convertToStoredRecord(queuedRecord), view)];
   const light = getFeedItem(view.allLights, lightId);
   if (light === null) return [];
   if (kind === 'fault') return convertFaultToItems(createFault(queuedRecord, light), view);
@@ -39,14 +50,7 @@ export function convertRecordToItems(queuedRecord, view) {
     return fault ? [createEventItem(fault, { ...createFaultEvent(queuedRecord, type), status }, view)] : [];
   }
 
-  const record = {
-    ...body,
-    userId,
-    userName,
-    occurredAt: body.createdAt,
-    receivedAt: null,
-    isFutureDated: false,
-  };
+  const record = convertToStoredRecord(queuedRecord);
   if (kind === 'action') record.complete = isActionComplete(body, light);
   return [createItem({ kind, record, lightId }, view)];
 }

@@ -1,7 +1,7 @@
 import { matchesHistoryFilters } from '@domain/matchesHistoryFilters';
 
 import { getFeedItem } from './feed';
-import { convertFaultToItems, convertRecordToItems } from './localHistoryItems';
+import { convertFaultToItems, convertRecordToItems, convertRoundToItem } from './localHistoryItems';
 
 /**
  * @typedef {import('@services/api/types').HistoryItem & {isEditable: boolean} &
@@ -13,15 +13,17 @@ function getItemKey({ id, record }) {
   return record.actionId ? `event/${record.actionId}` : id;
 }
 
-function listLocalItems({ query: { lightId, filters = {} }, records, view, includesCachedFaults }) {
+function listLocalItems({ query: { lightId, filters = {} }, records, view, includesCachedFeeds }) {
   const matchesLight = (source) => !lightId || source.lightId === lightId;
-  const isIncluded = ({ syncState }) => includesCachedFaults || syncState === 'pending';
+  const isIncluded = ({ syncState }) => includesCachedFeeds || syncState === 'pending';
   const recordItems = records.filter(matchesLight).flatMap((record) => convertRecordToItems(record, view));
   const eventItems = view.faults
     .filter((fault) => matchesLight(fault) && isIncluded(fault))
     .flatMap((fault) => convertFaultToItems(fault, view))
     .filter(({ record }) => isIncluded(record));
-  return [...recordItems, ...eventItems].filter((item) =>
+  const rounds = includesCachedFeeds && !lightId ? view.feeds.inspectionRounds.items : [];
+  const roundItems = rounds.map((round) => convertRoundToItem(round, view));
+  return [...recordItems, ...eventItems, ...roundItems].filter((item) =>
     matchesHistoryFilters(item, getFeedItem(view.allLights, item.lightId), filters),
   );
 }
@@ -34,7 +36,7 @@ function listLocalItems({ query: { lightId, filters = {} }, records, view, inclu
  * @param {import('./deriveAirportView').AirportView | null} sources.view
  * @param {Set<string>} sources.editableIds
  * @param {import('@repositories/createHistoryRepository').HistoryQuery} sources.query
- * @param {boolean} sources.includesCachedFaults Adds synced fault events, for when `items` may lack them.
+ * @param {boolean} sources.includesCachedFeeds Adds synced fault events and rounds, which `items` may lack.
  * @returns {HistoryEntry[]} Newest first.
  */
 export function mergeHistoryEntries(sources) {

@@ -16,6 +16,7 @@ import { createStore } from 'zustand/vanilla';
  * @property {string | null} lightCode
  * @property {number} clockOffsetMs The clock correction that `body.createdAt` includes.
  * @property {object} body The request body.
+ * @property {{progressId: string}} [step] The step of a run or round that this record is.
  * @property {'pending' | 'failed' | 'synced'} syncState
  * @property {{code: string, message: string} | null} error The server's rejection.
  * @property {boolean} isAcknowledged Whether the server has stored the record, so that only photos remain.
@@ -27,13 +28,14 @@ import { createStore } from 'zustand/vanilla';
 /**
  * `records` mirrors the queue on disk, in creation order. `syncedRecords` holds the latest acknowledged
  * ones in memory, so that a history shows them until it has been fetched again. `uploadingRecords` are in a
- * request now, and `conflicts` are edits that came too late.
+ * request now, `heldIds` can still be undone, and `conflicts` are edits that came too late.
  */
 export function createQueueStore() {
   return createStore(() => ({
     records: [],
     syncedRecords: [],
     uploadingRecords: [],
+    heldIds: [],
     conflicts: [],
     unreadableCount: 0,
   }));

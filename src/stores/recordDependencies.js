@@ -14,10 +14,13 @@ function isPrerequisite(candidate, record) {
 /**
  * Returns the records that the server must store before `record`: the report of its fault; for an action,
  * the earlier reopens of that fault; and for a close or a reopen, the earlier actions that resolve it.
+ * A round waits for the reports of its faults.
  * @returns {QueuedRecord[]}
  */
 export function findPrerequisites(record, records) {
-  return record.body.faultId ? records.filter((candidate) => isPrerequisite(candidate, record)) : [];
+  const { faultId, faultIds } = record.body;
+  if (faultIds) return records.filter(({ id, isAcknowledged }) => !isAcknowledged && faultIds.includes(id));
+  return faultId ? records.filter((candidate) => isPrerequisite(candidate, record)) : [];
 }
 
 /** @typedef {{reason: 'other_user' | 'rejected', kind: string, userName: string}} Blocker */

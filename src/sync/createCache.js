@@ -69,7 +69,7 @@ export function createCache({ stores, repositories, airportRegistry }) {
     return runWithAirport(airportId, async () => {
       for (const feedType of FEED_TYPES) {
         // Replies of one batch can share an `updatedAt`; the last of them is the most recent.
-        const items = replies.flatMap((reply) => reply[feedType.replyField] ?? []).reverse();
+        const items = replies.flatMap((reply) => feedType.getReplyItem(reply) ?? []).reverse();
         await commitFeed(airportId, feedType, upsertFeedItems(getFeeds(airportId)[feedType.name], items));
       }
     });

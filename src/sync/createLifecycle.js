@@ -8,6 +8,8 @@ export function createLifecycle({
   airportRegistry,
   queue,
   photos,
+  progress,
+  undoHolds,
   synchronizer,
 }) {
   let unsubscribeFromTriggers = null;
@@ -36,6 +38,7 @@ export function createLifecycle({
     scheduler.start();
     unsubscribeFromTriggers = synchronizer.subscribeToTriggers();
     await Promise.all(Object.entries(loaders).map(runLoader));
+    await runLoader(['progress', () => progress.loadProgress(queue.getRecords())]);
     await sessions.loadSessions();
     photos.removeUnusedPhotos();
     synchronizer.syncNow();
@@ -43,6 +46,7 @@ export function createLifecycle({
 
   function stop() {
     scheduler.stop();
+    undoHolds.endAllHolds();
     unsubscribeFromTriggers?.();
   }
 

@@ -48,8 +48,11 @@ export function createQueue({ stores, repositories }) {
     });
   }
 
-  /** Appends a pending record. A repeated `id`, as from a second tap on Save, returns the first record. */
-  function addRecord(fields) {
+  /**
+   * Appends a pending record, and calls `onAdded(record)` before anything else can run. A repeated `id`, as
+   * from a second tap on Save, returns the first record.
+   */
+  function addRecord(fields, onAdded) {
     return runExclusive(async () => {
       const { records, syncedRecords } = getState();
       const existingRecord = records.concat(syncedRecords).find(({ id }) => id === fields.id);
@@ -60,28 +63,43 @@ export function createQueue({ stores, repositories }) {
       const record = { ...fields, ...INITIAL_UPLOAD_STATE, sequence };
       await repositories.queue.writeEntity(record);
       setState({ records: [...records, record] });
+      onAdded(record);
       return record;
     });
   }
 
+  async function replaceRecord(record) {
+    await repositories.queue.writeEntity(record);
+    setState({ records: getRecords().map((other) => (other.id === record.id ? record : other)) });
+    return record;
+  }
+
   /** Applies `getChanges(record)` to the record's current version. `getChanges` throws to refuse. */
   function updateRecord(id, getChanges) {
-    return runExclusive(async () => {
+    return runExclusive(() => {
       const record = requireRecord(id);
-      const updatedRecord = { ...record, ...getChanges(record) };
-      await repositories.queue.writeEntity(updatedRecord);
-      setState({ records: getRecords().map((other) => (other === record ? updatedRecord : other)) });
-      return updatedRecord;
+      return replaceRecord({ ...record, ...getChanges(record) });
     });
   }
 
-  /** Deletes a record, unless `assertRemovable(record)` throws. */
-  function removeRecord(id, assertRemovable) {
+  /** Deletes a record, unless `beforeRemoval(record)` rejects, and then calls `onRemoved(record)` at once. */
+  function removeRecord(id, { beforeRemoval, onRemoved }) {
     return runExclusive(async () => {
-      assertRemovable(requireRecord(id));
+      const record = requireRecord(id);
+      await beforeRemoval(record);
+      if (!record.isAcknowledged) await removeFromRounds(id);
       await repositories.queue.removeEntities([id]);
       setState({ records: excludeId(getRecords(), id) });
+      onRemoved(record);
     });
+  }
+
+  /** A round waits for its faults, so no request has carried the body that this changes. */
+  async function removeFromRounds(faultId) {
+    for (const record of getRecords().filter(({ body }) => body.faultIds?.includes(faultId))) {
+      const faultIds = record.body.faultIds.filter((id) => id !== faultId);
+      await replaceRecord({ ...record, body: { ...record.body, faultIds } });
+    }
   }
 
   /** Marks `selectRecords(records)` as uploading, so that no edit can overlap their request. */

@@ -10,6 +10,8 @@ export function createRecordCommands({
   queue,
   uploader,
   photoUploader,
+  progress,
+  undoHolds,
 }) {
   /** If the clock was set back since the light's previous record, that record would outrank the new one. */
   function getCreationTimestamp(lightId) {
@@ -23,16 +25,18 @@ export function createRecordCommands({
 
   /**
    * Stamps a record with its author and the corrected time, and queues it. Resolves once it is on disk.
-   * @param {{kind: string, airportId: string, body: {id: string}}} draft `body` is the request body without
-   *   `createdAt`.
+   * @param {object} options
+   * @param {{id: string}} options.body The request body without `createdAt`.
+   * @param {number} [options.holdMs] How long the record is held from upload, so that it can be undone.
+   * @param {{progressId: string}} [options.step] A step to add to that progress, atomically with the record.
    * @returns {Promise<import('@stores/queueStore').QueuedRecord>}
    */
-  async function saveRecord({ kind, airportId, body }) {
+  async function saveRecord({ kind, airportId, body, holdMs, step }) {
     const airport = airportRegistry.requireAirport(airportId);
     const { serverUrl, user } = sessions.getSession(airport.systemUrl);
     const { id, lightId = null } = body;
 
-    const record = await queue.addRecord({
+    const fields = {
       id,
       kind,
       airportId,
@@ -45,8 +49,14 @@ export function createRecordCommands({
       lightId,
       lightCode: selectLight(stores.views.getState(), airportId, lightId)?.code ?? null,
       clockOffsetMs: clock.getOffsetMs(),
-      body: { ...body, createdAt: getCreationTimestamp(lightId) },
+      body: { ...body, createdAt: lightId ? getCreationTimestamp(lightId) : clock.getTimestamp() },
+      step,
+    };
+    const record = await queue.addRecord(fields, (addedRecord) => {
+      if (holdMs) undoHolds.startHold(addedRecord, holdMs);
+      progress.publishRecordStep(addedRecord);
     });
+    await progress.saveRecordSteps();
     uploader.uploadRecords(serverUrl);
     return record;
   }
@@ -85,24 +95,50 @@ export function createRecordCommands({
     });
   }
 
-  /** A light that a restore lost comes back from the register with the same code and a new id. */
+  /** An airport or light that a restore lost is created again with the same code and a new id. */
   function getRelinkChanges({ error, serverUrl, icao, lightCode, body }) {
+    const airportId = airportRegistry.findVisibleAirport({ systemUrl: serverUrl, icao })?.id;
+    if (airportId && error?.code === 'airport_not_found') return { airportId, body: { ...body, airportId } };
     if (error?.code !== 'light_not_found') return {};
-    const airport = airportRegistry.findVisibleAirport({ systemUrl: serverUrl, icao });
-    const light = selectView(stores.views.getState(), airport?.id)?.lights.find(
+    const light = selectView(stores.views.getState(), airportId)?.lights.find(
       ({ code }) => code === lightCode,
     );
-    return light ? { airportId: airport.id, lightId: light.id, body: { ...body, lightId: light.id } } : {};
+    return light ? { airportId, lightId: light.id, body: { ...body, lightId: light.id } } : {};
+  }
+
+  /** The step leaves the disk first: after a crash in between, the record restores it. */
+  async function deleteRecord(id, assertDeletable) {
+    const losesStep = (record) => record.step && !record.isAcknowledged;
+    await queue.removeRecord(id, {
+      async beforeRemoval(record) {
+        assertOwnRecord(record);
+        assertDeletable(record);
+        if (losesStep(record)) await progress.removeStoredStep(id);
+      },
+      onRemoved(record) {
+        undoHolds.endHold(id);
+        if (losesStep(record)) progress.unpublishStep(record.step.progressId, id);
+        // Other records may have waited for this one.
+        uploader.uploadRecords(record.serverUrl);
+      },
+    });
   }
 
   /** Deletes a failed record. A pending one may already be on the server, so it cannot be withdrawn. */
-  async function discardRecord(id) {
-    await queue.removeRecord(id, (record) => {
-      assertOwnRecord(record);
+  function discardRecord(id) {
+    return deleteRecord(id, (record) => {
       if (isPending(record)) throw new AppError('record_uploading', `Record ${id} has not failed.`);
     });
-    // The records that waited for this one now get their own verdict.
-    sessions.getActiveSessions().forEach(({ serverUrl }) => uploader.uploadRecords(serverUrl));
+  }
+
+  function assertHeld({ id }) {
+    if (!undoHolds.isHeld(id)) throw new AppError('undo_expired', `Record ${id} is no longer held.`);
+  }
+
+  /** Deletes a record during its hold, when no request can have carried it. */
+  async function undoRecord(id) {
+    assertHeld({ id });
+    await deleteRecord(id, assertHeld);
   }
 
   return {
@@ -110,6 +146,7 @@ export function createRecordCommands({
     updateRecord,
     retryRecord: (id) => resubmitRecord(id, getRelinkChanges),
     discardRecord,
+    undoRecord,
     dismissConflict: queue.removeConflict,
   };
 }

@@ -23,6 +23,7 @@ function throwTransientFailure(results) {
 
 /** Uploads the queue in creation order, as one scheduled task for each server. Photos follow separately. */
 export function createUploader({
+  stores,
   deviceClock,
   sessions,
   connections,
@@ -99,7 +100,7 @@ export function createUploader({
 
     while (sessions.isActive(session)) {
       const batch = await queue.claimRecords((records) =>
-        selectNextBatch(records.filter(isCandidate), records),
+        selectNextBatch(records.filter(isCandidate), stores.queue.getState()),
       );
       if (batch.length === 0) break;
       batch.forEach(({ id }) => attemptedIds.add(id));

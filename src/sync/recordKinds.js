@@ -29,6 +29,7 @@ export const RECORD_KINDS = {
       postActionBatch(client, { actions: records.map(({ body }) => body), deviceTime }),
   },
   inspection: defineSingleRecordKind((body) => ({ path: '/inspections', body })),
+  inspection_round: defineSingleRecordKind((body) => ({ path: '/inspection-rounds', body })),
   fault: defineSingleRecordKind((body) => ({ path: '/faults', body })),
   fault_close: defineStatusChangeKind('close'),
   fault_reopen: defineStatusChangeKind('reopen'),

@@ -3,6 +3,7 @@
 /** @typedef {Schemas['Airport']} Airport */
 /** @typedef {Schemas['Light']} Light */
 /** @typedef {Schemas['Fault']} Fault */
+/** @typedef {Schemas['InspectionRound']} InspectionRound */
 /** @typedef {Schemas['ActionBatchRequest']['items'][number]} ActionRequest */
 /** @typedef {Schemas['ActionResult']} ActionResult */
 /** @typedef {Schemas['HistoryItem']} HistoryItem */
