@@ -27,16 +27,27 @@ function ListStatus({ history, emptyState }) {
   return history.status === 'ready' && history.entries.length === 0 ? emptyState : null;
 }
 
+function openEntry(navigation, airportId, { kind, lightId, userName, occurredAt, record }) {
+  if (kind === 'inspection_round') {
+    navigation.navigate('RoundDetail', { round: { ...record, userName, occurredAt } });
+  } else if (kind === 'fault_event') {
+    navigation.navigate('FaultDetail', { airportId, faultId: record.faultId });
+  } else {
+    navigation.navigate('LightDetail', { airportId, lightId });
+  }
+}
+
 function EntryRow({ airportId, entry, isLast }) {
   const navigation = useNavigation();
-  function openEntry() {
-    if (entry.kind === 'fault_event')
-      navigation.navigate('FaultDetail', { airportId, faultId: entry.record.faultId });
-    else navigation.navigate('LightDetail', { airportId, lightId: entry.lightId });
-  }
   return (
     <View style={styles.entry}>
-      <HistoryEntry airportId={airportId} entry={entry} isLast={isLast} showsLightCode onPress={openEntry} />
+      <HistoryEntry
+        airportId={airportId}
+        entry={entry}
+        isLast={isLast}
+        showsLightCode
+        onPress={() => openEntry(navigation, airportId, entry)}
+      />
     </View>
   );
 }

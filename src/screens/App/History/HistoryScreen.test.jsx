@@ -141,3 +141,18 @@ test("shows the server's reason for a failure, and retries", async () => {
 
   await waitForLightCodes(['TORQUE-1', 'FAULT-1']);
 });
+
+test('a round is among the inspections, and opens even if it is too old for the feed', async () => {
+  const scenario = createHistoryScenario();
+  const time = getPastDate(60).toISOString();
+  const coverage = [{ surfaceDesignator: '09L', lightingSystem: 'papi', lightCount: 4, checkedAt: time }];
+  const round = { airportId: scenario.airport.id, startedAt: time, createdAt: time, coverage };
+  scenario.server.addRecord(scenario.user, 'inspection_round', round);
+  await renderHistory(scenario);
+  await selectOption('Dates', 'Last 90 days');
+  await pressRadio('Inspections');
+
+  await fireEvent.press(await screen.findByText('Inspection round'));
+
+  expect(await screen.findByLabelText(/^Finished: /)).toBeOnTheScreen();
+});
