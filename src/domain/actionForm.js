@@ -15,7 +15,7 @@ import { convertToNm, formatTorqueInput, parseDecimal } from './units';
  */
 
 /** Returns the N·m value of `text` typed in `torqueUnit`, or null when it cannot be recorded. */
-function parseTorque(text, torqueUnit) {
+export function parseTorque(text, torqueUnit) {
   const value = parseDecimal(text);
   if (value === null) return null;
   const torqueNm = convertToNm(value, torqueUnit);
@@ -58,7 +58,7 @@ export function convertActionDraft(draft, torqueUnit) {
   return { ...draft, torqueUnit, torque: torqueNm === null ? '' : formatTorqueInput(torqueNm, torqueUnit) };
 }
 
-function createTorqueSchema({ torqueUnit }) {
+function createTorqueSchema(torqueUnit) {
   return string()
     .trim()
     .required('torqueRequired')
@@ -66,6 +66,14 @@ function createTorqueSchema({ torqueUnit }) {
       if (!text || parseTorque(text, torqueUnit) !== null) return true;
       return createError({ message: parseDecimal(text) === null ? 'torqueNotNumber' : 'torqueOutOfBounds' });
     });
+}
+
+export function createTorqueActionSchema(torqueUnit) {
+  return object({
+    torque: createTorqueSchema(torqueUnit),
+    boltsChecked: number().min(1, 'boltsRequired'),
+    note: noteSchema,
+  });
 }
 
 function createSerialSchema(context) {
@@ -88,11 +96,7 @@ export function createActionSchema(context) {
   return lazy(({ type }) => {
     if (type === 'replace') return object({ newSerial: createSerialSchema(context), note: noteSchema });
     if (type === 'repair') return object({ note: noteSchema.required('repairNoteRequired') });
-    return object({
-      torque: createTorqueSchema(context),
-      boltsChecked: number().min(1, 'boltsRequired'),
-      note: noteSchema,
-    });
+    return createTorqueActionSchema(context.torqueUnit);
   });
 }
 

@@ -2,6 +2,8 @@ import dayjs from 'dayjs';
 
 import { convertFromNm } from '@domain/units';
 
+const METRES_PER_KILOMETRE = 1000;
+
 function createNumberFormatters({ t, language, torqueUnit }) {
   const formatNumber = new Intl.NumberFormat(language, { maximumFractionDigits: 2 }).format;
   const torqueUnitLabel = t(`common:torqueUnit.${torqueUnit}`);
@@ -10,6 +12,11 @@ function createNumberFormatters({ t, language, torqueUnit }) {
     torqueUnitLabel,
     /** "6,000", "40.5" */
     formatNumber,
+    /** "15 m", "1.2 km" */
+    formatDistance: (metres) =>
+      metres < METRES_PER_KILOMETRE
+        ? t('map:distance.metres', { value: Math.round(metres) })
+        : t('map:distance.kilometres', { value: metres / METRES_PER_KILOMETRE }),
     /** "41", in the user's unit */
     formatTorqueValue,
     /** "41 N·m", in the user's unit */

@@ -1,6 +1,8 @@
 import { isTorqueAction } from '@domain/actions';
+import { isCalibrationExpired } from '@domain/torqueRun/wrench';
 
 import { describeFaultCategory, describeFaultSeverity, getFaultStatusPill } from './describeFault';
+import { describeRound } from './describeRound';
 import { joinParts } from './joinParts';
 
 const SYNC_STATE_APPEARANCES = {
@@ -14,7 +16,14 @@ function getActionDetail({ t, format }, action) {
   if (action.type === 'replace') return t('history:newSerial', { serial: action.newSerial });
   if (!isTorqueAction(action)) return '';
   const bolts = action.boltsChecked && t('history:bolts', { count: action.boltsChecked });
-  return joinParts(format.formatTorque(action.torqueNm), bolts);
+  const { wrenchId, wrenchCalibrationDueDate: dueDate } = action;
+  const isExpired = isCalibrationExpired(dueDate, action.occurredAt ?? action.createdAt);
+  return joinParts(
+    format.formatTorque(action.torqueNm),
+    bolts,
+    wrenchId && t('history:wrench', { wrenchId }),
+    isExpired && t('torqueRun:wrench.expired', { date: format.formatDate(dueDate) }),
+  );
 }
 
 function describeAction({ t, format }, action) {
@@ -92,6 +101,7 @@ function describePhotometricReading({ t, format }, { intensityCd, measuredOn }) 
 const DESCRIBERS = {
   action: describeAction,
   inspection: describeInspection,
+  inspection_round: describeRound,
   fault_event: describeFaultEvent,
   fault: createEventDescriber('reported', 'open'),
   fault_close: createEventDescriber('closed', 'closed'),

@@ -1,4 +1,5 @@
 import { memoizeByObject } from './memoizeByObject';
+import { selectSmallest } from './selectSmallest';
 
 /** @typedef {import('@services/api/types').Light} Light */
 
@@ -14,6 +15,10 @@ function compareText(first, second) {
 /** Returns a key whose text order is the natural order of `text`: A2 before A10, in any letter case. */
 function getNaturalSortKey(text) {
   return text.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
+}
+
+export function compareNaturally(first, second) {
+  return compareText(getNaturalSortKey(first), getNaturalSortKey(second));
 }
 
 const getCodeSortKey = memoizeByObject((light) => getNaturalSortKey(light.code));
@@ -36,7 +41,7 @@ export function createCodeSorter() {
 export function listCircuitIds(lights) {
   return [...new Set(lights.map((light) => light.circuitId))]
     .filter((circuitId) => circuitId !== null)
-    .sort((first, second) => compareText(getNaturalSortKey(first), getNaturalSortKey(second)));
+    .sort(compareNaturally);
 }
 
 function sortByGroup(lights, groups, getGroup) {
@@ -67,13 +72,7 @@ function compareMatches(first, second) {
   return first.code.length - second.code.length || compareText(first.code, second.code);
 }
 
-/** Returns the first `limit` search matches, shortest code first, without sorting all of them. */
+/** Returns the first `limit` search matches, shortest code first. */
 export function selectBestMatches(matches, limit) {
-  const best = [];
-  for (const light of matches) {
-    if (best.length === limit && compareMatches(light, best[limit - 1]) >= 0) continue;
-    best.push(light);
-    best.sort(compareMatches).splice(limit);
-  }
-  return best;
+  return selectSmallest(matches, limit, compareMatches);
 }

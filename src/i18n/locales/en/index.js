@@ -14,10 +14,13 @@ import map from './map.json';
 import navigation from './navigation.json';
 import photos from './photos.json';
 import records from './records.json';
+import round from './round.json';
 import scanQr from './scanQr.json';
+import scanTag from './scanTag.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
 import syncStatus from './syncStatus.json';
+import torqueRun from './torqueRun.json';
 
 export const en = {
   airportHistory,
@@ -36,8 +39,11 @@ export const en = {
   navigation,
   photos,
   records,
+  round,
   scanQr,
+  scanTag,
   settings,
   signIn,
   syncStatus,
+  torqueRun,
 };

@@ -36,10 +36,11 @@ function OutOfRangeNotice({ light, torqueNm, isEdit }) {
 }
 
 /** The torque in the user's unit. `outOfRangeTorqueNm` is the entered value while it is out of range. */
-export function TorqueField({ light, outOfRangeTorqueNm, isEdit }) {
+export function TorqueField({ light, outOfRangeTorqueNm, isEdit, label, autoFocus }) {
   const { t } = useTranslation('records');
   const { formatTorque, torqueUnitLabel } = useFormat();
   const { value, setValue, error } = useFormField('torque', { max: formatTorque(MAX_TORQUE_NM) });
+  const title = label ?? t('torque.value');
   const hint =
     light.requiredTorqueNm === null
       ? t('lightDetail:torque.noRequiredTorque')
@@ -48,9 +49,10 @@ export function TorqueField({ light, outOfRangeTorqueNm, isEdit }) {
           tolerance: TORQUE_TOLERANCE_PERCENT,
         });
   return (
-    <FormCard title={t('torque.value')} hint={hint}>
+    <FormCard title={title} hint={hint}>
       <TextField
-        label={t('torque.value')}
+        label={title}
+        autoFocus={autoFocus}
         accessibilityHint={hint}
         inputMode="decimal"
         returnKeyType="done"

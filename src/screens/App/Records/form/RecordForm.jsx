@@ -13,7 +13,7 @@ import { Screen } from '@screens/Screen';
 
 import { useFormScroll } from './useFormScroll';
 
-function DiscardDialog({ onConfirm, onClose }) {
+export function DiscardDialog({ onConfirm, onClose }) {
   const { t } = useTranslation('records', { keyPrefix: 'discard' });
   return (
     <ConfirmDialog

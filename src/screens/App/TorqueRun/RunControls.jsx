@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@components/atoms/Button';
+import { Row } from '@components/atoms/Row';
+import { getStopReason } from '@domain/torqueRun/runState';
+
+import { ConfirmButton } from './ConfirmButton';
+import { PaceLine } from './PaceLine';
+import { RunStop } from './RunStop';
+import { useTapGuard } from './useTapGuard';
+
+const styles = StyleSheet.create({ row: { alignItems: 'stretch' }, button: { flexGrow: 1, flexShrink: 1 } });
+
+export function RunControls({ run, canUndo, runCommand, openValueForm }) {
+  const { t } = useTranslation('torqueRun');
+  const navigation = useNavigation();
+  const { airportId, currentIndex } = run;
+  const { setting } = run.state;
+  const light = run.route[currentIndex];
+  const stopReason = getStopReason(run);
+  const isGuarded = useTapGuard(`${currentIndex}/${stopReason}`);
+
+  const buttons = [
+    {
+      label: t('undo'),
+      icon: 'undo',
+      disabled: !canUndo || isGuarded,
+      onPress: () => runCommand((commands) => commands.undoStep()),
+    },
+    {
+      label: t('skip'),
+      icon: 'skip-next-outline',
+      disabled: isGuarded,
+      onPress: () => runCommand((commands) => commands.skipLight()),
+    },
+    {
+      label: t('otherValue'),
+      icon: 'pencil-outline',
+      disabled: stopReason === 'removed',
+      onPress: () => openValueForm('record'),
+    },
+    {
+      label: t('reportFault'),
+      icon: 'alert-outline',
+      variant: 'dangerOutline',
+      disabled: stopReason === 'removed',
+      onPress: () => navigation.navigate('FaultForm', { airportId, lightId: light.id }),
+    },
+  ];
+  const resolveStop = () =>
+    stopReason === 'requirement'
+      ? openValueForm('setting')
+      : runCommand((commands) => commands.goToNextLight());
+
+  return (
+    <>
+      {stopReason ? (
+        <RunStop reason={stopReason} light={light} disabled={isGuarded} onResolve={resolveStop} />
+      ) : (
+        <ConfirmButton
+          light={light}
+          torqueNm={setting.torqueNm}
+          disabled={isGuarded}
+          onPress={() => runCommand((commands) => commands.recordTorque(setting))}
+        />
+      )}
+      <Row style={styles.row}>
+        {buttons.map((button) => (
+          <Button key={button.icon} variant="outline" size="stacked" style={styles.button} {...button} />
+        ))}
+      </Row>
+      <PaceLine steps={run.steps} pendingCount={run.counts.pending} />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@components/atoms/Card';
+import { Text } from '@components/atoms/Text';
+import { useFormat } from '@hooks/useFormat';
+import { useStyles } from '@hooks/useStyles';
+
+function createStyles({ colors, spacing }) {
+  return {
+    card: { flexDirection: 'row', paddingVertical: spacing.xs },
+    figure: { flexGrow: 1, flexShrink: 1 },
+    divider: { width: 1, backgroundColor: colors.divider },
+  };
+}
+
+function Figure({ label, value, unit }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.figure}>
+      <Text color="textSecondary" align="center">
+        {label}
+      </Text>
+      <Text variant="display" weight="bold" align="center">
+        {value}
+        <Text variant="title" weight="bold">{` ${unit}`}</Text>
+      </Text>
+    </View>
+  );
+}
+
+export function WrenchSettingCard({ setting: { torqueNm, boltsChecked }, wrenchId, onPress }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation('torqueRun', { keyPrefix: 'wrench' });
+  const { formatTorqueValue, torqueUnitLabel } = useFormat();
+  return (
+    <Card accessibilityHint={t('change')} onPress={onPress} style={styles.card}>
+      <Figure
+        label={wrenchId ? t('namedSetting', { wrenchId }) : t('setting')}
+        value={formatTorqueValue(torqueNm)}
+        unit={torqueUnitLabel}
+      />
+      <View style={styles.divider} />
+      <Figure label={t('check')} value={boltsChecked} unit={t('bolts', { count: boltsChecked })} />
+    </Card>
+  );
+}
