@@ -1,5 +1,7 @@
 const { expect } = require('@playwright/test');
 
+const { pickDate } = require('./navigation');
+
 const COLOR_NAMES = {
   '#FF4D4F': 'red',
   '#FFA940': 'amber',
@@ -31,11 +33,16 @@ async function getLightColor(page, light) {
   return COLOR_NAMES[color] ?? color;
 }
 
-/** Opens the detail of `light`, through the chooser if another light lies under the same tap. */
-async function tapLight(page, light) {
+/** Moves the camera to `light`, in place of a pan and pinch, and taps its dot. */
+async function tapLightDot(page, light) {
   await callProbe(page, 'jumpToLight', light.code);
   const position = await callProbe(page, 'getLightPoint', light.code);
   await page.locator('canvas:visible').tap({ position });
+}
+
+/** Opens the detail of `light`, through the chooser if another light lies under the same tap. */
+async function tapLight(page, light) {
+  await tapLightDot(page, light);
   const chooser = page.getByRole('dialog', { name: 'Which light?' });
   await chooser.or(page.getByRole('heading', { name: light.code })).waitFor();
   if (await chooser.isVisible()) await chooser.getByText(light.code, { exact: true }).click();
@@ -62,8 +69,7 @@ async function selectMapView(page, name) {
 async function setTorqueDate(page, date) {
   await openSideBar(page);
   await page.getByRole('button', { name: /^Torqued since/ }).click();
-  await page.getByLabel('Date', { exact: true }).fill(date);
-  await page.getByRole('button', { name: 'OK', exact: true }).click();
+  await pickDate(page, date);
 }
 
 /** @returns {Promise<Record<string, number>>} The count for each legend label. */
@@ -82,7 +88,9 @@ module.exports = {
   getLegendCounts,
   getLightColor,
   getMapCallCounts,
+  openSideBar,
   selectMapView,
   setTorqueDate,
   tapLight,
+  tapLightDot,
 };

@@ -13,6 +13,7 @@ export const mapColors = {
   controlOutline: '#2F6EA6',
   ring: '#FFFFFF',
   excludedDot: '#4B5F73',
+  ownPosition: '#1A73E8',
   warningRing: '#FF4D4F',
   /** Dot colour by view name and category. */
   dots: {

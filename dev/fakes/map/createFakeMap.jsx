@@ -1,5 +1,5 @@
 import { featureFilter } from '@maplibre/maplibre-gl-style-spec';
-import { useCallback, useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFeatureStates } from '@adapters/map/useFeatureStates';
@@ -10,6 +10,59 @@ import { evaluatePaint } from './evaluatePaint';
 const LAYOUT = { x: 0, y: 0, width: 390, height: 520 };
 const LIGHTS_ID = 'lights';
 
+const MapModelContext = createContext(null);
+
+/** Holds what one map has been told to draw. */
+function createMapModel() {
+  const writtenStates = new Map();
+  const callCounts = { setFeatureState: 0, sourceLoad: 0 };
+  let camera = null;
+  let features = [];
+  let layer = {};
+
+  function findFeature(code) {
+    const feature = features.find(({ properties }) => properties.code === code);
+    if (!feature) throw new Error(`The light source has no feature with code=${code}.`);
+    return feature;
+  }
+
+  return {
+    setCamera(nextCamera) {
+      camera = nextCamera;
+    },
+    setData(sourceId, data) {
+      callCounts.sourceLoad += 1;
+      if (sourceId === LIGHTS_ID) features = JSON.parse(data).features;
+    },
+    setLayers(layers) {
+      layer = layers.find(({ id }) => id === LIGHTS_ID) ?? layer;
+    },
+    setFeatureState(featureId, state) {
+      callCounts.setFeatureState += 1;
+      writtenStates.set(featureId, state);
+    },
+    getCamera: () => camera,
+    getCallCounts: () => ({ ...callCounts }),
+    countDrawnLights() {
+      const { filter } = featureFilter(layer.filter, 'filter');
+      return features.filter((feature) => filter({ zoom: 0 }, feature)).length;
+    },
+    getLightPosition: (code) => findFeature(code).geometry.coordinates,
+    getLightColor(code) {
+      const feature = findFeature(code);
+      return evaluatePaint(layer, 'circle-color', { feature, state: writtenStates.get(feature.id) });
+    },
+  };
+}
+
+function GeoJsonSource({ id, data, layers, featureStates }) {
+  const model = use(MapModelContext);
+  useEffect(() => model.setData(id, data), [model, id, data]);
+  useEffect(() => model.setLayers(layers), [model, layers]);
+  useFeatureStates(featureStates, model.setFeatureState);
+  return <View testID={`map-source-${id}`} />;
+}
+
 function RasterSource({ tiles }) {
   return <View testID="map-imagery" tiles={tiles} />;
 }
@@ -18,82 +71,38 @@ function Marker({ onPress, children }) {
   return <View onPress={onPress}>{children}</View>;
 }
 
-/** Creates the components of `nativeMap` without a renderer, and functions that inspect what they hold. */
+/** Creates the components of `nativeMap` without a renderer, and functions that inspect the newest map. */
 export function createFakeMap() {
-  const featuresBySource = new Map();
-  const layersBySource = new Map();
-  const writtenStates = new Map();
-  const callCounts = { setFeatureState: 0, sourceLoad: 0 };
-  let camera = null;
+  const mountedModels = new Set();
+  const getModel = () => [...mountedModels].at(-1) ?? createMapModel();
 
-  function setCamera(nextCamera) {
-    camera = nextCamera;
-  }
-
-  function MapView({ ref, initialCamera, onCameraIdle, onLayout, onPress, children }) {
+  function MapView({ ref, initialCamera, onCameraIdle, onGestureStart, onLayout, onPress, children }) {
+    const [model] = useState(createMapModel);
     const hasCamera = initialCamera !== null;
-    const emitLayout = useEffectEvent(() => onLayout({ nativeEvent: { layout: LAYOUT } }));
-    const applyInitialCamera = useEffectEvent(() => setCamera(initialCamera));
 
+    const initializeMap = useEffectEvent(() =>
+      hasCamera ? model.setCamera(initialCamera) : onLayout({ nativeEvent: { layout: LAYOUT } }),
+    );
     useEffect(() => {
-      if (hasCamera) applyInitialCamera();
-      else emitLayout();
-      return () => writtenStates.clear();
-    }, [hasCamera]);
+      initializeMap();
+      mountedModels.add(model);
+      return () => mountedModels.delete(model);
+    }, [model, hasCamera]);
 
     useImperativeHandle(ref, () => ({
-      moveCamera(nextCamera) {
-        setCamera(nextCamera);
-        onCameraIdle(nextCamera);
+      moveCamera(camera) {
+        model.setCamera(camera);
+        onCameraIdle?.(camera);
       },
     }));
 
     return (
       hasCamera && (
-        <View testID="map" onMapPress={onPress}>
-          {children}
+        <View testID="map" onMapPress={onPress} onGestureStart={onGestureStart}>
+          <MapModelContext value={model}>{children}</MapModelContext>
         </View>
       )
     );
-  }
-
-  function GeoJsonSource({ id, data, layers, featureStates }) {
-    useEffect(() => {
-      callCounts.sourceLoad += 1;
-      featuresBySource.set(id, JSON.parse(data).features);
-      return () => featuresBySource.delete(id);
-    }, [id, data]);
-
-    useEffect(() => {
-      layersBySource.set(id, layers);
-    }, [id, layers]);
-
-    const writeState = useCallback((featureId, state) => {
-      callCounts.setFeatureState += 1;
-      writtenStates.set(featureId, state);
-    }, []);
-    useFeatureStates(featureStates, writeState);
-
-    return null;
-  }
-
-  function getLightsLayer() {
-    return layersBySource.get(LIGHTS_ID)?.find(({ id }) => id === LIGHTS_ID);
-  }
-
-  function countDrawnLights() {
-    const { filter } = featureFilter(getLightsLayer()?.filter, 'filter');
-    return getLightFeatures().filter((feature) => filter({ zoom: 0 }, feature)).length;
-  }
-
-  function getLightFeatures() {
-    return featuresBySource.get(LIGHTS_ID) ?? [];
-  }
-
-  function findLightFeature(code) {
-    const feature = getLightFeatures().find(({ properties }) => properties.code === code);
-    if (!feature) throw new Error(`The light source has no feature with code=${code}.`);
-    return feature;
   }
 
   return {
@@ -102,17 +111,11 @@ export function createFakeMap() {
     RasterSource,
     Marker,
     tileCache: createFakeTileCache(),
-    getCamera: () => camera,
-    getCallCounts: () => ({ ...callCounts }),
-    countDrawnLights,
+    getCamera: () => getModel().getCamera(),
+    getCallCounts: () => getModel().getCallCounts(),
+    countDrawnLights: () => getModel().countDrawnLights(),
     /** The result is the argument of `fireEvent(screen.getByTestId('map'), 'mapPress', position)`. */
-    getLightPosition: (code) => findLightFeature(code).geometry.coordinates,
-    getLightColor(code) {
-      const feature = findLightFeature(code);
-      return evaluatePaint(getLightsLayer(), 'circle-color', {
-        feature,
-        state: writtenStates.get(feature.id),
-      });
-    },
+    getLightPosition: (code) => getModel().getLightPosition(code),
+    getLightColor: (code) => getModel().getLightColor(code),
   };
 }

@@ -50,24 +50,29 @@ function MapView({
   initialCamera,
   onCameraChange,
   onCameraIdle,
+  onGestureStart,
   onPress,
   children,
   ...viewProps
 }) {
   const containerRef = useRef(null);
+  const mapRef = useRef(null);
   const [context, setContext] = useState(null);
   const hasCamera = initialCamera !== null;
 
   const createInitialMap = useEffectEvent(() => createMap(containerRef.current, mapStyle, initialCamera));
-  const handleMove = useEffectEvent((event) => onCameraChange(readCamera(event.target)));
-  const handleMoveEnd = useEffectEvent((event) => onCameraIdle(readCamera(event.target)));
-  const handleClick = useEffectEvent((event) => onPress(event.lngLat.toArray()));
+  const handleMoveStart = useEffectEvent((event) => event.originalEvent && onGestureStart?.());
+  const handleMove = useEffectEvent((event) => onCameraChange?.(readCamera(event.target)));
+  const handleMoveEnd = useEffectEvent((event) => onCameraIdle?.(readCamera(event.target)));
+  const handleClick = useEffectEvent((event) => onPress?.(event.lngLat.toArray()));
 
   useEffect(() => {
     if (!hasCamera) return undefined;
     const map = createInitialMap();
+    mapRef.current = map;
     const callCounts = { setFeatureState: 0, sourceLoad: 0 };
     const detachProbe = attachMapProbe(map, callCounts);
+    map.on('movestart', (event) => handleMoveStart(event));
     map.on('move', (event) => handleMove(event));
     map.on('moveend', (event) => handleMoveEnd(event));
     map.on('click', (event) => handleClick(event));
@@ -80,7 +85,7 @@ function MapView({
     };
   }, [hasCamera]);
 
-  useImperativeHandle(ref, () => ({ moveCamera: (camera) => context?.map.easeTo(camera) }), [context]);
+  useImperativeHandle(ref, () => ({ moveCamera: (camera) => mapRef.current?.easeTo(camera) }), []);
 
   return (
     <View {...viewProps}>
@@ -117,9 +122,9 @@ function GeoJsonSource({ id, data, layers, featureStates }) {
   return null;
 }
 
-function applyLayer(map, layer) {
+function applyLayer(map, { beforeId, ...layer }) {
   if (!map.getLayer(layer.id)) {
-    map.addLayer(layer);
+    map.addLayer(layer, beforeId);
     return;
   }
   map.setFilter(layer.id, layer.filter);

@@ -19,9 +19,10 @@ const RendererVersionContext = createContext(0);
  * @param {import('react').Ref<{moveCamera(camera: Camera): void}>} props.ref
  * @param {object} props.mapStyle Must not change, because that recreates every source.
  * @param {Camera | null} props.initialCamera The map is created once this is set, so it can depend on layout.
- * @param {(camera: Camera) => void} props.onCameraChange Called for each frame of a movement.
- * @param {(camera: Camera) => void} props.onCameraIdle Called when a movement ends.
- * @param {(position: Position) => void} props.onPress
+ * @param {(camera: Camera) => void} [props.onCameraChange] Called for each frame of a movement.
+ * @param {(camera: Camera) => void} [props.onCameraIdle] Called when a movement ends.
+ * @param {() => void} [props.onGestureStart] Called when the user starts to move the map.
+ * @param {(position: Position) => void} [props.onPress]
  */
 function MapView({
   ref,
@@ -29,6 +30,7 @@ function MapView({
   initialCamera,
   onCameraChange,
   onCameraIdle,
+  onGestureStart,
   onPress,
   children,
   ...viewProps
@@ -50,9 +52,10 @@ function MapView({
             compass={false}
             logo={false}
             touchPitch={false}
-            onPress={(event) => onPress(event.nativeEvent.lngLat)}
-            onRegionIsChanging={(event) => onCameraChange(readCamera(event))}
-            onRegionDidChange={(event) => onCameraIdle(readCamera(event))}
+            onPress={(event) => onPress?.(event.nativeEvent.lngLat)}
+            onRegionWillChange={(event) => event.nativeEvent.userInteraction && onGestureStart?.()}
+            onRegionIsChanging={(event) => onCameraChange?.(readCamera(event))}
+            onRegionDidChange={(event) => onCameraIdle?.(readCamera(event))}
             onWillStartRenderingMap={incrementRendererVersion}
             onDidFinishLoadingMap={incrementRendererVersion}
           >

@@ -100,6 +100,16 @@ test('a press on a marker with a handler does not bubble to the map', async () =
   expect(stopPropagation).toHaveBeenCalledTimes(1);
 });
 
+test("reports a gesture, but not the app's own camera movement", async () => {
+  const onGestureStart = jest.fn();
+  await render(<TestMap onGestureStart={onGestureStart} />);
+
+  await emitMapEvent('regionWillChange', { userInteraction: false });
+  await emitMapEvent('regionWillChange', { userInteraction: true });
+
+  expect(onGestureStart).toHaveBeenCalledTimes(1);
+});
+
 test('reports the camera when a movement ends', async () => {
   const onCameraIdle = jest.fn();
   await render(<TestMap onCameraIdle={onCameraIdle} />);

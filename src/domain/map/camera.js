@@ -1,3 +1,4 @@
+import { getDistanceMetres } from './nearestLights';
 import { createProjection, getMetresPerPoint } from './projection';
 
 /** @typedef {{center: import('./projection').Position, zoom: number, bearing: number}} Camera */
@@ -7,7 +8,10 @@ export const MIN_ZOOM = 8;
 export const MAX_ZOOM = 21;
 
 const MAX_FIT_ZOOM = 18;
-const MIN_FOCUS_ZOOM = 17;
+export const MIN_FOCUS_ZOOM = 17;
+const ROUTE_ZOOM_RANGE = { min: 15.5, max: 19 };
+const ROUTE_SPACING_POINTS = 30;
+const ROUTE_SAMPLE_SIZE = 60;
 // Sorted by distance from its centre, the lights of one airfield have no larger gap than this.
 const MAX_RADIAL_GAP_METRES = 1500;
 const BEARING_SAMPLE_SIZE = 300;
@@ -28,8 +32,8 @@ function getMedianPosition(lights) {
 
 /** Drops the lights that lie far from the rest of the airfield, such as those with a mistyped position. */
 export function excludeOutliers(lights) {
-  const { getDistanceMetres } = createProjection(getMedianPosition(sampleLights(lights)));
-  const distances = lights.map((light) => getDistanceMetres(light.lon, light.lat));
+  const projection = createProjection(getMedianPosition(sampleLights(lights)));
+  const distances = lights.map((light) => projection.getDistanceMetres(light.lon, light.lat));
   const sorted = Float64Array.from(distances).sort();
   let lastIndex = Math.floor(sorted.length / 2);
   while (
@@ -114,10 +118,30 @@ export function fitCamera(lights, viewport) {
   return level.zoom > upright.zoom ? level : upright;
 }
 
-/** Returns the camera that shows `light` close up, with the bearing of `camera`. */
+/** Returns the camera that has `light` in the middle of the visible area, at the given zoom and bearing. */
 export function focusCamera({ zoom, bearing }, light, { padding }) {
-  return offsetCamera(
-    { center: [light.lon, light.lat], zoom: Math.max(zoom, MIN_FOCUS_ZOOM), bearing },
-    { ...padding, left: 0, right: 0 },
+  return offsetCamera({ center: [light.lon, light.lat], zoom, bearing }, { ...padding, left: 0, right: 0 });
+}
+
+/**
+ * Returns the zoom at which consecutive lights of `route` are distinct, and the bearing at which its first
+ * lights run from left to right.
+ */
+export function getRouteCamera(route) {
+  const lights = route.slice(0, ROUTE_SAMPLE_SIZE);
+  if (lights.length < 2) return { zoom: MIN_FOCUS_ZOOM, bearing: 0 };
+  const origin = [lights[0].lon, lights[0].lat];
+  const spacingMetres = getMedian(
+    lights.slice(1).map((light, index) => getDistanceMetres(light, lights[index])),
   );
+  const zoom = Math.log2(
+    (getMetresPerPoint({ center: origin, zoom: 0 }) * ROUTE_SPACING_POINTS) / spacingMetres,
+  );
+  const bearing = findRunwayBearing(lights, origin) - 90;
+  const isLeftToRight =
+    createProjection(origin, bearing).project(lights.at(-1).lon, lights.at(-1).lat).x >= 0;
+  return {
+    zoom: Math.max(ROUTE_ZOOM_RANGE.min, Math.min(zoom, ROUTE_ZOOM_RANGE.max)),
+    bearing: isLeftToRight ? bearing : bearing + 180,
+  };
 }

@@ -1,4 +1,4 @@
-import { excludeOutliers, fitCamera } from './camera';
+import { excludeOutliers, fitCamera, getRouteCamera } from './camera';
 import { createProjection, getMetresPerPoint } from './projection';
 
 const ORIGIN = [8.55, 50.03];
@@ -61,3 +61,16 @@ test('shows a single light close up with north at the top', () => {
     bearing: 0,
   });
 });
+
+test.each([
+  [70, -20],
+  [250, 160],
+])(
+  'a route on heading %d runs from left to right, with 30 points between lights',
+  (heading, expectedBearing) => {
+    const camera = getRouteCamera(createRunwayLights(heading));
+
+    expect(camera.bearing).toBeCloseTo(expectedBearing, 0);
+    expect(getMetresPerPoint({ ...camera, center: ORIGIN })).toBeCloseTo(1, 1);
+  },
+);

@@ -38,3 +38,5 @@ export function createLightFilter({ searchText, circuitIds }) {
 
   return { hasSearch, filterLights, expression };
 }
+
+export const NO_FILTER = createLightFilter({ searchText: '', circuitIds: [] });

@@ -8,6 +8,7 @@ import { IMAGERY_LAYER, buildImagerySource } from './imagery';
 import { createLightFilter } from './lightFilter';
 import { buildLightLayers } from './lightLayers';
 import { createLightSource } from './lightSource';
+import { buildOwnPositionLayers, serializeOwnPosition } from './ownPosition';
 import { buildBaseStyle, buildPlanLayers, serializePlan } from './planStyle';
 import { createFaultsView, createInspectionView, createTorqueView } from './views';
 
@@ -36,10 +37,15 @@ test.each([FAULTS_VIEW, TORQUE_VIEW, INSPECTION_VIEW])('the style with the $name
   const sources = {
     plan: { type: 'geojson', data: JSON.parse(serializePlan(null)) },
     imagery: { type: 'raster', ...buildImagerySource('https://flarepath.example', AIRPORT) },
+    position: {
+      type: 'geojson',
+      data: JSON.parse(serializeOwnPosition({ lon: 8, lat: 50, accuracyMetres: 5 })),
+    },
     lights: { type: 'geojson', data: JSON.parse(createLightSource([createLight()]).data) },
   };
   const layers = [
     ...style.layers,
+    ...buildOwnPositionLayers(mapColors).map((layer) => ({ ...layer, source: 'position' })),
     { ...IMAGERY_LAYER, source: 'imagery' },
     ...buildPlanLayers(mapColors).map((layer) => ({ ...layer, source: 'plan' })),
     ...buildLightLayers({ view, filter: FILTER, selectedCode: 'L-001', hasOutline: true }, mapColors).map(

@@ -17,6 +17,7 @@ import { sizes, spacing } from '@themes/tokens';
 import { createStyles } from './MapControls.styles';
 
 const BUTTON_PITCH = sizes.touchTarget + spacing.xs;
+const BUTTON_SLOT_COUNTS = { fit: 1, locate: 1, layers: 1, zoom: 2, compass: 1 };
 const ZOOM_STEP = 1.5;
 
 function Compass({ cameraStore, onPress }) {
@@ -66,46 +67,63 @@ function ScaleBar({ cameraStore, attribution }) {
   );
 }
 
-function MapButton(props) {
+function MapButton({ isActive, ...props }) {
   const styles = useStyles(createStyles);
-  return <IconButton variant="brand" style={styles.button} {...props} />;
+  return <IconButton variant="brand" style={[styles.button, isActive && styles.activeButton]} {...props} />;
+}
+
+/** Returns the names of the buttons that fit a column of `height`, by priority. */
+function selectButtons(height) {
+  let slotCount = Math.floor((height - spacing.xs) / BUTTON_PITCH);
+  const names = new Set();
+  for (const [name, count] of Object.entries(BUTTON_SLOT_COUNTS)) {
+    if (count > slotCount) continue;
+    slotCount -= count;
+    names.add(name);
+  }
+  return names;
 }
 
 /**
  * Lays the controls over a map, above its `bottomInset`. The zoom buttons replace pinching in gloves.
- * Buttons that do not fit the visible height are left out.
  *
  * @param {object} props
  * @param {ReturnType<typeof import('./useMapCamera').useMapCamera>} props.camera
  */
-export function MapControls({
-  camera: { size, store, moveCamera, fitLights },
-  bottomInset,
-  actions,
-  attribution,
-}) {
+export function MapControls({ camera, bottomInset, attribution, onPressLayers, onPressLocate }) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const insetStyle = useAnimatedStyle(() => ({ height: withTiming(bottomInset) }));
-  const zoomBy = (step) => moveCamera({ zoom: store.getState().zoom + step });
-  const slotCount = Math.floor((size.height - bottomInset - spacing.xs) / BUTTON_PITCH);
+  const { size, store, moveCamera, fitLights, zoomBy, isFollowing } = camera;
+  const buttons = selectButtons(size.height - bottomInset);
   return (
     <View style={styles.overlay}>
       <View style={styles.visibleArea}>
-        {slotCount >= 2 && <ScaleBar cameraStore={store} attribution={attribution} />}
+        {buttons.size >= 2 && <ScaleBar cameraStore={store} attribution={attribution} />}
         <View style={styles.column}>
-          {slotCount >= 2 && <Compass cameraStore={store} onPress={() => moveCamera({ bearing: 0 })} />}
-          {slotCount >= actions.length + 2 &&
-            actions.map((action) => <MapButton key={action.label} {...action} />)}
+          {buttons.has('compass') && (
+            <Compass cameraStore={store} onPress={() => moveCamera({ bearing: 0 })} />
+          )}
+          {buttons.has('layers') && (
+            <MapButton icon="layers-outline" label={t('layers.title')} onPress={onPressLayers} />
+          )}
           <View style={styles.spacer} />
-          {slotCount >= actions.length + 4 && (
+          {buttons.has('zoom') && (
             <>
               <MapButton icon="plus" label={t('controls.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
               <MapButton icon="minus" label={t('controls.zoomOut')} onPress={() => zoomBy(-ZOOM_STEP)} />
             </>
           )}
-          {slotCount >= 1 && (
+          {buttons.has('fit') && (
             <MapButton icon="fit-to-screen-outline" label={t('controls.fit')} onPress={fitLights} />
+          )}
+          {buttons.has('locate') && (
+            <MapButton
+              icon="crosshairs-gps"
+              label={t(isFollowing ? 'controls.following' : 'controls.locate')}
+              isActive={isFollowing}
+              onPress={onPressLocate}
+            />
           )}
         </View>
       </View>

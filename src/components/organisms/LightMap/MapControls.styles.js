@@ -15,6 +15,7 @@ export function createStyles({ colors, radius, spacing }) {
     column: { marginLeft: 'auto', gap: spacing.xs, pointerEvents: 'box-none' },
     spacer: { flex: 1, marginTop: -spacing.xs, pointerEvents: 'none' },
     button: { borderWidth: 1, borderColor: mapColors.controlOutline },
+    activeButton: { borderWidth: 2, borderColor: mapColors.ring, backgroundColor: mapColors.ownPosition },
     compass: {
       alignItems: 'center',
       justifyContent: 'center',

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 
-import { excludeOutliers, fitCamera, focusCamera } from '@domain/map/camera';
+import { excludeOutliers, fitCamera, focusCamera, MIN_FOCUS_ZOOM } from '@domain/map/camera';
+
+import { useFollowMode } from './useFollowMode';
 
 // Leaves room for the runway designators, the buttons on the right and the scale bar at the bottom.
 const FIT_PADDING = { top: 32, right: 96, bottom: 40, left: 48 };
@@ -15,6 +17,8 @@ const FIT_PADDING = { top: 32, right: 96, bottom: 40, left: 48 };
  */
 export function useMapCamera({ lights, filter, selection, selectedLight, bottomInset }) {
   const mapRef = useRef(null);
+  // The destination of the movement in progress. A further change builds on it, not on a frame on the way.
+  const targetRef = useRef(null);
   const [size, setSize] = useState(null);
   const [initialCamera, setInitialCamera] = useState(null);
   const [idleCamera, setIdleCamera] = useState(null);
@@ -31,6 +35,7 @@ export function useMapCamera({ lights, filter, selection, selectedLight, bottomI
   }
 
   function handleCameraIdle(camera) {
+    targetRef.current = null;
     store.setState(camera);
     setIdleCamera(camera);
   }
@@ -42,18 +47,41 @@ export function useMapCamera({ lights, filter, selection, selectedLight, bottomI
     if (initialCamera) return;
     const viewport = getViewport(layout);
     const fittedCamera = getFittedCamera(viewport);
-    const camera = selectedLight ? focusCamera(fittedCamera, selectedLight, viewport) : fittedCamera;
+    const camera = selectedLight
+      ? focusCamera({ ...fittedCamera, zoom: MIN_FOCUS_ZOOM }, selectedLight, viewport)
+      : fittedCamera;
     setInitialCamera(camera);
     handleCameraIdle(camera);
   }
 
+  function getTarget() {
+    return targetRef.current ?? store.getState();
+  }
+
   /** @param {Partial<import('@domain/map/camera').Camera>} changes */
   function moveCamera(changes) {
-    mapRef.current.moveCamera({ ...store.getState(), ...changes });
+    const camera = { ...getTarget(), ...changes };
+    mapRef.current.moveCamera(camera);
+    targetRef.current = camera;
+  }
+
+  function showPosition(position, { shouldZoomIn }) {
+    const camera = getTarget();
+    const zoom = shouldZoomIn ? Math.max(camera.zoom, MIN_FOCUS_ZOOM) : camera.zoom;
+    moveCamera(focusCamera({ ...camera, zoom }, position, getViewport(size)));
+  }
+
+  const followMode = useFollowMode(showPosition);
+
+  function fitLights() {
+    followMode.stopFollowing();
+    moveCamera(getFittedCamera(getViewport(size)));
   }
 
   const showSelectedLight = useEffectEvent(() => {
-    if (size && selectedLight) moveCamera(focusCamera(store.getState(), selectedLight, getViewport(size)));
+    if (!size || !selectedLight) return;
+    followMode.stopFollowing();
+    showPosition(selectedLight, { shouldZoomIn: true });
   });
   useEffect(() => showSelectedLight(), [selection]);
 
@@ -62,13 +90,16 @@ export function useMapCamera({ lights, filter, selection, selectedLight, bottomI
     idleCamera,
     store,
     moveCamera,
-    fitLights: () => moveCamera(getFittedCamera(getViewport(size))),
+    fitLights,
+    zoomBy: (step) => moveCamera({ zoom: getTarget().zoom + step }),
+    ...followMode,
     mapViewProps: {
       ref: mapRef,
       initialCamera,
       onLayout: handleLayout,
       onCameraChange: store.setState,
       onCameraIdle: handleCameraIdle,
+      onGestureStart: followMode.stopFollowing,
     },
   };
 }

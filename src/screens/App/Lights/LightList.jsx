@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@components/molecules/EmptyState';
 import { SearchableList } from '@components/organisms/SearchableList';
@@ -11,8 +10,6 @@ import { LightCard } from '@screens/App/Map/LightCard';
 import { ViewOptions } from '@screens/App/Map/ViewOptions';
 
 import { SortControl } from './SortControl';
-
-const styles = StyleSheet.create({ circuitsChip: { alignSelf: 'flex-start', maxWidth: '100%' } });
 
 /** Lists an airport's lights with the map's view and circuit filter. */
 export function LightList({ lights, mapView, onOpenLight }) {
@@ -35,7 +32,7 @@ export function LightList({ lights, mapView, onOpenLight }) {
         {showsOptions ? (
           <ViewOptions lights={lights} mapView={mapView} />
         ) : (
-          <ActiveCircuitsChip mapView={mapView} style={styles.circuitsChip} />
+          <ActiveCircuitsChip mapView={mapView} />
         )}
         <SortControl lightCount={matches.length} order={order} onChange={setOrder} />
       </>

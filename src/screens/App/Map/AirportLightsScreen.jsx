@@ -9,6 +9,7 @@ import { joinParts } from '@i18n/joinParts';
 import { Screen } from '@screens/Screen';
 
 import { LightsPlaceholder } from './LightsPlaceholder';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 /**
  * The frame of the Map and Lights tabs. Once the airport has lights, it renders `Content` with the props
@@ -20,21 +21,27 @@ export function AirportLightsScreen({ airport, title, Content }) {
   const { status, lights, error } = useLights(airport.id);
   const mapView = useMapView(airport);
   const syncAction = useSyncAction();
+  const isNarrow = useIsNarrowScreen();
   const hasLights = status === 'ready' && lights.length > 0;
   const viewTitle = t('subtitle', { view: t(`views.${mapView.view.name}`) });
+  const detailTab = mapView.view.name === 'torque' ? 'Torque' : 'Asset';
+  const scanAction = {
+    icon: 'barcode-scan',
+    label: t('scanTag:title'),
+    onPress: () => navigation.navigate('ScanTag', { airportId: airport.id, detailTab }),
+  };
 
   function openLight(light) {
     Keyboard.dismiss();
-    const screen = mapView.view.name === 'torque' ? 'Torque' : 'Asset';
-    navigation.navigate('LightDetail', { airportId: airport.id, lightId: light.id, screen });
+    navigation.navigate('LightDetail', { airportId: airport.id, lightId: light.id, screen: detailTab });
   }
 
   return (
     <Screen
       title={title}
-      subtitle={joinParts(airport.icao, hasLights && viewTitle)}
+      subtitle={joinParts(!isNarrow && airport.icao, hasLights && viewTitle)}
       navigationIcon="menu"
-      actions={[syncAction]}
+      actions={[scanAction, syncAction]}
       isScrollable={!hasLights}
     >
       {hasLights ? (

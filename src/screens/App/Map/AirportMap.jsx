@@ -1,36 +1,25 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { SearchField } from '@components/molecules/SearchField';
-import { LightMap } from '@components/organisms/LightMap/LightMap';
-import { useRuntime } from '@context/RuntimeContext';
+import { TORQUE_RUN_KIND } from '@domain/torqueRun/runState';
 import { useLightSearch } from '@hooks/useLightSearch';
-import { usePlan } from '@hooks/usePlan';
-import { useRuntimeStore } from '@hooks/useRuntimeStore';
-import { spacing } from '@themes/tokens';
+import { InspectionRoundButton } from '@screens/App/InspectionRound/InspectionRoundButton';
+import { ROUND_KIND } from '@screens/App/InspectionRound/useRound';
+import { TorqueRunButton } from '@screens/App/TorqueRun/TorqueRunButton';
 
 import { ActiveCircuitsChip } from './ActiveCircuitsChip';
-import { LayersDialog } from './LayersDialog';
+import { AirfieldMap } from './AirfieldMap';
 import { Legend } from './Legend';
 import { LightChooser } from './LightChooser';
+import { ResumeChip } from './ResumeChip';
 import { SearchResults } from './SearchResults';
 import { SideBarLayout } from './SideBarLayout';
 import { ViewOptions } from './ViewOptions';
 
 const MIN_MAP_HEIGHT = 160;
-
-const styles = StyleSheet.create({
-  circuitsChip: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '70%' },
-});
-
-function useVisibleImagery(airport) {
-  const { imagery } = useRuntime();
-  const isSatellite = useRuntimeStore('mapView', (state) => state.baseMap === 'satellite');
-  if (!isSatellite || !airport.imagery) return null;
-  return { source: imagery.getSource(airport), attribution: airport.imagery.attribution };
-}
 
 /** Holds whether the side bar is open. A newly selected light closes it, so that it cannot cover the light. */
 function useSideBarState(selection) {
@@ -48,12 +37,9 @@ export function AirportMap({ airport, lights, mapView, onOpenLight }) {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
   const selection = useRoute().params;
-  const plan = usePlan(airport.id);
-  const imagery = useVisibleImagery(airport);
   const { view, circuitIds } = mapView;
   const { searchText, setSearchText, filter, matches } = useLightSearch(lights, circuitIds);
   const [isSideBarOpen, setIsSideBarOpen] = useSideBarState(selection);
-  const [isLayersDialogOpen, setIsLayersDialogOpen] = useState(false);
   const [candidates, setCandidates] = useState(null);
 
   function handleSearchChange(text) {
@@ -66,37 +52,31 @@ export function AirportMap({ airport, lights, mapView, onOpenLight }) {
     navigation.setParams({ lightId: light?.id });
   }
 
-  function openLight(light) {
-    setCandidates(null);
-    onOpenLight(light);
-  }
-
-  function handleMapPress(pressedLights) {
-    if (pressedLights.length === 0) selectLight(null);
-    else if (pressedLights.length === 1) openLight(pressedLights[0]);
-    else setCandidates(pressedLights);
+  function handlePick(pickedLights) {
+    setCandidates(pickedLights.length > 1 ? pickedLights : null);
+    if (pickedLights.length === 1) onOpenLight(pickedLights[0]);
   }
 
   function renderMap(bottomInset) {
     return (
-      <>
-        <LightMap
-          lights={lights}
-          plan={plan}
-          imagery={imagery}
-          view={view}
-          filter={filter}
-          selection={selection}
-          bottomInset={bottomInset}
-          actions={[
-            { icon: 'layers-outline', label: t('layers.title'), onPress: () => setIsLayersDialogOpen(true) },
-          ]}
-          onPress={handleMapPress}
-        />
-        {(!isSideBarOpen || filter.hasSearch) && (
-          <ActiveCircuitsChip mapView={mapView} style={styles.circuitsChip} />
+      <AirfieldMap
+        airport={airport}
+        lights={lights}
+        view={view}
+        filter={filter}
+        selection={selection}
+        bottomInset={bottomInset}
+        onPickLights={handlePick}
+        onPressGround={() => selectLight(null)}
+      >
+        {(!isSideBarOpen || filter.hasSearch) && <ActiveCircuitsChip mapView={mapView} />}
+        {!isSideBarOpen && (
+          <>
+            <ResumeChip kind={TORQUE_RUN_KIND} routeName="TorqueRun" label={t('torqueRun:resume')} />
+            <ResumeChip kind={ROUND_KIND} routeName="InspectionRound" label={t('round:resume')} />
+          </>
         )}
-      </>
+      </AirfieldMap>
     );
   }
 
@@ -110,6 +90,13 @@ export function AirportMap({ airport, lights, mapView, onOpenLight }) {
         renderMap={renderMap}
         header={
           <SearchField label={t('search.label')} value={searchText} onChangeText={handleSearchChange} />
+        }
+        footer={
+          view.name === 'torque' ? (
+            <TorqueRunButton airportId={airport.id} filter={{ searchText, circuitIds }} />
+          ) : (
+            !filter.hasSearch && <InspectionRoundButton airportId={airport.id} />
+          )
         }
         legend={<Legend lights={matches} view={view} />}
       >
@@ -128,17 +115,12 @@ export function AirportMap({ airport, lights, mapView, onOpenLight }) {
       </SideBarLayout>
       {candidates && (
         <LightChooser
+          title={t('chooser.title')}
+          message={t('chooser.message')}
           lights={candidates}
           view={view}
-          onChoose={openLight}
+          onChoose={(light) => handlePick([light])}
           onDismiss={() => setCandidates(null)}
-        />
-      )}
-      {isLayersDialogOpen && (
-        <LayersDialog
-          airport={airport}
-          hasPlan={plan !== null}
-          onDismiss={() => setIsLayersDialogOpen(false)}
         />
       )}
     </>

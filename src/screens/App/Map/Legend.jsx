@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@components/atoms/Text';
 import { countLights } from '@domain/map/views';
@@ -8,7 +8,7 @@ import { useFormat } from '@hooks/useFormat';
 import { mapColors } from '@themes/map';
 import { BAR_FONT_SCALE_LIMIT, radius, spacing } from '@themes/tokens';
 
-const MIN_WIDTH_FOR_LARGE_COUNTS = 360;
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const styles = StyleSheet.create({
   strip: {
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
 function LegendEntry({ view, category, count, isFirst }) {
   const { t } = useTranslation('map');
   const { formatNumber } = useFormat();
-  const countVariant = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_COUNTS ? 'label' : 'subtitle';
+  const countVariant = useIsNarrowScreen() ? 'label' : 'subtitle';
   const label = t(`legend.${view.name}.${category}`);
   const isWarning = category === 'warning';
   const dotStyle = [

@@ -70,20 +70,15 @@ function InspectionLine({ light: { lastInspectedAt } }) {
 
 const STATUS_LINES = { faults: FaultLines, torque: TorqueLines, inspection: InspectionLine };
 
-/** Shows a light of the enclosing airport with its status in `view`. `onPress` receives the light. */
-export function LightCard({ light, view, onPress, style }) {
+/** Shows a light of the enclosing airport with its status in `view`. `children` replace its details. */
+export function LightCard({ light, view, onPress, children }) {
   const { t } = useTranslation();
   const description = describeLight(t, light);
   const StatusLines = STATUS_LINES[view.name];
   return (
-    <ListCard
-      title={light.code}
-      pill={getStatusPill(t, light, view)}
-      onPress={() => onPress(light)}
-      style={style}
-    >
+    <ListCard title={light.code} pill={getStatusPill(t, light, view)} onPress={() => onPress(light)}>
       {description ? <CardLine>{description}</CardLine> : null}
-      <StatusLines light={light} />
+      {children ?? <StatusLines light={light} />}
     </ListCard>
   );
 }

@@ -4,18 +4,20 @@ import { Dialog } from '@components/organisms/Dialog';
 
 import { LightCard } from './LightCard';
 
-/** Asks which of several `lights` under one tap was meant. */
-export function LightChooser({ lights, view, onChoose, onDismiss }) {
-  const { t } = useTranslation('map');
+/** Asks which of several `lights` is meant. `renderDetail(light)` replaces the details of a light's card. */
+export function LightChooser({ title, message, lights, view, renderDetail, onChoose, onDismiss }) {
+  const { t } = useTranslation();
   return (
     <Dialog
-      title={t('chooser.title')}
-      message={t('chooser.message')}
-      actions={[{ label: t('common:cancel'), variant: 'outline', onPress: onDismiss }]}
+      title={title}
+      message={message}
+      actions={[{ label: t('cancel'), variant: 'outline', onPress: onDismiss }]}
       onDismiss={onDismiss}
     >
       {lights.map((light) => (
-        <LightCard key={light.id} light={light} view={view} onPress={onChoose} />
+        <LightCard key={light.id} light={light} view={view} onPress={onChoose}>
+          {renderDetail?.(light)}
+        </LightCard>
       ))}
     </Dialog>
   );

@@ -83,6 +83,22 @@ describe('colours', () => {
     expect(screen.getByRole('button', { name: 'Torqued since 10 Jun 2025' })).toBeOnTheScreen();
   });
 
+  test('offers five date presets, with 90 days selected', async () => {
+    await renderMap();
+    await selectTorqueView();
+
+    const presets = screen.getAllByRole('radio', { name: /day$| d$/ });
+
+    expect(presets.map(({ props }) => props.accessibilityLabel)).toEqual([
+      'Today',
+      'Yesterday',
+      '30 d',
+      '60 d',
+      '90 d',
+    ]);
+    expect(presets[4]).toBeChecked();
+  });
+
   test('a preset sets the date in one tap', async () => {
     const scenario = await renderMap(createTorqueScenario());
     await selectTorqueView();

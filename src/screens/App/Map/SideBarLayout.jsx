@@ -7,12 +7,14 @@ import { IconButton } from '@components/atoms/IconButton';
 import { Row } from '@components/atoms/Row';
 import { useBottomInset } from '@hooks/useBottomInset';
 import { useStyles } from '@hooks/useStyles';
-import { radius, sizes, spacing } from '@themes/tokens';
+import { radius, spacing } from '@themes/tokens';
 
 const HANDLE_HEIGHT = 20;
+// One row and a part of the next, which shows that there is more.
+const MIN_OPTIONS_HEIGHT = 88;
 const MAX_OPTIONS_HEIGHT = 260;
 // Replaced by measurements on the first layout.
-const ESTIMATED_HEIGHTS = { container: 700, summary: 126, options: 122 };
+const ESTIMATED_HEIGHTS = { container: 700, summary: 126, options: 122, footer: 68 };
 
 function createStyles({ colors }) {
   return {
@@ -42,14 +44,23 @@ function Handle() {
 
 /**
  * Places a map above its side bar: a bottom sheet that always shows `header` and `legend`, and whose
- * arrow reveals `children`.
+ * arrow reveals `children` and `footer`.
  *
  * @param {object} props
  * @param {number} props.minMapHeight The open sheet leaves this much of the map visible; `children` scroll.
  * @param {(bottomInset: number) => import('react').ReactNode} props.renderMap Receives the height of
  *   the map that the sheet covers.
  */
-export function SideBarLayout({ isOpen, onOpenChange, minMapHeight, renderMap, header, legend, children }) {
+export function SideBarLayout({
+  isOpen,
+  onOpenChange,
+  minMapHeight,
+  renderMap,
+  header,
+  legend,
+  footer,
+  children,
+}) {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const sectionStyle = [styles.section, { paddingBottom: Math.max(spacing.sm, useBottomInset()) }];
@@ -57,11 +68,14 @@ export function SideBarLayout({ isOpen, onOpenChange, minMapHeight, renderMap, h
   const [heights, setHeights] = useState(ESTIMATED_HEIGHTS);
 
   const closedHeight = HANDLE_HEIGHT + heights.summary;
-  const availableHeight = Math.max(heights.container - closedHeight - minMapHeight, sizes.touchTarget);
-  const optionsHeight = Math.min(heights.options, MAX_OPTIONS_HEIGHT, availableHeight);
+  const availableHeight = Math.max(
+    heights.container - closedHeight - heights.footer - minMapHeight,
+    MIN_OPTIONS_HEIGHT,
+  );
+  const revealedHeight = Math.min(heights.options, MAX_OPTIONS_HEIGHT, availableHeight) + heights.footer;
   const snapPoints = useMemo(
-    () => [closedHeight, closedHeight + optionsHeight],
-    [closedHeight, optionsHeight],
+    () => [closedHeight, closedHeight + revealedHeight],
+    [closedHeight, revealedHeight],
   );
 
   useEffect(() => {
@@ -78,7 +92,7 @@ export function SideBarLayout({ isOpen, onOpenChange, minMapHeight, renderMap, h
   return (
     <View onLayout={createLayoutHandler('container')} style={styles.fill}>
       <View style={[styles.fill, { marginBottom: closedHeight - radius.sheet }]}>
-        {renderMap(radius.sheet + (isOpen ? optionsHeight : 0))}
+        {renderMap(radius.sheet + (isOpen ? revealedHeight : 0))}
       </View>
       <BottomSheet
         // An accessible sheet would hide its controls from VoiceOver.
@@ -116,6 +130,9 @@ export function SideBarLayout({ isOpen, onOpenChange, minMapHeight, renderMap, h
             {children}
           </View>
         </BottomSheetScrollView>
+        <View aria-hidden={!isOpen} onLayout={createLayoutHandler('footer')} style={sectionStyle}>
+          {footer}
+        </View>
       </BottomSheet>
     </View>
   );
