@@ -9,14 +9,16 @@ function createStyles({ colors, radius, spacing }) {
   return {
     scrim: { flex: 1, justifyContent: 'center', padding: spacing.md, backgroundColor: colors.scrim },
     surface: {
-      flexGrow: 0,
+      flexShrink: 1,
+      overflow: 'hidden',
       borderWidth: 1,
       borderColor: colors.divider,
       borderRadius: radius.sheet,
       backgroundColor: colors.card,
     },
-    content: { gap: spacing.sm, padding: spacing.lg },
-    actions: { gap: spacing.xs, marginTop: spacing.xs },
+    scrollView: { flexGrow: 0 },
+    content: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xs },
+    actions: { gap: spacing.xs, padding: spacing.lg, paddingTop: spacing.sm },
   };
 }
 
@@ -37,18 +39,20 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
       onRequestClose={onDismiss}
     >
       <SafeAreaView style={styles.scrim}>
-        <ScrollView style={styles.surface} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title" weight="bold">
-            {title}
-          </Text>
-          {message ? <Text>{message}</Text> : null}
-          {children}
+        <View style={styles.surface}>
+          <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title" weight="bold">
+              {title}
+            </Text>
+            {message ? <Text>{message}</Text> : null}
+            {children}
+          </ScrollView>
           <View style={styles.actions}>
             {actions.map((action) => (
               <Button key={action.label} {...action} />
             ))}
           </View>
-        </ScrollView>
+        </View>
       </SafeAreaView>
     </Modal>
   );
