@@ -17,7 +17,7 @@ test('captures each image that the user guide links to', async ({ server, launch
   async function captureScreen(name) {
     const imagePath = `images/${name}.png`;
     if (!remainingPaths.delete(imagePath)) return;
-    await expect(page.getByText(/^\w+ (added|saved)$/)).not.toBeInViewport();
+    await expect(page.getByText(/^(\w+ (added|saved)|Lamp out reported)$/)).not.toBeInViewport();
     await page.screenshot({ path: resolveFromRoot(`docs/${imagePath}`) });
   }
   await visitEveryScreen({ page, server, onScreen: captureScreen });

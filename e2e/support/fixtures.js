@@ -44,9 +44,11 @@ const test = baseTest.extend({
       return email;
     }),
 
-  /** An API client that is signed in as a colleague, to read and change the server's state directly. */
+  /** An API client that is signed in as a supervisor, to read and change the server's state directly. */
   api: async ({ server, createUser }, provide) => {
-    await provide(await createApiClient(server, await createUser({ displayName: 'Second Engineer' })));
+    await provide(
+      await createApiClient(server, await createUser({ displayName: 'Demo Supervisor', isSupervisor: true })),
+    );
   },
 
   /** `createAirport(register)` returns `{icao, name, qrPayload, lights}`, with `lights` keyed by code. */

@@ -2,6 +2,28 @@ function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Waits until the button is enabled. */
+function waitForButton(page, name) {
+  return page.getByRole('button', { name, exact: true, disabled: false }).waitFor();
+}
+
+function pressCheckbox(page, name) {
+  return page.getByRole('checkbox', { name, exact: true }).click();
+}
+
+/** Chooses the first option of the dropdown `name` whose label contains `text`. */
+async function selectOption(page, name, text) {
+  const dropdown = page.getByRole('combobox', { name });
+  const label = await dropdown.locator('option', { hasText: text }).first().textContent();
+  await dropdown.selectOption({ label });
+}
+
+/** Chooses `date`, given as YYYY-MM-DD, in the open date picker. */
+async function pickDate(page, date) {
+  await page.getByLabel('Date', { exact: true }).fill(date);
+  await pressButton(page, 'OK');
+}
+
 /** `scope` is a page, or the locator of a radio group. */
 function selectRadio(scope, name) {
   return scope.getByRole('radio', { name, exact: true }).click();
@@ -20,4 +42,14 @@ function closeScreen(page) {
   return pressButton(page, /^(Back|Close)$/);
 }
 
-module.exports = { closeScreen, pressButton, selectRadio, selectTab, waitForHeading };
+module.exports = {
+  closeScreen,
+  pickDate,
+  pressButton,
+  pressCheckbox,
+  selectOption,
+  selectRadio,
+  selectTab,
+  waitForButton,
+  waitForHeading,
+};

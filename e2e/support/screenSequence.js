@@ -1,7 +1,16 @@
 const demo = require('../../dev/demo/demo.json');
 const { getAirportCard, openAirport, openScanner } = require('./airports');
-const { selectMapView, tapLight } = require('./map');
-const { closeScreen, pressButton, selectRadio, selectTab, waitForHeading } = require('./navigation');
+const { selectMapView, tapLight, tapLightDot } = require('./map');
+const {
+  closeScreen,
+  pressButton,
+  pressCheckbox,
+  selectOption,
+  selectRadio,
+  selectTab,
+  waitForButton,
+  waitForHeading,
+} = require('./navigation');
 const { blockApi, getOfflineBanner } = require('./network');
 const { fillChecklist, openFault, takePhotos } = require('./records');
 const { enterSignInCode, requestSignInCode } = require('./signIn');
@@ -82,7 +91,7 @@ async function visitRecordForms({ page, visit }) {
   await visit('discard-dialog');
   await pressButton(page, 'Discard');
 
-  // Offline, the two records stay in the queue and leave the server's demo data unchanged.
+  // Offline from here on, records stay in the queue and leave the server's demo data unchanged.
   await blockApi(page);
   await pressButton(page, 'Inspect');
   await fillChecklist(page, 'Fixing secure');
@@ -94,6 +103,67 @@ async function visitRecordForms({ page, visit }) {
   await pressButton(page, 'Save inspection');
   await waitForHeading(page, MAINTAINED_LIGHT.code);
   await closeScreen(page);
+}
+
+async function visitTorqueRun({ page, visit }) {
+  await selectMapView(page, 'Torque Status');
+  await pressButton(page, 'Start torque run');
+  await selectOption(page, 'Runway or taxiway', '09L/27R');
+  await selectOption(page, 'Lighting system', 'Runway centre line');
+  await visit('run-setup');
+  await pressButton(page, /^Start with/);
+  await pressButton(page, 'Confirm 40 N·m');
+  await waitForHeading(page, 'RCL-09L-002');
+  await waitForButton(page, 'Confirm 40 N·m');
+  await visit('run');
+  await pressButton(page, 'Other value');
+  await visit('run-value');
+  await closeScreen(page);
+  await pressButton(page, 'Skip');
+  await pressButton(page, 'Lights in this run');
+  await visit('run-lights');
+  await closeScreen(page);
+  await pressButton(page, 'End the run');
+  await waitForButton(page, 'Finish run');
+  await visit('run-summary');
+  await pressButton(page, 'Finish run');
+}
+
+async function visitInspectionRound({ page, visit }) {
+  await selectMapView(page, 'Faults');
+  await pressButton(page, 'Start inspection round');
+  await pressButton(page, /^Last round/);
+  await visit('round-detail');
+  await closeScreen(page);
+  await pressCheckbox(page, '09L');
+  await visit('round-setup');
+  await pressButton(page, 'Start round');
+  await pressCheckbox(page, /^Threshold/);
+  await pressButton(page, 'Lamp out');
+  await visit('round-map');
+  await tapLightDot(page, { code: 'RCL-09L-040' });
+  await waitForButton(page, 'Report lamp out');
+  await visit('round-lamp-out');
+  await pressButton(page, 'Report lamp out');
+  await closeScreen(page);
+  await visit('round');
+  await pressButton(page, 'Finish round');
+  await visit('round-finish');
+  await pressButton(page, 'Save round');
+}
+
+async function visitLightFinders({ page, visit }) {
+  await pressButton(page, 'Scan light tag');
+  await visit('scan-tag');
+  await closeScreen(page);
+  await pressButton(page, 'Hide map views');
+  await pressButton(page, 'Centre on me');
+  await pressButton(page, 'Allow');
+  await waitForButton(page, /^Nearest lights/);
+  await visit('map-position');
+  await pressButton(page, /^Nearest lights/);
+  await visit('nearest-lights');
+  await pressButton(page, 'Cancel');
 }
 
 async function visitDrawerScreens({ page, visit }) {
@@ -136,6 +206,9 @@ async function visitEveryScreen({ page, server, onScreen }) {
     visitFaultScreens,
     visitLightDetail,
     visitRecordForms,
+    visitTorqueRun,
+    visitInspectionRound,
+    visitLightFinders,
     visitDrawerScreens,
   ];
   for (const visitSection of sections) await visitSection({ page, server, visit });

@@ -1,16 +1,20 @@
 const { randomUUID } = require('node:crypto');
 
+async function fetchAllPages(api, path, cursorParameter = 'since') {
+  const items = [];
+  let resultPage = { hasMore: true };
+  while (resultPage.hasMore) {
+    resultPage = (await api.get(path, { params: { [cursorParameter]: resultPage.cursor } })).data;
+    items.push(...resultPage.items);
+  }
+  return items;
+}
+
 /** Returns every light of the airport `icao`, keyed by code. */
 async function fetchLightsByCode(api, icao) {
   const { data: airports } = await api.get('/airports', { params: { icao } });
-  const lightsByCode = {};
-  let feedPage = { hasMore: true };
-  while (feedPage.hasMore) {
-    const params = { since: feedPage.cursor };
-    feedPage = (await api.get(`/airports/${airports.items[0].id}/lights`, { params })).data;
-    for (const light of feedPage.items) lightsByCode[light.code] = light;
-  }
-  return lightsByCode;
+  const lights = await fetchAllPages(api, `/airports/${airports.items[0].id}/lights`);
+  return Object.fromEntries(lights.map((light) => [light.code, light]));
 }
 
 /** Returns the records on the first page of the light's history, newest first. */
@@ -39,8 +43,18 @@ async function postResolvedFault(api, light) {
   await postRecord(api, '/actions', { ...repair, faultId, resolvesFault: true });
 }
 
-async function fetchFaults(api, airportId) {
-  return (await api.get(`/airports/${airportId}/faults`)).data.items;
+function fetchFaults(api, airportId) {
+  return fetchAllPages(api, `/airports/${airportId}/faults`);
+}
+
+/** Returns the airport's whole history, oldest first. */
+async function fetchAirportHistory(api, airportId) {
+  const items = await fetchAllPages(api, `/airports/${airportId}/history`, 'cursor');
+  return items.reverse();
+}
+
+function fetchRounds(api, airportId) {
+  return fetchAllPages(api, `/airports/${airportId}/inspection-rounds`);
 }
 
 /** Returns the photo's bytes, or null while the server does not have it. */
@@ -53,11 +67,12 @@ async function fetchPhoto(api, photoKey) {
 }
 
 module.exports = {
+  fetchAirportHistory,
   fetchFaults,
   fetchLightsByCode,
   fetchPhoto,
   fetchRecords,
-  postFault,
+  fetchRounds,
   postResolvedFault,
   postTorque,
 };
