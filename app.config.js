@@ -6,11 +6,11 @@ const CAMERA_PERMISSION_TEXT =
   'Flarepath uses the camera to scan airport codes and serial numbers, and to photograph lights.';
 const PHOTOS_PERMISSION_TEXT =
   'Flarepath attaches the photos that you choose to inspections and fault reports.';
+const LOCATION_PERMISSION_TEXT =
+  'Flarepath shows your position on the airfield and lists the nearest lights. It is never stored or sent.';
 
 // Declared by Expo's template or by a library, for features that the app does not use.
 const UNUSED_ANDROID_PERMISSIONS = [
-  'ACCESS_COARSE_LOCATION',
-  'ACCESS_FINE_LOCATION',
   'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
@@ -33,6 +33,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    infoPlist: { NSLocationWhenInUseUsageDescription: LOCATION_PERMISSION_TEXT },
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -15,6 +15,7 @@ const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE', 'WRITE_EX
 const EXPECTED_IOS_USAGE_DESCRIPTIONS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 const DEV_SOURCE_PATTERN = /^\/?dev\/|node_modules\/(react-native-web|maplibre-gl|idb-keyval)\//;

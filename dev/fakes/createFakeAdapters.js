@@ -1,6 +1,7 @@
 import { jest } from '@jest/globals';
 
 import { createFakeCamera } from './createFakeCamera';
+import { createFakeLocation } from './createFakeLocation';
 import { createFakeRuntimeAdapters } from './createFakeRuntimeAdapters';
 import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeMap } from './map/createFakeMap';
@@ -19,6 +20,8 @@ export function createFakeAdapters({ server }) {
     clipboard: { readText: jest.fn(async () => '') },
     camera: createFakeCamera(),
     DatePicker: FakeDatePicker,
+    location: createFakeLocation(),
+    useKeepAwake: jest.fn(),
     map: createFakeMap(),
   };
 }

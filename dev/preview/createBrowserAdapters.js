@@ -3,6 +3,7 @@ import { networkTransport } from '@adapters/networkTransport';
 import { createFakeCamera } from '../fakes/createFakeCamera';
 import { createBrowserKeyValueStorage, createBrowserSecureStorage } from './browserStorage';
 import { createBrowserFiles } from './createBrowserFiles';
+import { createPreviewLocation } from './createPreviewLocation';
 import { createPreviewPhotoPicker } from './createPreviewPhotoPicker';
 import { previewMap } from './map/previewMap';
 import { PreviewDatePicker } from './PreviewDatePicker';
@@ -48,6 +49,8 @@ export function createBrowserAdapters() {
     clipboard: { readText: () => navigator.clipboard.readText().catch(() => '') },
     camera,
     DatePicker: PreviewDatePicker,
+    location: createPreviewLocation(),
+    useKeepAwake() {},
     map: previewMap,
   };
 }

@@ -1,5 +1,6 @@
 import { getStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { useKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
@@ -13,6 +14,7 @@ import { nativeFiles } from './nativeFiles';
 import { nativeForeground } from './nativeForeground';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeKeyValueStorage } from './nativeKeyValueStorage';
+import { nativeLocation } from './nativeLocation';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { networkTransport } from './networkTransport';
@@ -37,6 +39,8 @@ export function createNativeAdapters() {
     clipboard: { readText: () => getStringAsync() },
     camera: nativeCamera,
     DatePicker: Platform.select({ ios: IosDatePicker, android: AndroidDatePicker }),
+    location: nativeLocation,
+    useKeepAwake,
     map: nativeMap,
   };
 }

@@ -18,7 +18,7 @@ export function RecordCard({ record, pill, showsNote = false, trailing, children
   return (
     <ListCard title={lightCode ?? title} pill={pill ?? getSyncStatePill(t, syncState)} {...cardProps}>
       <CardLine icon={icon}>
-        {joinParts(title, detail, photoCount && t('history:photos', { count: photoCount }))}
+        {joinParts(lightCode && title, detail, photoCount && t('history:photos', { count: photoCount }))}
       </CardLine>
       {showsNote && note ? (
         <CardLine selectable icon="text">

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { Row } from '@components/atoms/Row';
 import { getStopReason } from '@domain/torqueRun/runState';
+import { useTapGuard } from '@hooks/useTapGuard';
 
 import { ConfirmButton } from './ConfirmButton';
 import { PaceLine } from './PaceLine';
 import { RunStop } from './RunStop';
-import { useTapGuard } from './useTapGuard';
 
 const styles = StyleSheet.create({ row: { alignItems: 'stretch' }, button: { flexGrow: 1, flexShrink: 1 } });
 

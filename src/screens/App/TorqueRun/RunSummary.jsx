@@ -9,13 +9,13 @@ import { DetailSection } from '@components/molecules/DetailSection';
 import { Notice } from '@components/molecules/Notice';
 import { SectionHeading } from '@components/molecules/SectionHeading';
 import { useFormat } from '@hooks/useFormat';
+import { useTapGuard } from '@hooks/useTapGuard';
 import { Screen } from '@screens/Screen';
 import { spacing } from '@themes/tokens';
 
 import { describeScope } from './describeScope';
 import { RunLightList, STATUS_APPEARANCES } from './RunLightList';
 import { useRunCommands } from './useRunCommands';
-import { useTapGuard } from './useTapGuard';
 
 const COUNTED_STATUSES = ['done', 'out_of_range', 'skipped'];
 const FOLLOW_UP_STATUSES = ['out_of_range', 'skipped', 'refused'];
