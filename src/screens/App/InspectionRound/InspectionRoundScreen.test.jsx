@@ -121,6 +121,7 @@ describe('the record', () => {
   test('is saved offline, and shows its note and author to the next shift', async () => {
     const { adapters } = await renderRunwayRound();
     adapters.transport.setOffline(true);
+    await pressAfterGuard(EDGE, 'checkbox');
     await pressButton('Finish round');
     await fireEvent.changeText(screen.getByLabelText('Note for the next shift'), 'Fog later');
     await pressAfterGuard('Save round');
