@@ -18,7 +18,7 @@ export function describeChecklistRow(t, { kind, surfaceDesignator: name, items }
   };
 }
 
-/** Returns a text such as "Runway 09L/27R · 3 taxiways", which is empty if the register names neither. */
+/** Returns a text such as "Runway 09L/27R · 3 taxiways". */
 export function describeSurfaces(t, rows) {
   const listNames = (kind) => [
     ...new Set(rows.filter((row) => row.kind === kind).map((row) => row.surfaceDesignator)),
@@ -28,11 +28,15 @@ export function describeSurfaces(t, rows) {
   // The shared lights of "09L/27R" must not make a round of 09L read as one of both directions.
   const hasListedDirection = (name) =>
     name.split(/[/-]/).some((part) => part !== name && runways.includes(part));
+  const airfieldWideCount = rows
+    .filter(({ kind }) => kind === 'other')
+    .reduce((sum, { lightCount }) => sum + lightCount, 0);
   const taxiwayKey = taxiways.length === 1 ? 'round:taxiway' : 'round:taxiwayCount';
   return joinParts(
     runways.length > 0 &&
       t('round:runway', { name: runways.filter((name) => !hasListedDirection(name)).join(', ') }),
     taxiways.length > 0 && t(taxiwayKey, { name: taxiways[0], count: taxiways.length }),
+    airfieldWideCount > 0 && t('round:airfieldWide', { count: airfieldWideCount }),
   );
 }
 

@@ -30,28 +30,19 @@ export function Checklist({ rows, faults, lights, ...rowProps }) {
   const { t } = useTranslation();
   const faultRowKeys = listFaultRowKeys(faults, lights);
   const rowHeadings = rows.map((row) => describeChecklistRow(t, row).heading);
-  const hasHeadings = rows.some(({ kind }) => kind !== 'other');
 
-  function renderRow(row, index) {
+  function renderRow(row) {
     const faultCount = faultRowKeys.filter((key) => key === row.key).length;
     return (
-      <ChecklistRow
-        key={row.key}
-        row={row}
-        faultCount={faultCount}
-        {...rowProps}
-        style={(hasHeadings || index > 0) && styles.divided}
-      />
+      <ChecklistRow key={row.key} row={row} faultCount={faultCount} {...rowProps} style={styles.divided} />
     );
   }
 
   return [...new Set(rowHeadings)].map((heading) => (
     <Card key={heading} style={styles.card}>
-      {hasHeadings && (
-        <Text role="heading" variant="label" weight="bold" color="textSecondary" style={styles.heading}>
-          {heading}
-        </Text>
-      )}
+      <Text role="heading" variant="label" weight="bold" color="textSecondary" style={styles.heading}>
+        {heading}
+      </Text>
       {rows.filter((row, index) => rowHeadings[index] === heading).map(renderRow)}
     </Card>
   ));

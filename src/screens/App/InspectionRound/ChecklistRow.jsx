@@ -42,13 +42,13 @@ function GuardedCheckbox({ contentKey, ...touchableProps }) {
 }
 
 /**
- * A checkbox with `onToggle`, and otherwise the record of one. `showsRunway` is for use outside the list.
+ * A checkbox with `onToggle`, and otherwise the record of one. `showsHeading` is for use outside the list.
  * `isCovered` is true under a dialog, whose closing tap must not reach the checkbox.
  */
 export function ChecklistRow({
   row,
   faultCount,
-  showsRunway = false,
+  showsHeading = false,
   finishedAt,
   isCovered,
   onToggle,
@@ -76,7 +76,7 @@ export function ChecklistRow({
           <Text weight="bold">{title}</Text>
           <Text variant="label" color="textSecondary">
             {joinParts(
-              showsRunway && runway,
+              showsHeading && row.kind !== 'taxiway' && heading,
               systems,
               t('lightCount', { count: row.lightCount }),
               row.checkedAt && formatTime(row.checkedAt),

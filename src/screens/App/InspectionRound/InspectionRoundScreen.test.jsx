@@ -83,6 +83,17 @@ describe('setting up', () => {
     ]);
   });
 
+  test('says that a tick is airfield-wide when the register has no designators', async () => {
+    const lights = Array(2).fill({ surfaceDesignator: null, lightingSystem: 'runway_edge' });
+    const scenario = await renderSetup(createScenario({ lights }));
+    expect(screen.getByText(/register names no runways or taxiways/)).toBeOnTheScreen();
+    await pressButton('Start round');
+    await pressAfterGuard('Runway edge', 'checkbox');
+    await finishRound(scenario);
+    await pressButton('Start inspection round');
+    expect(screen.getByText(/^2 lights airfield-wide · Runway edge/)).toBeOnTheScreen();
+  });
+
   test('repeats the last round with nothing ticked', async () => {
     const scenario = await renderRunwayRound();
     await pressAfterGuard(THRESHOLD, 'checkbox');

@@ -68,7 +68,7 @@ export function NextCheck({ airportId, rows, isCovered, onToggle }) {
       </Row>
       {row ? (
         <Row>
-          <ChecklistRow showsRunway row={row} isCovered={isCovered} onToggle={onToggle} style={styles.row} />
+          <ChecklistRow showsHeading row={row} isCovered={isCovered} onToggle={onToggle} style={styles.row} />
           {followingRow !== row && (
             <Button variant="outline" label={t('map.skip')} onPress={() => setChosenKey(followingRow.key)} />
           )}

@@ -39,6 +39,9 @@ function CoverageCards({ choice }) {
       .map(({ id, name }) => ({ value: id, label: name ?? t('setup.restOfAirfield') }));
   return (
     <>
+      {choice.items.every((item) => item.surfaceDesignator === null) && (
+        <Notice message={t('setup.noDesignators')} />
+      )}
       {SURFACE_KINDS.map((kind) => (
         <ChipCard
           key={kind}
