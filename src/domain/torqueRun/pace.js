@@ -1,3 +1,5 @@
+import { isRecordStep } from './runState';
+
 const SAMPLE_SIZE = 10;
 
 /**
@@ -6,7 +8,7 @@ const SAMPLE_SIZE = 10;
  */
 export function getPaceMs(steps) {
   const times = steps
-    .filter(({ outcome }) => outcome === 'done' || outcome === 'out_of_range')
+    .filter(isRecordStep)
     .slice(-SAMPLE_SIZE)
     .map(({ createdAt }) => Date.parse(createdAt));
   const intervals = times.slice(1).map((time, index) => time - times[index]);

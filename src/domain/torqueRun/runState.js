@@ -1,7 +1,7 @@
 import { getTorqueStatus } from '../torque';
 
 /** @typedef {import('@services/api/types').Light} Light */
-/** @typedef {'pending' | 'done' | 'out_of_range' | 'skipped' | 'refused' | 'dropped'} RunStatus */
+/** @typedef {'pending' | 'done' | 'partial' | 'out_of_range' | 'skipped' | 'refused' | 'dropped'} RunStatus */
 
 /**
  * One tap that moved the run on. The light on screen is the latest step's `nextIndex`, so it changes only
@@ -24,7 +24,8 @@ export const TORQUE_RUN_KIND = 'torque_run';
 
 function getRunStatus(light, outcome, since) {
   const isDue = light !== null && light.decommissionedAt === null && getTorqueStatus(light, since) === 'due';
-  if (outcome === 'done') return isDue ? 'refused' : 'done';
+  if (outcome === 'done' && isDue) return 'refused';
+  if (outcome === 'done') return light?.torqueWarning === 'bolts_unchecked' ? 'partial' : 'done';
   return isDue ? (outcome ?? 'pending') : 'dropped';
 }
 
@@ -40,7 +41,7 @@ export function deriveRunState({ setup, steps }, getLight) {
   }
   const route = setup.lightIds.map(getLight);
   const statuses = route.map((light, index) => getRunStatus(light, outcomesByIndex[index], setup.since));
-  const counts = { pending: 0, done: 0, out_of_range: 0, skipped: 0, refused: 0, dropped: 0 };
+  const counts = { pending: 0, done: 0, partial: 0, out_of_range: 0, skipped: 0, refused: 0, dropped: 0 };
   for (const status of statuses) counts[status] += 1;
   return {
     route,
@@ -65,24 +66,11 @@ export function findContinuation(statuses, index, isReversed) {
   return { nextIndex: findNextIndex(statuses, index, !isReversed), isReversed: !isReversed };
 }
 
-/** Returns what the register asks of `light`, for comparison with the light that the wrench was set for. */
-export function getRequirement({ requiredTorqueNm, boltCount }) {
-  return { requiredTorqueNm, boltCount };
-}
-
-export function hasSameRequirement(first, second) {
-  return first.requiredTorqueNm === second.requiredTorqueNm && first.boltCount === second.boltCount;
+export function isRecordStep({ outcome }) {
+  return outcome === 'done' || outcome === 'out_of_range';
 }
 
 /** A run is also over when a colleague has torqued the light on screen, and it was the last one left. */
 export function isRunOver({ currentIndex, statuses, counts }) {
   return currentIndex === null || (statuses[currentIndex] === 'dropped' && counts.pending === 0);
-}
-
-/** @returns {'removed' | 'torqued' | 'requirement' | null} Why one tap must not record the current light. */
-export function getStopReason({ route, statuses, currentIndex, state }) {
-  const light = route[currentIndex];
-  if (light === null || light.decommissionedAt !== null || light.torqueNever) return 'removed';
-  if (statuses[currentIndex] === 'dropped') return 'torqued';
-  return hasSameRequirement(light, state.setting.requirement) ? null : 'requirement';
 }

@@ -8,6 +8,7 @@ describe('deriveRunState', () => {
   it.each([
     ['pending', undefined, {}],
     ['done', 'done', TORQUED],
+    ['partial', 'done', { ...TORQUED, torqueWarning: 'bolts_unchecked' }],
     ['refused', 'done', {}],
     ['out_of_range', 'out_of_range', {}],
     ['dropped', undefined, TORQUED],

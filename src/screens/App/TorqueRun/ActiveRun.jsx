@@ -11,6 +11,7 @@ import { useAdapters } from '@context/AdaptersContext';
 import { getDistanceMetres } from '@domain/map/nearestLights';
 import { createTorqueView } from '@domain/map/views';
 import { useFormat } from '@hooks/useFormat';
+import { getLightKind } from '@i18n/describeLight';
 import { joinParts } from '@i18n/joinParts';
 import { Screen } from '@screens/Screen';
 import { radius, spacing } from '@themes/tokens';
@@ -66,7 +67,7 @@ function LightHeading({ light, previousLight }) {
   const { t } = useTranslation('torqueRun');
   const { formatDistance } = useFormat();
   const { width, fontScale } = useWindowDimensions();
-  const { code, circuitId } = light;
+  const { code } = light;
   const fitsDisplaySize = code.length * DISPLAY_CHARACTER_WIDTH * fontScale < width;
   const distance = previousLight && formatDistance(getDistanceMetres(previousLight, light));
   return (
@@ -81,7 +82,7 @@ function LightHeading({ light, previousLight }) {
         {code}
       </Text>
       <Text color="textSecondary" align="center">
-        {joinParts(circuitId && t('lights:circuit', { circuitId }), distance && t('distance', { distance }))}
+        {joinParts(getLightKind(t, light), distance && t('distance', { distance }))}
       </Text>
     </View>
   );
@@ -109,7 +110,7 @@ export function ActiveRun({ run, lights }) {
     {
       icon: 'flag-checkered',
       label: t('summary.open'),
-      onPress: () => runCommand((commands) => commands.goToIndex(null)),
+      onPress: () => runCommand((commands) => commands.showSummary()),
     },
   ];
   const controls = (
@@ -131,6 +132,7 @@ export function ActiveRun({ run, lights }) {
       {light && <LightHeading light={light} previousLight={route[previousStep?.index]} />}
       {light && (
         <WrenchSettingCard
+          light={light}
           setting={state.setting}
           wrenchId={state.wrench.wrenchId}
           onPress={() => openValueForm('setting')}

@@ -5,6 +5,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useTheme } from '@context/ThemeContext';
+import { hasUncheckedBolts } from '@domain/actions';
 import { isTorqueInRange } from '@domain/torque';
 import { useFormat } from '@hooks/useFormat';
 import { BAR_FONT_SCALE_LIMIT, radius, spacing } from '@themes/tokens';
@@ -17,14 +18,19 @@ const BUTTON_STYLE = {
   borderRadius: radius.card,
 };
 
-export function ConfirmButton({ light, torqueNm, disabled, onPress }) {
+function getWarningKey(setting, light) {
+  if (!isTorqueInRange(setting.torqueNm, light.requiredTorqueNm)) return 'confirmIncompleteHint';
+  return hasUncheckedBolts(setting, light) ? 'confirmPartialHint' : null;
+}
+
+export function ConfirmButton({ light, setting, disabled, onPress }) {
   const { t } = useTranslation('torqueRun');
   const { colors, tones } = useTheme();
   const minHeight = useWindowDimensions().height * SHARE_OF_WINDOW_HEIGHT;
-  const isInRange = isTorqueInRange(torqueNm, light.requiredTorqueNm);
-  const { text, tint } = isInRange ? { text: colors.onPrimary, tint: colors.primary } : tones.warning;
-  const label = t('confirm', { torque: useFormat().formatTorque(torqueNm) });
-  const hint = t(isInRange ? 'confirmHint' : 'confirmIncompleteHint');
+  const warningKey = getWarningKey(setting, light);
+  const { text, tint } = warningKey ? tones.warning : { text: colors.onPrimary, tint: colors.primary };
+  const label = t('confirm', { torque: useFormat().formatTorque(setting.torqueNm) });
+  const hint = t(warningKey ?? 'confirmHint');
   const textProps = { color: text, align: 'center', maxFontSizeMultiplier: BAR_FONT_SCALE_LIMIT };
   return (
     <Touchable
@@ -34,7 +40,7 @@ export function ConfirmButton({ light, torqueNm, disabled, onPress }) {
       onPress={onPress}
       style={[BUTTON_STYLE, { minHeight, backgroundColor: tint }]}
     >
-      <Icon name={isInRange ? 'check-circle' : 'alert'} size={minHeight / 3} color={text} />
+      <Icon name={warningKey ? 'alert' : 'check-circle'} size={minHeight / 3} color={text} />
       <Text variant="headline" weight="bold" {...textProps}>
         {label}
       </Text>

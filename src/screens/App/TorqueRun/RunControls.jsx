@@ -4,12 +4,16 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@components/atoms/Button';
 import { Row } from '@components/atoms/Row';
-import { getStopReason } from '@domain/torqueRun/runState';
+import { useRuntime } from '@context/RuntimeContext';
+import { getStopReason } from '@domain/torqueRun/stops';
+import { usePeriodicRender } from '@hooks/usePeriodicRender';
 import { useTapGuard } from '@hooks/useTapGuard';
 
 import { ConfirmButton } from './ConfirmButton';
 import { PaceLine } from './PaceLine';
 import { RunStop } from './RunStop';
+
+const IDLE_CHECK_INTERVAL_MS = 30_000;
 
 const styles = StyleSheet.create({ row: { alignItems: 'stretch' }, button: { flexGrow: 1, flexShrink: 1 } });
 
@@ -19,7 +23,8 @@ export function RunControls({ run, canUndo, runCommand, openValueForm }) {
   const { airportId, currentIndex } = run;
   const { setting } = run.state;
   const light = run.route[currentIndex];
-  const stopReason = getStopReason(run);
+  const stopReason = getStopReason(run, useRuntime().clock.getTime());
+  usePeriodicRender(IDLE_CHECK_INTERVAL_MS);
   const isGuarded = useTapGuard(`${currentIndex}/${stopReason}`);
 
   const buttons = [
@@ -38,7 +43,7 @@ export function RunControls({ run, canUndo, runCommand, openValueForm }) {
     {
       label: t('otherValue'),
       icon: 'pencil-outline',
-      disabled: stopReason === 'removed',
+      disabled: stopReason === 'removed' || stopReason === 'idle',
       onPress: () => openValueForm('record'),
     },
     {
@@ -49,19 +54,21 @@ export function RunControls({ run, canUndo, runCommand, openValueForm }) {
       onPress: () => navigation.navigate('FaultForm', { airportId, lightId: light.id }),
     },
   ];
-  const resolveStop = () =>
-    stopReason === 'requirement'
-      ? openValueForm('setting')
-      : runCommand((commands) => commands.goToNextLight());
 
   return (
     <>
       {stopReason ? (
-        <RunStop reason={stopReason} light={light} disabled={isGuarded} onResolve={resolveStop} />
+        <RunStop
+          run={run}
+          reason={stopReason}
+          disabled={isGuarded}
+          runCommand={runCommand}
+          onSetWrench={() => openValueForm('setting')}
+        />
       ) : (
         <ConfirmButton
           light={light}
-          torqueNm={setting.torqueNm}
+          setting={setting}
           disabled={isGuarded}
           onPress={() => runCommand((commands) => commands.recordTorque(setting))}
         />

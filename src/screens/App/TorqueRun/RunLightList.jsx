@@ -10,6 +10,7 @@ export const STATUS_APPEARANCES = {
   pending: { tone: 'info', icon: 'wrench' },
   done: { tone: 'success', icon: 'check' },
   out_of_range: { tone: 'warning', icon: 'alert' },
+  partial: { tone: 'warning', icon: 'nut' },
   skipped: { tone: 'neutral', icon: 'skip-next-outline' },
   refused: { tone: 'danger', icon: 'alert-circle' },
   dropped: { tone: 'neutral', icon: 'check' },

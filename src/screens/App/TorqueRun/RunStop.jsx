@@ -5,45 +5,66 @@ import { Button } from '@components/atoms/Button';
 import { Notice } from '@components/molecules/Notice';
 import { useAdapters } from '@context/AdaptersContext';
 import { TORQUE_TOLERANCE_PERCENT } from '@domain/torque';
+import { getStepMetres } from '@domain/torqueRun/stops';
 import { useFormat } from '@hooks/useFormat';
+import { getLightKind } from '@i18n/describeLight';
 import { joinParts } from '@i18n/joinParts';
 
-function RequirementNotice({ light: { requiredTorqueNm, boltCount } }) {
-  const { t } = useTranslation('torqueRun');
-  const { formatTorque } = useFormat();
+const NEXT_LIGHT = { tone: 'info', icon: 'arrow-right', labelKey: 'stop.next', command: 'goToNextLight' };
+
+/** A stop without a `command` is cleared in the wrench form. */
+const STOPS = {
+  removed: NEXT_LIGHT,
+  torqued: NEXT_LIGHT,
+  done: NEXT_LIGHT,
+  jump: { icon: 'map-marker-check', labelKey: 'stop.arrived', command: 'confirmArrival' },
+  idle: { icon: 'wrench', labelKey: 'wrench.set' },
+  requirement: { icon: 'wrench', labelKey: 'wrench.set' },
+};
+
+function describeRequirement({ t, format }, light) {
+  const { requiredTorqueNm, boltCount } = light;
   const torque =
     requiredTorqueNm === null
-      ? t('lightDetail:torque.noRequiredTorque')
+      ? joinParts(getLightKind(t, light), t('lightDetail:torque.noRequiredTorque'))
       : t('records:torque.required', {
-          torque: formatTorque(requiredTorqueNm),
+          torque: format.formatTorque(requiredTorqueNm),
           tolerance: TORQUE_TOLERANCE_PERCENT,
         });
-  const bolts = boltCount === null ? t('noBoltCount') : t('history:bolts', { count: boltCount });
-  return <Notice title={t('differentRequirement')} message={joinParts(torque, bolts)} />;
+  return joinParts(torque, boltCount && t('history:bolts', { count: boltCount }));
+}
+
+function describeStop({ t, format }, reason, { route, steps, currentIndex }) {
+  const light = route[currentIndex];
+  if (reason === 'requirement') {
+    return { title: t('differentRequirement'), message: describeRequirement({ t, format }, light) };
+  }
+  if (reason === 'jump') {
+    const metres = getStepMetres(route, steps.at(-1));
+    const title =
+      metres === null ? t('stop.jump') : t('stop.jumpDistance', { distance: format.formatDistance(metres) });
+    return { title, message: t('stop.checkLight') };
+  }
+  if (reason === 'idle') return { title: t('stop.idle'), message: t('stop.checkWrench') };
+  const time = light?.lastTorqueAt && format.formatTime(light.lastTorqueAt);
+  return { title: t(`stop.${reason}`, { time }), message: t('stop.nothingToRecord') };
 }
 
 /** Takes the place of the confirm button, with a warning haptic, until the engineer has dealt with `reason`. */
-export function RunStop({ reason, light, disabled, onResolve }) {
+export function RunStop({ run, reason, disabled, runCommand, onSetWrench }) {
   const { t } = useTranslation('torqueRun');
+  const format = useFormat();
   const { haptics } = useAdapters();
   useEffect(() => {
     haptics.notifyWarning();
-  }, [haptics, reason]);
+  }, [haptics, reason, run.currentIndex]);
 
-  const isRequirement = reason === 'requirement';
+  const { tone, icon, labelKey, command } = STOPS[reason];
+  const clearStop = command ? () => runCommand((commands) => commands[command]()) : onSetWrench;
   return (
     <>
-      {isRequirement ? (
-        <RequirementNotice light={light} />
-      ) : (
-        <Notice tone="info" title={t(`stop.${reason}`)} message={t('stop.nothingToRecord')} />
-      )}
-      <Button
-        icon={isRequirement ? 'wrench' : 'arrow-right'}
-        label={t(isRequirement ? 'wrench.set' : 'stop.next')}
-        disabled={disabled}
-        onPress={onResolve}
-      />
+      <Notice tone={tone} {...describeStop({ t, format }, reason, run)} />
+      <Button icon={icon} label={t(labelKey)} disabled={disabled} onPress={clearStop} />
     </>
   );
 }

@@ -18,7 +18,7 @@ import { RunLightList, STATUS_APPEARANCES } from './RunLightList';
 import { useRunCommands } from './useRunCommands';
 
 const COUNTED_STATUSES = ['done', 'out_of_range', 'skipped'];
-const FOLLOW_UP_STATUSES = ['out_of_range', 'skipped', 'refused'];
+const FOLLOW_UP_STATUSES = ['out_of_range', 'partial', 'skipped', 'refused'];
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
@@ -54,6 +54,7 @@ function SummaryHeader({ run: { counts, startedAt, state }, followUpCount }) {
   const rows = [
     { icon: 'clock-outline', label: t('summary.started'), value: formatDayAndTime(startedAt) },
     { icon: 'wrench-outline', label: t('wrench.id'), value: state.wrench.wrenchId },
+    counts.partial > 0 && { icon: 'nut', label: t('status.partial'), value: formatNumber(counts.partial) },
     counts.dropped > 0 && {
       icon: 'account-multiple-outline',
       label: t('summary.dropped'),

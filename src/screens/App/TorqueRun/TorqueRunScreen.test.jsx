@@ -66,6 +66,15 @@ describe('setup', () => {
     expectCurrentLight('L-002');
   });
 
+  it('keeps a typed torque when only the bolt count of the first light changes', async () => {
+    await openSetup([{}, { boltCount: 4 }]);
+    await enterText('Wrench setting', '42');
+
+    await pressAfterGuard('Reverse');
+
+    expect(screen.getByLabelText('Wrench setting')).toHaveDisplayValue('42');
+  });
+
   it('warns of an expired calibration', async () => {
     await openSetup();
 
@@ -154,6 +163,31 @@ describe('a run', () => {
     expect(screen.queryByRole('button', { name: /^Confirm/ })).not.toBeOnTheScreen();
     await pressAfterGuard('Go to the next light');
     expectCurrentLight('L-003');
+  });
+
+  it('asks the engineer to confirm arrival at a distant light', async () => {
+    const scenario = await startRun([{}, { lon: -1.99 }]);
+    await pressAfterGuard(/^Confirm/);
+    expect(screen.getByText('Not the next light: 670 m away')).toBeOnTheScreen();
+
+    await pressAfterGuard('I am at this light');
+    await pressAfterGuard(/^Confirm/);
+
+    expect(await getUploadedCodes(scenario)).toEqual(['L-001', 'L-002']);
+  });
+
+  it('asks for the wrench again after a long pause, and records the new one', async () => {
+    const scenario = await startRun();
+    jest.setSystemTime(Date.now() + 86_400_000);
+    await advanceTime(30_000);
+
+    await pressAfterGuard('Set the wrench');
+    await enterText('Wrench ID', 'TW-09');
+    await pressAfterGuard('The wrench is set');
+    await pressAfterGuard(/^Confirm/);
+
+    expect(await getUploadedCodes(scenario)).toEqual(['L-001']);
+    expect(scenario.server.getRecords('action')[0].wrenchId).toBe('TW-09');
   });
 
   it('stays on the light when its record cannot be stored', async () => {

@@ -5,8 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/atoms/Button';
 import { createTorqueActionSchema } from '@domain/actionForm';
-import { hasSameRequirement } from '@domain/torqueRun/runState';
-import { createWrenchSetting, suggestWrenchValues } from '@domain/torqueRun/wrench';
+import {
+  createWrench,
+  createWrenchSetting,
+  getWrenchValues,
+  meetsRequirement,
+  suggestWrenchValues,
+} from '@domain/torqueRun/wrench';
 import { formatTorqueInput } from '@domain/units';
 import { usePreferences } from '@hooks/usePreferences';
 import { useTorqueRun } from '@hooks/useTorqueRun';
@@ -17,12 +22,14 @@ import { useDiscardPrompt } from '@screens/App/Records/form/useDiscardPrompt';
 import { useFormScroll } from '@screens/App/Records/form/useFormScroll';
 import { Screen } from '@screens/Screen';
 
+import { useRememberedWrench } from './useRememberedWrench';
 import { useRunCommands } from './useRunCommands';
+import { WrenchCard } from './WrenchCard';
 import { WrenchValueFields } from './WrenchValueFields';
 
-function getSettingValues({ requirement, torqueNm, boltsChecked }, light, torqueUnit) {
-  if (!hasSameRequirement(light, requirement)) return suggestWrenchValues(light, torqueUnit);
-  return { torque: formatTorqueInput(torqueNm, torqueUnit), boltsChecked };
+function getSettingValues(setting, light, torqueUnit) {
+  if (!meetsRequirement(setting, light)) return suggestWrenchValues(light, torqueUnit);
+  return { torque: formatTorqueInput(setting.torqueNm, torqueUnit), boltsChecked: setting.boltsChecked };
 }
 
 function ValueForm({ run, isRecord }) {
@@ -30,6 +37,7 @@ function ValueForm({ run, isRecord }) {
   const navigation = useNavigation();
   const { torqueUnit } = usePreferences();
   const { runCommand } = useRunCommands(run);
+  const { rememberWrench } = useRememberedWrench();
   const scrollRef = useFormScroll();
   // Saving advances the run while this screen is still closing.
   const [light] = useState(run.route[run.currentIndex]);
@@ -38,16 +46,20 @@ function ValueForm({ run, isRecord }) {
   async function saveValues(commands, values) {
     if (isSaved || run.route[run.currentIndex]?.id !== light.id) return;
     const setting = createWrenchSetting(values, light, torqueUnit);
-    await (isRecord
-      ? commands.recordTorque({ ...setting, note: values.note.trim() })
-      : commands.changeSetting(setting));
+    if (isRecord) {
+      await commands.recordTorque({ ...setting, note: values.note.trim() });
+    } else {
+      const wrench = createWrench(values);
+      await rememberWrench(wrench);
+      await commands.setWrench({ wrench, setting });
+    }
     setIsSaved(true);
   }
 
   const formik = useFormik({
     initialValues: {
       ...getSettingValues(run.state.setting, light, torqueUnit),
-      ...(isRecord && { torque: '', note: '' }),
+      ...(isRecord ? { torque: '', note: '' } : getWrenchValues(run.state.wrench)),
     },
     validationSchema: createTorqueActionSchema(torqueUnit),
     onSubmit: (values) => runCommand((commands) => saveValues(commands, values)),
@@ -78,7 +90,7 @@ function ValueForm({ run, isRecord }) {
           label={isRecord ? undefined : t('wrench.setting')}
           autoFocus={isRecord}
         />
-        {isRecord && <NoteField />}
+        {isRecord ? <NoteField /> : <WrenchCard previousId={run.state.wrench.wrenchId} />}
       </Screen>
       {discardPrompt && <DiscardDialog onConfirm={discardPrompt.confirm} onClose={discardPrompt.dismiss} />}
     </FormikProvider>

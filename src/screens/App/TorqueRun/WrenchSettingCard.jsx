@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@components/atoms/Card';
 import { Text } from '@components/atoms/Text';
+import { hasUncheckedBolts } from '@domain/actions';
 import { useFormat } from '@hooks/useFormat';
 import { useStyles } from '@hooks/useStyles';
 
@@ -14,25 +15,27 @@ function createStyles({ colors, spacing }) {
   };
 }
 
-function Figure({ label, value, unit }) {
+function Figure({ label, value, unit, color }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.figure}>
       <Text color="textSecondary" align="center">
         {label}
       </Text>
-      <Text variant="display" weight="bold" align="center">
+      <Text color={color} variant="display" weight="bold" align="center">
         {value}
-        <Text variant="title" weight="bold">{` ${unit}`}</Text>
+        <Text color={color} variant="title" weight="bold">{` ${unit}`}</Text>
       </Text>
     </View>
   );
 }
 
-export function WrenchSettingCard({ setting: { torqueNm, boltsChecked }, wrenchId, onPress }) {
+export function WrenchSettingCard({ light, setting: { torqueNm, boltsChecked }, wrenchId, onPress }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation('torqueRun', { keyPrefix: 'wrench' });
   const { formatTorqueValue, torqueUnitLabel } = useFormat();
+  const isPartial = hasUncheckedBolts({ boltsChecked }, light);
+  const boltUnit = isPartial ? t('ofBolts', { count: light.boltCount }) : t('bolts', { count: boltsChecked });
   return (
     <Card accessibilityHint={t('change')} onPress={onPress} style={styles.card}>
       <Figure
@@ -41,7 +44,12 @@ export function WrenchSettingCard({ setting: { torqueNm, boltsChecked }, wrenchI
         unit={torqueUnitLabel}
       />
       <View style={styles.divider} />
-      <Figure label={t('check')} value={boltsChecked} unit={t('bolts', { count: boltsChecked })} />
+      <Figure
+        label={t('check')}
+        value={boltsChecked}
+        unit={boltUnit}
+        color={isPartial ? 'warning' : 'text'}
+      />
     </Card>
   );
 }

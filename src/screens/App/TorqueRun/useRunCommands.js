@@ -6,8 +6,7 @@ import { useCommand } from '@hooks/useCommand';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFeedback } from '@hooks/useFeedback';
 import { useIsUndoable } from '@hooks/useIsUndoable';
-
-import { createRunCommands } from './createRunCommands';
+import { createRunCommands } from '@sync/createRunCommands';
 
 /** `runCommand(callback)` passes the run's commands to `callback`, one call at a time, and reports a failure. */
 export function useRunCommands(run) {

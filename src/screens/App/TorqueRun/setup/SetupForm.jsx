@@ -8,34 +8,35 @@ import { Notice } from '@components/molecules/Notice';
 import { useRuntime } from '@context/RuntimeContext';
 import { createTorqueActionSchema } from '@domain/actionForm';
 import { TORQUE_RUN_KIND } from '@domain/torqueRun/runState';
-import { createWrenchSetting, suggestWrenchValues } from '@domain/torqueRun/wrench';
+import {
+  createWrench,
+  createWrenchSetting,
+  getWrenchValues,
+  suggestWrenchValues,
+} from '@domain/torqueRun/wrench';
 import { useCommand } from '@hooks/useCommand';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { usePreferences } from '@hooks/usePreferences';
-import { useSession } from '@hooks/useSession';
 import { useFormScroll } from '@screens/App/Records/form/useFormScroll';
 import { Screen } from '@screens/Screen';
 
+import { useRememberedWrench } from '../useRememberedWrench';
+import { WrenchCard } from '../WrenchCard';
 import { WrenchValueFields } from '../WrenchValueFields';
 import { FirstLightCard } from './FirstLightCard';
 import { ScopeCard } from './ScopeCard';
 import { useRunRoute } from './useRunRoute';
-import { WrenchCard } from './WrenchCard';
 
 /** The wrench's values follow the first light's requirement; its id and date are the user's last ones. */
 function useSetupForm({ airportId, since, route }) {
-  const { progress, preferences } = useRuntime();
-  const { torqueUnit, wrenchesByUserId } = usePreferences();
-  const userId = useSession().user.id;
-  const rememberedWrench = wrenchesByUserId?.[userId];
+  const { progress } = useRuntime();
+  const { torqueUnit } = usePreferences();
+  const { rememberedWrench, rememberWrench } = useRememberedWrench();
   const { lights, scope, startIndex, isReversed } = route;
 
   const startRun = useCommand(async (values) => {
-    const wrench = {
-      wrenchId: values.wrenchId.trim() || null,
-      wrenchCalibrationDueDate: values.wrenchCalibrationDueDate,
-    };
-    await preferences.updatePreferences({ wrenchesByUserId: { ...wrenchesByUserId, [userId]: wrench } });
+    const wrench = createWrench(values);
+    await rememberWrench(wrench);
     await progress.startProgress({
       kind: TORQUE_RUN_KIND,
       airportId,
@@ -46,19 +47,17 @@ function useSetupForm({ airportId, since, route }) {
 
   const { torque, boltsChecked } = suggestWrenchValues(lights[startIndex], torqueUnit);
   const formik = useFormik({
-    initialValues: {
-      torque,
-      boltsChecked,
-      wrenchId: rememberedWrench?.wrenchId ?? '',
-      wrenchCalibrationDueDate: rememberedWrench?.wrenchCalibrationDueDate ?? null,
-    },
+    initialValues: { torque, boltsChecked, ...getWrenchValues(rememberedWrench) },
     validationSchema: createTorqueActionSchema(torqueUnit),
     onSubmit: startRun.run,
   });
-  const { setValues } = formik;
+  const { setFieldValue } = formik;
   useEffect(() => {
-    setValues((values) => ({ ...values, torque, boltsChecked }));
-  }, [setValues, torque, boltsChecked]);
+    setFieldValue('torque', torque, false);
+  }, [setFieldValue, torque]);
+  useEffect(() => {
+    setFieldValue('boltsChecked', boltsChecked, false);
+  }, [setFieldValue, boltsChecked]);
 
   return { formik, startError: startRun.error, rememberedId: rememberedWrench?.wrenchId };
 }
@@ -92,7 +91,7 @@ export function SetupForm({ airportId, selection }) {
         <ScopeCard dueLights={selection.dueLights} route={route} isFiltered={selection.isFiltered} />
         <FirstLightCard route={route} />
         <WrenchValueFields light={route.lights[route.startIndex]} label={t('wrench.setting')} />
-        <WrenchCard rememberedId={rememberedId} />
+        <WrenchCard previousId={rememberedId} />
       </Screen>
     </FormikProvider>
   );

@@ -9,16 +9,16 @@ import { DayButton } from '@components/organisms/DayButton';
 import { MAX_WRENCH_ID_LENGTH } from '@domain/torqueRun/wrench';
 import { useFormField } from '@screens/App/Records/fields/useFormField';
 
-import { CalibrationNotice } from '../CalibrationNotice';
+import { CalibrationNotice } from './CalibrationNotice';
 
-export function WrenchCard({ rememberedId }) {
+export function WrenchCard({ previousId }) {
   const { t } = useTranslation('torqueRun');
   const id = useFormField('wrenchId');
   const dueDate = useFormField('wrenchCalibrationDueDate');
 
   function changeId(text) {
-    // The remembered date belongs to the remembered wrench.
-    if (id.value === rememberedId) dueDate.setValue(null);
+    // The date belongs to the previous wrench.
+    if (id.value === previousId) dueDate.setValue(null);
     id.setValue(text);
   }
 
