@@ -17,6 +17,7 @@ export function createFakeAdapters({ server }) {
     getLanguageTag: () => 'en-GB',
     haptics: { notifySuccess: jest.fn(), notifyWarning: jest.fn(), notifyError: jest.fn() },
     openSystemSettings: jest.fn(async () => {}),
+    shareText: jest.fn(async () => {}),
     clipboard: { readText: jest.fn(async () => '') },
     camera: createFakeCamera(),
     DatePicker: FakeDatePicker,

@@ -37,6 +37,8 @@ export function createBrowserAdapters() {
     files: createBrowserFiles('flarepath-files'),
     photoPicker: createPreviewPhotoPicker({ camera }),
     shareTextFile: downloadTextFile,
+    shareText: ({ title, text }) =>
+      downloadTextFile({ fileName: `${title}.txt`, mimeType: 'text/plain', text }),
     connectivity: createDomEventSource(window, ['online', 'offline']),
     foreground: createDomEventSource(document, ['visibilitychange'], () => !document.hidden),
     transport: networkTransport,

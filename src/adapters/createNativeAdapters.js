@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { createNativeConnectivity } from './createNativeConnectivity';
@@ -28,6 +28,8 @@ export function createNativeAdapters() {
     files: nativeFiles,
     photoPicker: nativePhotoPicker,
     shareTextFile,
+    // An e-mail's subject is `title` on Android and `subject` on iOS.
+    shareText: ({ title, text }) => Share.share({ title, message: text }, { subject: title }),
     connectivity: createNativeConnectivity(),
     foreground: nativeForeground,
     transport: networkTransport,

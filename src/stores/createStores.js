@@ -24,6 +24,7 @@ export function createStores() {
     airports,
     sync: createSyncStore(),
     progress: createProgressStore(),
+    openedRounds: createStore(() => ({ roundsById: {} })),
     mapView: createMapViewStore(),
     position: createStore(() => ({ isGranted: null, position: null })),
     imagery: createStore(() => ({ packsByAirportId: {} })),

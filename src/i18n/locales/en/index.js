@@ -12,12 +12,15 @@ import lightList from './lightList.json';
 import lights from './lights.json';
 import map from './map.json';
 import navigation from './navigation.json';
+import objectives from './objectives.json';
+import overview from './overview.json';
 import photos from './photos.json';
 import records from './records.json';
 import round from './round.json';
 import scanQr from './scanQr.json';
 import scanTag from './scanTag.json';
 import settings from './settings.json';
+import shiftSummary from './shiftSummary.json';
 import signIn from './signIn.json';
 import syncStatus from './syncStatus.json';
 import torqueRun from './torqueRun.json';
@@ -37,12 +40,15 @@ export const en = {
   lights,
   map,
   navigation,
+  objectives,
+  overview,
   photos,
   records,
   round,
   scanQr,
   scanTag,
   settings,
+  shiftSummary,
   signIn,
   syncStatus,
   torqueRun,

@@ -9,6 +9,7 @@ import { LoadingState } from '@components/molecules/LoadingState';
 import { Notice } from '@components/molecules/Notice';
 import { HistoryEntry } from '@components/organisms/HistoryEntry';
 import { createHistoryRows } from '@domain/historyRows';
+import { useOpenRound } from '@hooks/useOpenRound';
 import { spacing } from '@themes/tokens';
 
 import { DayHeading } from './DayHeading';
@@ -27,18 +28,22 @@ function ListStatus({ history, emptyState }) {
   return history.status === 'ready' && history.entries.length === 0 ? emptyState : null;
 }
 
-function openEntry(navigation, airportId, { kind, lightId, userName, occurredAt, record }) {
-  if (kind === 'inspection_round') {
-    navigation.navigate('RoundDetail', { round: { ...record, userName, occurredAt } });
-  } else if (kind === 'fault_event') {
-    navigation.navigate('FaultDetail', { airportId, faultId: record.faultId });
-  } else {
-    navigation.navigate('LightDetail', { airportId, lightId });
-  }
+function useOpenEntry(airportId) {
+  const navigation = useNavigation();
+  const openRound = useOpenRound();
+  return ({ kind, lightId, userName, occurredAt, record }) => {
+    if (kind === 'inspection_round') {
+      openRound({ ...record, userName, occurredAt });
+    } else if (kind === 'fault_event') {
+      navigation.navigate('FaultDetail', { airportId, faultId: record.faultId });
+    } else {
+      navigation.navigate('LightDetail', { airportId, lightId });
+    }
+  };
 }
 
 function EntryRow({ airportId, entry, isLast }) {
-  const navigation = useNavigation();
+  const openEntry = useOpenEntry(airportId);
   return (
     <View style={styles.entry}>
       <HistoryEntry
@@ -46,7 +51,7 @@ function EntryRow({ airportId, entry, isLast }) {
         entry={entry}
         isLast={isLast}
         showsLightCode
-        onPress={() => openEntry(navigation, airportId, entry)}
+        onPress={() => openEntry(entry)}
       />
     </View>
   );

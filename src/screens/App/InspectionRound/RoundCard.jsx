@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CardLine, ListCard } from '@components/molecules/ListCard';
 import { useFormat } from '@hooks/useFormat';
+import { useOpenRound } from '@hooks/useOpenRound';
 import { getSyncStatePill } from '@i18n/describeRecord';
 import { describeRound } from '@i18n/describeRound';
 import { joinParts } from '@i18n/joinParts';
@@ -10,14 +10,14 @@ import { joinParts } from '@i18n/joinParts';
 /** A finished round. Without a `title`, its time is the title. */
 export function RoundCard({ round, title }) {
   const { t } = useTranslation('history');
-  const navigation = useNavigation();
+  const openRound = useOpenRound();
   const time = useFormat().formatDayAndTime(round.occurredAt);
   const { tone, detail, outcome } = describeRound({ t }, round);
   return (
     <ListCard
       title={title ?? time}
       pill={getSyncStatePill(t, round.syncState) ?? { tone, label: outcome }}
-      onPress={() => navigation.navigate('RoundDetail', { round })}
+      onPress={() => openRound(round)}
     >
       <CardLine>{detail}</CardLine>
       {round.note ? (

@@ -8,6 +8,7 @@ import { createChecklist } from '@domain/inspectionRound/checklist';
 import { useFaults } from '@hooks/useFaults';
 import { useFormat } from '@hooks/useFormat';
 import { useLights } from '@hooks/useLights';
+import { useRuntimeStore } from '@hooks/useRuntimeStore';
 import { describeCheckedCoverage } from '@i18n/describeRound';
 import { Screen } from '@screens/Screen';
 
@@ -15,10 +16,10 @@ import { Checklist } from './Checklist';
 import { FoundFaults } from './FoundFaults';
 import { RoundFigures } from './RoundFigures';
 
-/** The route holds the record itself: it never changes, and one from an old history page is in no store. */
+/** Opened through `useOpenRound`. */
 export function RoundDetailScreen({ route }) {
   const { airportId, userName, startedAt, occurredAt, coverage, faultIds, note, isFutureDated } =
-    route.params.round;
+    useRuntimeStore('openedRounds', (state) => state.roundsById[route.params.roundId]);
   const { t } = useTranslation('round');
   const { formatDateTime } = useFormat();
   const { lights } = useLights(airportId);
