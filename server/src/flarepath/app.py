@@ -31,6 +31,7 @@ from flarepath.organizations.router import router as organizations_router
 from flarepath.photos.router import router as photos_router
 from flarepath.rounds.router import router as rounds_router
 from flarepath.settings import ServerSettings, load_settings
+from flarepath.voids.router import router as voids_router
 
 ROUTERS = [
     auth_router,
@@ -45,6 +46,7 @@ ROUTERS = [
     photos_router,
     organizations_router,
     history_router,
+    voids_router,
     changes_router,
     health_router,
 ]

@@ -11,7 +11,8 @@ import flarepath.maps.models
 import flarepath.organizations.models
 import flarepath.photometry.models
 import flarepath.photos.models
-import flarepath.rounds.models  # noqa: F401
+import flarepath.rounds.models
+import flarepath.voids.models  # noqa: F401
 from flarepath.database import Base
 
 metadata = Base.metadata

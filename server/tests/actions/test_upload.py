@@ -31,6 +31,7 @@ def test_reply_is_the_stored_record_with_the_current_light(engineer, light, time
         "complete": True,
         "wrenchId": None,
         "wrenchCalibrationDueDate": None,
+        "void": None,
         "newSerial": None,
         "previousSerial": None,
         "faultId": None,

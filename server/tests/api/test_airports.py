@@ -17,6 +17,7 @@ def test_describes_an_airport_and_counts_its_lights_in_service(engineer, factory
         "timeZone": "Europe/London",
         "lightCount": 2,
         "inspectionIntervalDays": 30,
+        "runwayOperations": {},
         "planUpdatedAt": None,
         "imagery": None,
     }

@@ -54,8 +54,8 @@ def test_invalid_argument_is_refused_with_the_cause(run_command, airport, argume
 
 def test_airport_list_shows_settings_and_imported_data(run_command, light):
     assert [line.rstrip() for line in run_command("airport", "list").stdout.splitlines()] == [
-        "ICAO  Name                   Time zone      Inspection days  Lights  Plan  Imagery",
-        "EGXX  Example International  Europe/London  30               1       no    no",
+        "ICAO  Name                   Time zone      Inspection days  Lights  Plan  Imagery  Operations",
+        "EGXX  Example International  Europe/London  30               1       no    no       none",
     ]
 
 

@@ -65,6 +65,7 @@ def test_event_summarizes_its_own_action(engineer, light):
         "newSerial": None,
         "note": "Tightened",
         "complete": True,
+        "void": None,
     }
 
 

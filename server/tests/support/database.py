@@ -38,8 +38,14 @@ def engine(migrated_engine, database_url, monkeypatch):
     """An engine on a database with empty tables, which DATABASE_URL names for the duration of the test."""
     monkeypatch.setenv("DATABASE_URL", database_url)
     with migrated_engine.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            connection.execute(table.delete())
+        # As the tables' owner, the test role can suspend the triggers that protect records.
+        connection.exec_driver_sql(
+            "".join(
+                f"ALTER TABLE {table} DISABLE TRIGGER USER; DELETE FROM {table};"
+                f"ALTER TABLE {table} ENABLE TRIGGER USER;"
+                for table in reversed(metadata.sorted_tables)
+            )
+        )
     return migrated_engine
 
 

@@ -6,7 +6,7 @@ from pydantic import Field, SkipValidation, StrictBool
 from flarepath.actions.models import ActionType
 from flarepath.api.schemas import ApiModel, CalendarDate, FiniteNumber, Note, TrimmedText
 from flarepath.faults.schemas import CurrentState
-from flarepath.records.schemas import LightRecordRequest, RecordError, StoredRecord
+from flarepath.records.schemas import LightRecordRequest, RecordError, VoidableRecord
 
 MAX_BATCH_SIZE = 500
 MAX_BOLT_COUNT = 99
@@ -29,7 +29,7 @@ class ActionRequest(LightRecordRequest):
     note: Note = ""
 
 
-class Action(StoredRecord):
+class Action(VoidableRecord):
     light_id: UUID
     type: ActionType
     torque_nm: float | None

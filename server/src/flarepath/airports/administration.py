@@ -6,7 +6,7 @@ from uuid import uuid4
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from flarepath.airports.models import Airport
+from flarepath.airports.models import Airport, RunwayOperation
 from flarepath.changes.cursor import allocate_change_timestamp
 from flarepath.errors import CommandError
 from flarepath.organizations.models import Organization
@@ -39,6 +39,18 @@ def update_airport(session: Session, *, airport: Airport, values: Mapping[str, o
     """Set the columns in `values`, and notify connected phones."""
     allocate_change_timestamp(session, airport_id=airport.id)
     session.execute(update(Airport).filter_by(id=airport.id).values(**values))
+
+
+def update_runway_operations(
+    session: Session, *, airport: Airport, changes: Mapping[str, list[RunwayOperation]]
+) -> None:
+    """Replace the operations of the directions in `changes`. An empty list removes its direction."""
+    allocate_change_timestamp(session, airport_id=airport.id)
+    session.refresh(airport)
+    merged = {**airport.runway_operations, **changes}
+    airport.runway_operations = {
+        direction: merged[direction] for direction in sorted(merged) if merged[direction]
+    }
 
 
 def rotate_dataset_ids(session: Session) -> None:

@@ -71,6 +71,7 @@ def describe_airport(session: Session, *, airport: Airport) -> schemas.Airport:
         time_zone=airport.time_zone,
         light_count=session.execute(count_lights).scalar_one(),
         inspection_interval_days=airport.inspection_interval_days,
+        runway_operations=airport.runway_operations,
         plan_updated_at=airport.plan_updated_at,
         imagery=describe_imagery(session, airport=airport),
     )

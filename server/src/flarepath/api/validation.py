@@ -20,6 +20,7 @@ _LABELS_BY_FIELD: dict[str | int, str] = {
     "newSerial": "new serial number",
     "note": "note",
     "photoKeys": "number of photos",
+    "reason": "reason",
     "search": "search text",
     "torqueNm": "torque",
     "wrenchCalibrationDueDate": "calibration due date",

@@ -4,6 +4,8 @@ from typing import Annotated
 import typer
 
 from flarepath.airports import administration, schemas
+from flarepath.airports.models import RunwayOperation
+from flarepath.airports.operations import find_directions_without_lights, parse_operation_assignments
 from flarepath.airports.service import describe_airport
 from flarepath.cli.airport_transaction import open_airport_transaction
 from flarepath.cli.output import check_output_suffix, write_output
@@ -15,6 +17,10 @@ from flarepath.organizations.administration import get_organization
 from flarepath.settings import PublicUrlSettings, load_settings
 
 MAX_INSPECTION_INTERVAL_DAYS = 3650
+OPERATIONS_HELP = (
+    "The operations of a runway direction, as in 09L=cat_i,takeoff, or 09L= for none. "
+    f"Choose from {', '.join(RunwayOperation)}. Repeatable."
+)
 
 app = typer.Typer(help="Manage airports and their QR codes.", no_args_is_help=True)
 
@@ -57,16 +63,29 @@ def update_airport(
         int | None,
         typer.Option(min=1, max=MAX_INSPECTION_INTERVAL_DAYS, help="Days until an inspection is due again."),
     ] = None,
+    operation_assignments: Annotated[
+        list[str] | None, typer.Option("--operations", metavar="DIRECTION=LIST", help=OPERATIONS_HELP)
+    ] = None,
     tenant_id: TenantIdOption = None,
 ) -> None:
     """Change an airport's settings. QR codes that are already printed keep working."""
     options = {"name": name, "time_zone": time_zone, "inspection_interval_days": inspection_interval_days}
     values = {column: value for column, value in options.items() if value is not None}
-    if not values:
-        raise CommandError("nothing to update: pass --name, --time-zone or --inspection-interval-days")
+    operation_changes = parse_operation_assignments(operation_assignments or [])
+    if not values and not operation_changes:
+        raise CommandError(
+            "nothing to update: pass --name, --time-zone, --inspection-interval-days or --operations"
+        )
     with open_airport_transaction(icao, tenant_id) as (session, airport):
-        administration.update_airport(session, airport=airport, values=values)
-    typer.echo(f"Updated the airport {airport.name} ({icao}).")
+        if values:
+            administration.update_airport(session, airport=airport, values=values)
+        if operation_changes:
+            administration.update_runway_operations(session, airport=airport, changes=operation_changes)
+        description = describe_airport(session, airport=airport)
+        unmatched_directions = find_directions_without_lights(session, airport=airport)
+    _print_airports([description])
+    for direction in unmatched_directions:
+        typer.echo(f"Warning: no light's surfaceDesignator names {direction}, so it cannot be assessed.")
 
 
 @app.command("export-qr")
@@ -106,7 +125,11 @@ def _print_airports(airports: list[schemas.Airport]) -> None:
             f"{airport.light_count:,}",
             "yes" if airport.plan_updated_at else "no",
             "yes" if airport.imagery else "no",
+            " ".join(f"{key}={','.join(names)}" for key, names in airport.runway_operations.items())
+            or "none",
         )
         for airport in airports
     ]
-    print_table(["ICAO", "Name", "Time zone", "Inspection days", "Lights", "Plan", "Imagery"], rows)
+    print_table(
+        ["ICAO", "Name", "Time zone", "Inspection days", "Lights", "Plan", "Imagery", "Operations"], rows
+    )

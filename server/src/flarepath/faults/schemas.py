@@ -8,7 +8,7 @@ from flarepath.api.schemas import ApiModel, ChangePage, Note, Timestamp
 from flarepath.faults.models import FaultCategory, FaultEventType, FaultSeverity, FaultStatus
 from flarepath.lights.schemas import Light
 from flarepath.photos.schemas import PhotoKeys
-from flarepath.records.schemas import LightRecordRequest, RecordRequest, StoredRecord
+from flarepath.records.schemas import LightRecordRequest, RecordRequest, StoredRecord, VoidSummary
 from flarepath.timestamps import get_current_timestamp
 
 
@@ -56,6 +56,7 @@ class ActionSummary(ApiModel):
     new_serial: str | None
     note: str
     complete: bool
+    void: VoidSummary | None
 
 
 class FaultEvent(StoredRecord):

@@ -10,10 +10,12 @@ from flarepath.api.sql_json import build_json_object, select_related
 from flarepath.faults import schemas
 from flarepath.faults.models import Fault, FaultEvent, FaultProgress
 from flarepath.lights.models import Light
-from flarepath.records.serialization import build_record_json, select_author_name
+from flarepath.records.serialization import build_record_json, select_author_name, select_void_summary
 
 _ACTION_SUMMARY = select_related(
-    build_json_object(schemas.ActionSummary, Action), Action.id, FaultEvent.action_id
+    build_json_object(schemas.ActionSummary, Action, void=select_void_summary(Action)),
+    Action.id,
+    FaultEvent.action_id,
 )
 _EVENT_JSON = build_record_json(schemas.FaultEvent, FaultEvent, action=_ACTION_SUMMARY)
 _EVENT_LIST = func.json_agg(aggregate_order_by(_EVENT_JSON, FaultEvent.sequence_number))

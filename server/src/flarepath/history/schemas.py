@@ -10,6 +10,7 @@ from flarepath.faults.schemas import FaultEventRecord
 from flarepath.inspections.schemas import Inspection
 from flarepath.photometry.schemas import PhotometricReading
 from flarepath.rounds.schemas import InspectionRound
+from flarepath.voids.schemas import RecordVoid
 
 
 class HistoryKind(StrEnum):
@@ -18,6 +19,7 @@ class HistoryKind(StrEnum):
     INSPECTION = auto()
     INSPECTION_ROUND = auto()
     PHOTOMETRIC_READING = auto()
+    RECORD_VOID = auto()
     TORQUE_EXEMPTION = auto()
 
 
@@ -47,7 +49,15 @@ class HistoryItem(ApiModel):
     light_code: str | None
     user_id: UUID | None = Field(description="Null for an imported reading, as is `userName`.")
     user_name: str | None
-    record: Action | FaultEventRecord | Inspection | InspectionRound | PhotometricReading | TorqueExemption
+    record: (
+        Action
+        | FaultEventRecord
+        | Inspection
+        | InspectionRound
+        | PhotometricReading
+        | RecordVoid
+        | TorqueExemption
+    )
 
 
 class HistoryPage(Page[HistoryItem]):

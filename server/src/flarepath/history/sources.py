@@ -7,7 +7,6 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, null, select, true
 
-from flarepath.actions import schemas as action_schemas
 from flarepath.actions.models import TORQUE_ACTION_TYPES, Action
 from flarepath.api.sql_json import build_json_object, cast_to_fragment, select_related
 from flarepath.exemptions import schemas as exemption_schemas
@@ -16,7 +15,6 @@ from flarepath.faults.models import FaultEvent
 from flarepath.faults.schemas import FaultEventRecord
 from flarepath.faults.serialization import EVENT_RECORD_FIELDS
 from flarepath.history.schemas import HistoryCategory, HistoryItem, HistoryKind
-from flarepath.inspections import schemas as inspection_schemas
 from flarepath.inspections.models import Inspection
 from flarepath.lights.models import Light
 from flarepath.photometry import schemas as photometry_schemas
@@ -25,6 +23,10 @@ from flarepath.records.models import Entry, LightEntry, Record
 from flarepath.records.serialization import build_record_json, select_author_name
 from flarepath.rounds.models import InspectionRound
 from flarepath.rounds.service import ROUND_JSON
+from flarepath.voids import schemas as void_schemas
+from flarepath.voids.models import RecordVoid, VoidableKind
+from flarepath.voids.queries import has_voided_record
+from flarepath.voids.serialization import ACTION_JSON, INSPECTION_JSON, VOIDED_RECORD_JSON
 
 
 @dataclass(frozen=True, eq=False)
@@ -57,14 +59,16 @@ class HistorySource:
         return statement.order_by(model.occurred_at.desc(), model.sequence_number.desc())
 
 
+_IS_TORQUE = Action.type.in_(TORQUE_ACTION_TYPES)
+
 HISTORY_SOURCES = [
     HistorySource(
         kind=HistoryKind.ACTION,
         model=Action,
-        record_json=build_record_json(action_schemas.Action, Action),
+        record_json=ACTION_JSON,
         conditions_by_category={
-            HistoryCategory.TORQUES: Action.type.in_(TORQUE_ACTION_TYPES),
-            HistoryCategory.FAULTS: Action.type.not_in(TORQUE_ACTION_TYPES),
+            HistoryCategory.TORQUES: _IS_TORQUE,
+            HistoryCategory.FAULTS: ~_IS_TORQUE,
         },
         searchable_texts=[Action.note, Action.wrench_id],
     ),
@@ -78,7 +82,7 @@ HISTORY_SOURCES = [
     HistorySource(
         kind=HistoryKind.INSPECTION,
         model=Inspection,
-        record_json=build_record_json(inspection_schemas.Inspection, Inspection),
+        record_json=INSPECTION_JSON,
         conditions_by_category={HistoryCategory.INSPECTIONS: true()},
         searchable_texts=[Inspection.note],
     ),
@@ -102,5 +106,16 @@ HISTORY_SOURCES = [
         record_json=build_json_object(photometry_schemas.PhotometricReading, PhotometricReading),
         conditions_by_category={},
         searchable_texts=[],
+    ),
+    HistorySource(
+        kind=HistoryKind.RECORD_VOID,
+        model=RecordVoid,
+        record_json=build_record_json(void_schemas.RecordVoid, RecordVoid, voided_record=VOIDED_RECORD_JSON),
+        conditions_by_category={
+            HistoryCategory.TORQUES: has_voided_record(Action, _IS_TORQUE),
+            HistoryCategory.FAULTS: has_voided_record(Action, ~_IS_TORQUE),
+            HistoryCategory.INSPECTIONS: RecordVoid.record_kind == VoidableKind.INSPECTION,
+        },
+        searchable_texts=[RecordVoid.reason],
     ),
 ]

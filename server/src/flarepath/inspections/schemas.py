@@ -6,7 +6,7 @@ from pydantic import Field
 from flarepath.api.schemas import Note, ShortText
 from flarepath.faults.schemas import CurrentState
 from flarepath.photos.schemas import PhotoKeys
-from flarepath.records.schemas import LightRecordRequest, StoredRecord
+from flarepath.records.schemas import LightRecordRequest, VoidableRecord
 
 MAX_CHECKLIST_ITEM_COUNT = 20
 
@@ -22,7 +22,7 @@ class InspectionRequest(LightRecordRequest):
     photo_keys: PhotoKeys
 
 
-class Inspection(StoredRecord):
+class Inspection(VoidableRecord):
     light_id: UUID
     items: Checklist
     note: str

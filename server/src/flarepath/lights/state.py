@@ -18,6 +18,7 @@ from flarepath.inspections.models import Inspection
 from flarepath.lights.models import FaultState, Light, TorqueWarning
 from flarepath.photometry.models import PhotometricReading
 from flarepath.records.models import LightEntry
+from flarepath.voids.queries import is_voided
 
 
 def derive_light_states(session: Session, *, light_ids: Iterable[UUID], changed_at: datetime) -> None:
@@ -80,6 +81,8 @@ def _select_states() -> Select[*tuple[Any, ...]]:
 
 
 def _select_latest_entry(model: type[LightEntry], *conditions: ColumnElement[bool]) -> LateralFromClause:
+    if issubclass(model, Action | Inspection):
+        conditions = (*conditions, ~is_voided(model))
     return (
         select(model)
         .where(model.light_id == Light.id, *conditions)

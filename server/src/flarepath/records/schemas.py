@@ -44,6 +44,17 @@ class StoredRecord(ApiModel):
     is_future_dated: bool
 
 
+class VoidSummary(ApiModel):
+    id: UUID
+    reason: str
+    user_name: str
+    occurred_at: Timestamp
+
+
+class VoidableRecord(StoredRecord):
+    void: VoidSummary | None
+
+
 class RecordError(Error):
     record: dict[str, object] | None = Field(
         default=None,

@@ -12,16 +12,25 @@ from flarepath.lights.models import Light
 from flarepath.lights.service import LIGHT_JSON
 from flarepath.organizations.models import User
 from flarepath.records.models import LightRecord, Record
-from flarepath.records.schemas import StoredRecord
+from flarepath.records.schemas import StoredRecord, VoidableRecord, VoidSummary
+from flarepath.voids.models import RecordVoid
+from flarepath.voids.queries import match_void
 
 
 def select_author_name(model: type[Record]) -> ColumnElement[Any]:
     return select_related(User.display_name, User.id, model.user_id)
 
 
+def select_void_summary(model: type[Record]) -> ColumnElement[Any]:
+    summary = build_json_object(VoidSummary, RecordVoid, user_name=select_author_name(RecordVoid))
+    return select(summary).where(match_void(model)).correlate_except(RecordVoid).scalar_subquery()
+
+
 def build_record_json(
     schema: type[StoredRecord], model: type[Record], /, **expressions: SQLColumnExpression[Any]
 ) -> ColumnElement[Any]:
+    if issubclass(schema, VoidableRecord):
+        expressions["void"] = select_void_summary(model)
     return build_json_object(schema, model, user_name=select_author_name(model), **expressions)
 
 
