@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
@@ -9,9 +10,30 @@ import { useAirportUser } from '@hooks/useAirportUser';
 import { useCommand } from '@hooks/useCommand';
 import { useFormat } from '@hooks/useFormat';
 import { useQueue } from '@hooks/useQueue';
+import { useStyles } from '@hooks/useStyles';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 
-import { createHandoverText } from './createHandoverText';
+import { createHandoverSections, formatHandoverText } from './handover';
+
+function createStyles({ colors, spacing }) {
+  return {
+    section: { gap: spacing.xs, paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  };
+}
+
+function HandoverSection({ heading, lines }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="subtitle" weight="bold" color="primary">
+        {heading}
+      </Text>
+      {lines.map((line, index) => (
+        <Text key={index}>{line}</Text>
+      ))}
+    </View>
+  );
+}
 
 /** Shows the handover text as it will be shared. */
 export function HandoverDialog({ airport, assessment, summary, onClose }) {
@@ -22,12 +44,12 @@ export function HandoverDialog({ airport, assessment, summary, onClose }) {
   const userName = useAirportUser(airport.id)?.displayName;
   const { pendingCount, failedCount } = useSyncStatus();
   const { otherUsers } = useQueue();
-  const text = createHandoverText(
+  const sections = createHandoverSections(
     { t, format },
     { airport, assessment, summary, time, userName, pendingCount, failedCount, otherUsers },
   );
   const title = t('handover.title');
-  const share = useCommand(() => shareText({ title, text }));
+  const share = useCommand(() => shareText({ title, text: formatHandoverText(title, sections) }));
 
   const actions = [
     { icon: 'share-variant-outline', label: t('handover.share'), onPress: share.run },
@@ -36,7 +58,9 @@ export function HandoverDialog({ airport, assessment, summary, onClose }) {
   return (
     <Dialog title={title} actions={actions} onDismiss={onClose}>
       {share.error && <Notice tone="danger" message={t('common:unexpectedError')} />}
-      <Text selectable>{text}</Text>
+      {sections.map((section) => (
+        <HandoverSection key={section.heading} {...section} />
+      ))}
     </Dialog>
   );
 }

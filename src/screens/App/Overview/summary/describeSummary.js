@@ -1,5 +1,7 @@
 import { joinParts } from '@i18n/joinParts';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Returns the figures and texts of torque and inspection coverage. `viewName` is the matching map view. */
 export function describeCoverage({ t, format }, { torqueCounts, torqueSince, inspectionCounts }) {
   const { warning: warningCount, ...torqueCategoryCounts } = torqueCounts;
@@ -8,7 +10,10 @@ export function describeCoverage({ t, format }, { torqueCounts, torqueSince, ins
     counts: torqueCategoryCounts,
     workCount: torqueCounts.due,
     details: [
-      t('shiftSummary:torque.torqued', { ...torqueCounts, date: format.formatDate(torqueSince) }),
+      t('shiftSummary:torque.torqued', {
+        ...torqueCounts,
+        date: format.formatDate(torqueSince).replaceAll(' ', NO_BREAK_SPACE),
+      }),
       t('shiftSummary:torque.never', torqueCounts),
     ],
     warning: warningCount > 0 ? t('shiftSummary:torque.warning', { count: warningCount }) : null,

@@ -102,15 +102,21 @@ function createRoundLines({ t, format }, { summary: { lastRound } }) {
   ];
 }
 
-/** Returns the handover as plain text. Its dates are absolute, because it is read later. */
-export function createHandoverText(localization, handover) {
+/** @returns {{heading: string, lines: string[]}[]} Dates are absolute, because a handover is read later. */
+export function createHandoverSections(localization, handover) {
   return [
     createHeaderLines,
     createServiceabilityLines,
     createFaultLines,
     createCoverageLines,
     createRoundLines,
-  ]
-    .map((createLines) => createLines(localization, handover).filter(Boolean).join('\n'))
-    .join('\n\n');
+  ].map((createLines) => {
+    const [heading, ...lines] = createLines(localization, handover).filter(Boolean);
+    return { heading, lines };
+  });
+}
+
+export function formatHandoverText(title, sections) {
+  const paragraphs = sections.map(({ heading, lines }) => [heading.toUpperCase(), ...lines].join('\n'));
+  return `${title}\n${paragraphs.join('\n\n')}`;
 }
