@@ -20,8 +20,8 @@ function createDomEventSource(target, eventNames, shouldNotify = () => true) {
   };
 }
 
-async function downloadTextFile({ fileName, mimeType, text }) {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+async function downloadFile({ fileName, mimeType, content }) {
+  const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
 }
 
@@ -36,9 +36,9 @@ export function createBrowserAdapters() {
     secureStorage: createBrowserSecureStorage('flarepath-keychain'),
     files: createBrowserFiles('flarepath-files'),
     photoPicker: createPreviewPhotoPicker({ camera }),
-    shareTextFile: downloadTextFile,
+    shareFile: downloadFile,
     shareText: ({ title, text }) =>
-      downloadTextFile({ fileName: `${title}.txt`, mimeType: 'text/plain', text }),
+      downloadFile({ fileName: `${title}.txt`, mimeType: 'text/plain', content: text }),
     connectivity: createDomEventSource(window, ['online', 'offline']),
     foreground: createDomEventSource(document, ['visibilitychange'], () => !document.hidden),
     transport: networkTransport,
