@@ -3,11 +3,13 @@
 from collections import Counter
 from collections.abc import Iterator
 from random import Random
+from uuid import uuid4
 
 from flarepath.actions.service import ActionWriter
 from flarepath.exemptions.service import TorqueExemptionWriter
 from flarepath.inspections.service import InspectionWriter
 from flarepath.lights.models import Light
+from flarepath.voids.service import RecordVoidWriter
 
 from .fault_records import FAULT_TEMPLATES, PASSED_ITEMS, WRENCH_FIELDS, generate_fault_records
 from .records import DemoRecord
@@ -39,6 +41,7 @@ TORQUE_DEVIATIONS: dict[str, dict[str, object]] = {
     "THR-09L-005": {"boltsChecked": 5, "note": "One bolt head is rounded off."},
     "THR-09L-018": {"boltsChecked": 4},
 }
+VOID_REASONS = {"REL-09L-002": "Recorded against the wrong light."}
 EXEMPTION_NOTES = {"STD-101-001": "Bonded into the slab during the apron repair."}
 
 
@@ -56,6 +59,15 @@ def generate_activity(icao: str, lights: list[Light]) -> Iterator[DemoRecord]:
         if note := EXEMPTION_NOTES.get(light.code):
             body = {"lightId": light.id, "torqueNever": True, "note": note}
             yield DemoRecord(TorqueExemptionWriter, age_days=2, minute=30, body=body, is_by_supervisor=True)
+        if reason := VOID_REASONS.get(light.code):
+            yield from _generate_voided_torque(light, reason)
+
+
+def _generate_voided_torque(light: Light, reason: str) -> Iterator[DemoRecord]:
+    torque = {"id": uuid4(), "lightId": light.id, "type": "torque", "torqueNm": 40, "boltsChecked": 6}
+    yield DemoRecord(ActionWriter, age_days=3, minute=60, body={**torque, **WRENCH_FIELDS})
+    void = {"recordKind": "action", "recordId": torque["id"], "reason": reason}
+    yield DemoRecord(RecordVoidWriter, age_days=2, minute=20, body=void, is_by_supervisor=True)
 
 
 def _generate_faults(lights: list[Light], state_counts: Counter[str]) -> Iterator[DemoRecord]:

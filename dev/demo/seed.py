@@ -8,8 +8,8 @@ from tempfile import TemporaryDirectory
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from flarepath.airports.administration import create_airport
-from flarepath.airports.models import Airport
+from flarepath.airports.administration import create_airport, update_runway_operations
+from flarepath.airports.models import Airport, RunwayOperation
 from flarepath.cli.transaction import open_transaction
 from flarepath.imports.options import ImportOptions
 from flarepath.imports.register.service import import_register
@@ -33,6 +33,15 @@ from .register import write_register
 from .rounds import generate_rounds
 
 ICAO_WITH_IMAGERY = "EGXX"
+LOW_VISIBILITY_OPERATIONS = [RunwayOperation.CAT_II_III, RunwayOperation.TAKEOFF_LOW_RVR]
+STANDARD_OPERATIONS = [RunwayOperation.CAT_I, RunwayOperation.TAKEOFF]
+RUNWAY_OPERATIONS = {
+    "EGXX": {
+        **dict.fromkeys(("09L", "27L"), LOW_VISIBILITY_OPERATIONS),
+        **dict.fromkeys(("09R", "27R"), STANDARD_OPERATIONS),
+    },
+    "EGXY": dict.fromkeys(("09", "27"), STANDARD_OPERATIONS),
+}
 
 
 def seed_demo(session: Session) -> None:
@@ -60,6 +69,7 @@ def seed_demo(session: Session) -> None:
             time_zone=entry["timeZone"],
         )
         _import_airfield(session, airport)
+        update_runway_operations(session, airport=airport, changes=RUNWAY_OPERATIONS[airport.icao])
         _add_history(session, airport, users)
 
 

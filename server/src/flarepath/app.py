@@ -29,6 +29,8 @@ from flarepath.mail import MailServerProbe
 from flarepath.maps.router import router as maps_router
 from flarepath.organizations.router import router as organizations_router
 from flarepath.photos.router import router as photos_router
+from flarepath.reports.rendering import PackRenderer
+from flarepath.reports.router import router as reports_router
 from flarepath.rounds.router import router as rounds_router
 from flarepath.settings import ServerSettings, load_settings
 from flarepath.voids.router import router as voids_router
@@ -46,6 +48,7 @@ ROUTERS = [
     photos_router,
     organizations_router,
     history_router,
+    reports_router,
     voids_router,
     changes_router,
     health_router,
@@ -93,6 +96,7 @@ async def _open_resources(api: FastAPI) -> AsyncIterator[dict[str, object]]:
             "session_factory": session_factory,
             "change_listener": change_listener,
             "mail_probe": MailServerProbe(settings),
+            "pack_renderer": PackRenderer(settings.database_url),
         }
     finally:
         scheduler.shutdown()

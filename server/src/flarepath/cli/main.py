@@ -4,7 +4,18 @@ import sys
 
 import typer
 
-from flarepath.cli import airport, database, imagery, lights, organization, photometry, plan, serve, user
+from flarepath.cli import (
+    airport,
+    database,
+    imagery,
+    lights,
+    organization,
+    photometry,
+    plan,
+    report,
+    serve,
+    user,
+)
 from flarepath.errors import CommandError
 
 app = typer.Typer(
@@ -22,6 +33,7 @@ app.add_typer(lights.app, name="lights")
 app.add_typer(photometry.app, name="photometry")
 app.add_typer(plan.app, name="plan")
 app.add_typer(imagery.app, name="imagery")
+app.add_typer(report.app, name="report")
 
 
 def main(arguments: list[str] | None = None) -> None:
