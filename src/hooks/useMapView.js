@@ -10,7 +10,7 @@ import { useTorqueSince } from './useTorqueSince';
 
 const ALL_CIRCUITS = [];
 
-/** Returns the views and the circuit filter that an airport's map and light list share, with their setters. */
+/** Returns the views and the filter that an airport's map and light list share, with their setters. */
 export function useMapView({ id: airportId, inspectionIntervalDays }) {
   const state = useRuntimeStore('mapView');
   const torqueSince = useTorqueSince();
@@ -23,13 +23,17 @@ export function useMapView({ id: airportId, inspectionIntervalDays }) {
     ],
     [torqueSince, today, inspectionIntervalDays],
   );
+  const { circuitIds = ALL_CIRCUITS, lightSet = null } = state.filtersByAirportId[airportId] ?? {};
   return {
     views,
     view: views.find(({ name }) => name === state.viewName),
     selectView: state.selectView,
     torqueSince,
     setTorqueSince: state.setTorqueSince,
-    circuitIds: state.circuitIdsByAirportId[airportId] ?? ALL_CIRCUITS,
+    circuitIds,
+    lightSet,
+    isFiltered: circuitIds.length > 0 || lightSet !== null,
+    clearFilter: () => state.selectCircuits(airportId, ALL_CIRCUITS),
     selectCircuits: (circuitIds) => state.selectCircuits(airportId, circuitIds),
   };
 }

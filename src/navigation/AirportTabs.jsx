@@ -8,6 +8,7 @@ import { useLiveUpdates } from '@hooks/useLiveUpdates';
 import { FaultsScreen } from '@screens/App/Faults/FaultsScreen';
 import { LightsScreen } from '@screens/App/Lights/LightsScreen';
 import { MapScreen } from '@screens/App/Map/MapScreen';
+import { OverviewScreen } from '@screens/App/Overview/OverviewScreen';
 
 const Tab = createBottomTabNavigator();
 
@@ -27,6 +28,12 @@ function AirportTabNavigator({ airportId }) {
           name="Faults"
           component={FaultsScreen}
           options={{ title: t('faults:title'), iconName: 'alert-outline' }}
+        />
+        {/* Frozen, so that the airport is not assessed again for each torque while another tab is open. */}
+        <Tab.Screen
+          name="Overview"
+          component={OverviewScreen}
+          options={{ title: t('overview:title'), iconName: 'view-dashboard-outline', freezeOnBlur: true }}
         />
       </Tab.Navigator>
     </AirportContext>

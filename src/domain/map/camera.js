@@ -102,14 +102,15 @@ function fitAtBearing(lights, origin, bearing, { width, height, padding }) {
 }
 
 /**
- * Returns the camera that shows `lights` as large as possible, with their main rows upright or level.
+ * Returns the camera that shows `lights` as large as possible, with the runways of `airfieldLights`
+ * upright or level.
  *
  * @param {{lon: number, lat: number}[]} lights At least one.
  * @param {{width: number, height: number, padding: Padding}} viewport In screen points.
  * @returns {Camera}
  */
-export function fitCamera(lights, viewport) {
-  const sample = sampleLights(lights);
+export function fitCamera(lights, viewport, airfieldLights = lights) {
+  const sample = sampleLights(airfieldLights);
   const origin = getMedianPosition(sample);
   const runwayBearing = findRunwayBearing(sample, origin);
   const [upright, level] = [runwayBearing, runwayBearing + 90].map((bearing) =>

@@ -74,3 +74,9 @@ test.each([
     expect(getMetresPerPoint({ ...camera, center: ORIGIN })).toBeCloseTo(1, 1);
   },
 );
+
+test("a close-up of two lights keeps the airfield's bearing", () => {
+  const lights = createRunwayLights(70);
+
+  expect(fitCamera(lights.slice(0, 2), PORTRAIT, lights).bearing).toBeCloseTo(70, 0);
+});

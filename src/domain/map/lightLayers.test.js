@@ -18,7 +18,7 @@ const INSPECTION_VIEW = createInspectionView({
   overdueBefore: '2026-12-10T00:00:00.000Z',
   dueSoonBefore: '2026-12-18T00:00:00.000Z',
 });
-const FILTER = createLightFilter({ searchText: 'L', circuitIds: ['C-1'] });
+const FILTER = createLightFilter({ searchText: 'L', circuitIds: ['C-1'], codes: ['L-001'] });
 const AIRPORT = { id: 'a1', imagery: { version: 'v1', minZoom: 12, maxZoom: 17, tileSize: 256 } };
 
 function getDotPaint(view, lightFields, state) {

@@ -7,10 +7,11 @@ import { useFollowMode } from './useFollowMode';
 
 // Leaves room for the runway designators, the buttons on the right and the scale bar at the bottom.
 const FIT_PADDING = { top: 32, right: 96, bottom: 40, left: 48 };
+const FILTER_CHIP_PADDING = 72;
 
 /**
  * Tracks the size and camera of a map view. It opens on the selected light, or else on the lights that
- * pass `filter`, and moves to the light of each new `selection`.
+ * pass `filter`, and moves to the light of each new `selection` and to the lights of a filter by codes.
  *
  * `store` changes on every frame of a movement, and only its subscribers render then;
  * `idleCamera` changes when a movement ends. It and `size` are null until the first layout.
@@ -25,13 +26,14 @@ export function useMapCamera({ lights, filter, selection, selectedLight, bottomI
   const [store] = useState(() => createStore(() => null));
 
   function getViewport({ width, height }) {
-    return { width, height, padding: { ...FIT_PADDING, bottom: FIT_PADDING.bottom + bottomInset } };
+    const top = filter.hasCodes ? FILTER_CHIP_PADDING : FIT_PADDING.top;
+    return { width, height, padding: { ...FIT_PADDING, top, bottom: FIT_PADDING.bottom + bottomInset } };
   }
 
   function getFittedCamera(viewport) {
     const airfieldLights = excludeOutliers(lights);
     const matches = filter.filterLights(airfieldLights);
-    return fitCamera(matches.length > 0 ? matches : airfieldLights, viewport);
+    return fitCamera(matches.length > 0 ? matches : airfieldLights, viewport, airfieldLights);
   }
 
   function handleCameraIdle(camera) {
@@ -84,6 +86,11 @@ export function useMapCamera({ lights, filter, selection, selectedLight, bottomI
     showPosition(selectedLight, { shouldZoomIn: true });
   });
   useEffect(() => showSelectedLight(), [selection]);
+
+  const showListedLights = useEffectEvent(() => {
+    if (size && filter.hasCodes && !filter.hasSearch) fitLights();
+  });
+  useEffect(() => showListedLights(), [filter]);
 
   return {
     size,

@@ -5,7 +5,7 @@ import { EmptyState } from '@components/molecules/EmptyState';
 import { SearchableList } from '@components/organisms/SearchableList';
 import { createCodeSorter, sortLights } from '@domain/map/lightOrder';
 import { useLightSearch } from '@hooks/useLightSearch';
-import { ActiveCircuitsChip } from '@screens/App/Map/ActiveCircuitsChip';
+import { ActiveFilterChip } from '@screens/App/Map/ActiveFilterChip';
 import { LightCard } from '@screens/App/Map/LightCard';
 import { ViewOptions } from '@screens/App/Map/ViewOptions';
 
@@ -14,16 +14,16 @@ import { SortControl } from './SortControl';
 /** Lists an airport's lights with the map's view and circuit filter. */
 export function LightList({ lights, mapView, onOpenLight }) {
   const { t } = useTranslation('lightList');
-  const { view, circuitIds, selectCircuits } = mapView;
+  const { view, isFiltered, clearFilter } = mapView;
   const [order, setOrder] = useState({ field: 'code', isDescending: false });
   const [sortByCode] = useState(createCodeSorter);
   const lightsByCode = useMemo(() => sortByCode(lights), [sortByCode, lights]);
-  const { searchText, setSearchText, matches } = useLightSearch(lightsByCode, circuitIds);
+  const { searchText, setSearchText, matches } = useLightSearch(lightsByCode, mapView);
   const sortedLights = useMemo(() => sortLights(matches, { ...order, view }), [matches, order, view]);
 
-  function clearFilters() {
+  function showAllLights() {
     setSearchText('');
-    selectCircuits([]);
+    clearFilter();
   }
 
   function renderHeader(showsOptions) {
@@ -32,7 +32,7 @@ export function LightList({ lights, mapView, onOpenLight }) {
         {showsOptions ? (
           <ViewOptions lights={lights} mapView={mapView} />
         ) : (
-          <ActiveCircuitsChip mapView={mapView} />
+          <ActiveFilterChip mapView={mapView} />
         )}
         <SortControl lightCount={matches.length} order={order} onChange={setOrder} />
       </>
@@ -50,8 +50,8 @@ export function LightList({ lights, mapView, onOpenLight }) {
         <EmptyState
           icon="magnify"
           title={t('map:search.noMatch')}
-          message={t(circuitIds.length > 0 ? 'map:search.checkCircuits' : 'map:search.checkText')}
-          action={{ label: t('showAll'), onPress: clearFilters }}
+          message={t(isFiltered ? 'map:search.checkFilter' : 'map:search.checkText')}
+          action={{ label: t('showAll'), onPress: showAllLights }}
         />
       }
     />

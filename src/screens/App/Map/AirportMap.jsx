@@ -10,7 +10,7 @@ import { InspectionRoundButton } from '@screens/App/InspectionRound/InspectionRo
 import { ROUND_KIND } from '@screens/App/InspectionRound/useRound';
 import { TorqueRunButton } from '@screens/App/TorqueRun/TorqueRunButton';
 
-import { ActiveCircuitsChip } from './ActiveCircuitsChip';
+import { ActiveFilterChip } from './ActiveFilterChip';
 import { AirfieldMap } from './AirfieldMap';
 import { Legend } from './Legend';
 import { LightChooser } from './LightChooser';
@@ -21,13 +21,13 @@ import { ViewOptions } from './ViewOptions';
 
 const MIN_MAP_HEIGHT = 160;
 
-/** Holds whether the side bar is open. A newly selected light closes it, so that it cannot cover the light. */
+/** Holds whether the side bar is open. A new `selection` of lights closes it, so that it cannot cover them. */
 function useSideBarState(selection) {
   const [isOpen, setIsOpen] = useState(false);
   const [previousSelection, setPreviousSelection] = useState(selection);
   if (selection !== previousSelection) {
     setPreviousSelection(selection);
-    if (selection?.lightId) setIsOpen(false);
+    if (selection) setIsOpen(false);
   }
   return [isOpen, setIsOpen];
 }
@@ -37,9 +37,9 @@ export function AirportMap({ airport, lights, mapView, onOpenLight }) {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
   const selection = useRoute().params;
-  const { view, circuitIds } = mapView;
-  const { searchText, setSearchText, filter, matches } = useLightSearch(lights, circuitIds);
-  const [isSideBarOpen, setIsSideBarOpen] = useSideBarState(selection);
+  const { view, circuitIds, lightSet } = mapView;
+  const { searchText, setSearchText, filter, matches } = useLightSearch(lights, mapView);
+  const [isSideBarOpen, setIsSideBarOpen] = useSideBarState(selection?.lightId ? selection : lightSet);
   const [candidates, setCandidates] = useState(null);
 
   function handleSearchChange(text) {
@@ -69,7 +69,7 @@ export function AirportMap({ airport, lights, mapView, onOpenLight }) {
         onPickLights={handlePick}
         onPressGround={() => selectLight(null)}
       >
-        {(!isSideBarOpen || filter.hasSearch) && <ActiveCircuitsChip mapView={mapView} />}
+        {(!isSideBarOpen || filter.hasSearch || lightSet) && <ActiveFilterChip mapView={mapView} />}
         {!isSideBarOpen && (
           <>
             <ResumeChip kind={TORQUE_RUN_KIND} routeName="TorqueRun" label={t('torqueRun:resume')} />
@@ -93,7 +93,10 @@ export function AirportMap({ airport, lights, mapView, onOpenLight }) {
         }
         footer={
           view.name === 'torque' ? (
-            <TorqueRunButton airportId={airport.id} filter={{ searchText, circuitIds }} />
+            <TorqueRunButton
+              airportId={airport.id}
+              filter={{ searchText, circuitIds, codes: lightSet?.codes }}
+            />
           ) : (
             !filter.hasSearch && <InspectionRoundButton airportId={airport.id} />
           )

@@ -10,12 +10,12 @@ import { LightCard } from './LightCard';
 const MAX_RESULT_COUNT = 10;
 
 /** Lists the best of `matches`. `mapView` is the result of `useMapView`. */
-export function SearchResults({ matches, mapView: { view, circuitIds }, onPressLight }) {
+export function SearchResults({ matches, mapView: { view, isFiltered }, onPressLight }) {
   const { t } = useTranslation('map');
   const results = useMemo(() => selectBestMatches(matches, MAX_RESULT_COUNT), [matches]);
   const hiddenCount = matches.length - results.length;
   if (matches.length === 0) {
-    const message = t(circuitIds.length > 0 ? 'search.checkCircuits' : 'search.checkText');
+    const message = t(isFiltered ? 'search.checkFilter' : 'search.checkText');
     return <Notice tone="neutral" icon="magnify" title={t('search.noMatch')} message={message} />;
   }
   return (
