@@ -20,6 +20,7 @@ import { createProgress } from '@sync/createProgress';
 import { createQueue } from '@sync/createQueue';
 import { createRecordCommands } from '@sync/createRecordCommands';
 import { createRecordSharing } from '@sync/createRecordSharing';
+import { createReports } from '@sync/createReports';
 import { createScheduler } from '@sync/createScheduler';
 import { createSessions } from '@sync/createSessions';
 import { createSynchronizer } from '@sync/createSynchronizer';
@@ -73,6 +74,7 @@ export function createRuntime({ adapters, config }) {
     photos: { addPhoto, loadPhoto: modules.photos.loadPhoto },
     preferences: { updatePreferences: preferences.updatePreferences },
     sync: { syncNow: synchronizer.syncNow, ...createLiveUpdates(modules) },
+    reports: createReports(modules),
     history: createHistoryQueries(modules),
   };
 }

@@ -1,6 +1,7 @@
 import { startInMemoryBackend, startRealBackend } from './backends';
 import { describeActions } from './cases/actions';
 import { describeAirports } from './cases/airports';
+import { describeAuditPack } from './cases/auditPack';
 import { describeAuth } from './cases/auth';
 import { describeChanges } from './cases/changes';
 import { describeErrors } from './cases/errors';
@@ -11,6 +12,7 @@ import { describePhotos } from './cases/photos';
 import { describeRegister } from './cases/register';
 import { describeRounds } from './cases/rounds';
 import { describeSchemas } from './cases/schemas';
+import { describeVoids } from './cases/voids';
 import { describeWrenches } from './cases/wrenches';
 import { createFixture } from './createFixture';
 
@@ -39,6 +41,8 @@ describe.each([
   describePhotos(api);
   describeChanges(api);
   describeHistory(api);
+  describeVoids(api);
+  describeAuditPack(api);
   describeSchemas(api);
   describeRegister(api);
 });

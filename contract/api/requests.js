@@ -53,6 +53,10 @@ export function createFaultReport(light, overrides) {
   return createRequest({ lightId: light.id, ...report, ...overrides });
 }
 
+export function createVoid(record, overrides) {
+  return createRequest({ recordKind: 'action', recordId: record.id, reason: 'Wrong light', ...overrides });
+}
+
 /** Reports a fault on an unused light, brings it to `status` (open, resolved or closed), and returns it. */
 export async function storeFault(api, status) {
   const { fault } = (await api.engineer.post('/faults', createFaultReport(api.takeLight()))).data;

@@ -7,12 +7,12 @@ import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakePhotoPicker } from './createFakePhotoPicker';
 import { createFakeSecureStorage } from './createFakeSecureStorage';
 
-function createFakeShareTextFile() {
-  async function shareTextFile(file) {
-    shareTextFile.sharedFiles.push(file);
+function createFakeShareFile() {
+  async function shareFile(file) {
+    shareFile.sharedFiles.push(file);
   }
-  shareTextFile.sharedFiles = [];
-  return shareTextFile;
+  shareFile.sharedFiles = [];
+  return shareFile;
 }
 
 /**
@@ -27,7 +27,7 @@ export function createFakeRuntimeAdapters({ server }) {
     secureStorage: createFakeSecureStorage(),
     files: createFakeFiles(),
     photoPicker: createFakePhotoPicker(),
-    shareTextFile: createFakeShareTextFile(),
+    shareFile: createFakeShareFile(),
     connectivity: createFakeEventSource(),
     foreground: createFakeEventSource(),
     transport: server.createTransport(),

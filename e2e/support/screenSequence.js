@@ -63,8 +63,19 @@ async function visitFaultScreens({ page, visit }) {
   await visit('fault-close-form');
   await closeScreen(page);
   await closeScreen(page);
+}
+
+async function visitOverviewScreens({ page, visit }) {
+  await selectTab(page, 'Overview');
+  await visit('overview');
+  await pressButton(page, 'Shift handover');
+  await visit('handover');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Airport history');
   await visit('airport-history');
+  await pressButton(page, 'Export audit pack');
+  await visit('audit-pack');
+  await closeScreen(page);
   await closeScreen(page);
 }
 
@@ -78,6 +89,12 @@ async function visitLightDetail({ page, visit }) {
   await pressButton(page, 'Mark as never torqued');
   await visit('exemption-form');
   await closeScreen(page);
+  await selectTab(page, 'History');
+  await page.getByRole('button', { name: /^Void/ }).first().click();
+  await waitForButton(page, 'Void record');
+  await visit('void-form');
+  await closeScreen(page);
+  await selectTab(page, 'Torque');
 }
 
 async function visitRecordForms({ page, visit }) {
@@ -204,6 +221,7 @@ async function visitEveryScreen({ page, server, onScreen }) {
     visitStartScreens,
     visitMapScreens,
     visitFaultScreens,
+    visitOverviewScreens,
     visitLightDetail,
     visitRecordForms,
     visitTorqueRun,

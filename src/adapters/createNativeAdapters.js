@@ -18,7 +18,7 @@ import { nativeLocation } from './nativeLocation';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { networkTransport } from './networkTransport';
-import { shareTextFile } from './shareTextFile';
+import { shareFile } from './shareFile';
 
 /** Everything that the app needs from a phone. */
 export function createNativeAdapters() {
@@ -27,7 +27,7 @@ export function createNativeAdapters() {
     secureStorage: nativeSecureStorage,
     files: nativeFiles,
     photoPicker: nativePhotoPicker,
-    shareTextFile,
+    shareFile,
     // An e-mail's subject is `title` on Android and `subject` on iOS.
     shareText: ({ title, text }) => Share.share({ title, message: text }, { subject: title }),
     connectivity: createNativeConnectivity(),

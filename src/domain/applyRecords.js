@@ -2,6 +2,7 @@ import { isActionComplete } from './actions';
 import { getFaultState } from './faults';
 import { applyEventToFault, createActionEvent, createFault, createFaultEvent } from './faultUpdates';
 import { applyActionToLight, applyInspectionToLight } from './lightUpdates';
+import { applyVoid } from './voids';
 
 /**
  * @typedef {object} LightState
@@ -51,6 +52,7 @@ const REDUCERS_BY_KIND = {
   fault: applyFaultReport,
   fault_close: createStatusChangeReducer('closed'),
   fault_reopen: createStatusChangeReducer('reopened'),
+  record_void: applyVoid,
   torque_exemption: ({ light, faults }, { body }) => ({
     light: { ...light, torqueNever: body.torqueNever },
     faults,

@@ -27,7 +27,7 @@ export function createActionEvent(record, complete) {
   return {
     ...createFaultEvent(record, resolvesFault && complete ? 'resolved' : 'progressed'),
     actionId: id,
-    action: { type, torqueNm, newSerial, note, complete },
+    action: { type, torqueNm, newSerial, note, complete, void: null },
   };
 }
 

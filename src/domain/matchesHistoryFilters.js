@@ -6,8 +6,22 @@ const CATEGORY_PREDICATES = {
   inspections: ({ kind }) => kind === 'inspection' || kind === 'inspection_round',
 };
 
+/** A void belongs to the category of its record. */
+export function isInHistoryCategory({ kind, record }, category) {
+  const subject =
+    kind === 'record_void' ? { kind: record.recordKind, record: record.voidedRecord } : { kind, record };
+  return CATEGORY_PREDICATES[category](subject);
+}
+
 function matchesSearch({ record }, light, search) {
-  const texts = [light?.code, light?.circuitId, record.note, record.description];
+  const texts = [
+    light?.code,
+    light?.circuitId,
+    record.note,
+    record.description,
+    record.wrenchId,
+    record.reason,
+  ];
   return texts.some((text) => text?.toLowerCase().includes(search.trim().toLowerCase()));
 }
 
@@ -20,7 +34,7 @@ export function matchesHistoryFilters(item, light, { from, to, category, circuit
   return (
     (!from || item.occurredAt >= from) &&
     (!to || item.occurredAt < to) &&
-    (!category || CATEGORY_PREDICATES[category](item)) &&
+    (!category || isInHistoryCategory(item, category)) &&
     (!circuitId || light?.circuitId === circuitId) &&
     (!userId || item.userId === userId) &&
     (!search || matchesSearch(item, light, search))

@@ -98,6 +98,17 @@ function describePhotometricReading({ t, format }, { intensityCd, measuredOn }) 
   };
 }
 
+function describeVoid({ t, format }, { recordKind, voidedRecord, reason }) {
+  const { title } = DESCRIBERS[recordKind]({ t, format }, voidedRecord);
+  return {
+    icon: 'cancel',
+    tone: 'neutral',
+    title: t('history:void.title'),
+    detail: t('history:void.detail', { title, time: format.formatDateTime(voidedRecord.occurredAt) }),
+    note: reason,
+  };
+}
+
 const DESCRIBERS = {
   action: describeAction,
   inspection: describeInspection,
@@ -107,6 +118,7 @@ const DESCRIBERS = {
   fault_close: createEventDescriber('closed', 'closed'),
   fault_reopen: createEventDescriber('reopened', 'open'),
   photometric_reading: describePhotometricReading,
+  record_void: describeVoid,
   torque_exemption: describeTorqueExemption,
 };
 
@@ -127,7 +139,8 @@ export function describeRecord(localization, { kind, record }) {
       detail: t('history:unknownKind.detail'),
     };
   }
-  return { note: record.note, ...DESCRIBERS[kind](localization, record) };
+  const voidAppearance = record.void && { tone: 'neutral', outcome: localization.t('history:void.outcome') };
+  return { note: record.note, ...DESCRIBERS[kind](localization, record), ...voidAppearance };
 }
 
 /** Returns the StatusPill props of a record that is still in the upload queue, else null. */

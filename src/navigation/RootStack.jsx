@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useSession } from '@hooks/useSession';
 import { HistoryScreen } from '@screens/App/History/HistoryScreen';
+import { AuditPackScreen } from '@screens/App/AuditPack/AuditPackScreen';
 import { FaultDetailScreen } from '@screens/App/Faults/FaultDetailScreen';
 import { FaultStatusFormScreen } from '@screens/App/Faults/FaultStatusFormScreen';
 import { FinishRoundScreen } from '@screens/App/InspectionRound/FinishRoundScreen';
@@ -19,6 +20,7 @@ import { SyncStatusScreen } from '@screens/App/SyncStatus/SyncStatusScreen';
 import { TorqueRunLightsScreen } from '@screens/App/TorqueRun/TorqueRunLightsScreen';
 import { TorqueRunScreen } from '@screens/App/TorqueRun/TorqueRunScreen';
 import { TorqueRunValueScreen } from '@screens/App/TorqueRun/TorqueRunValueScreen';
+import { VoidFormScreen } from '@screens/App/Voids/VoidFormScreen';
 import { SignInScreen } from '@screens/Auth/SignInScreen';
 import { LaunchScreen } from '@screens/LaunchScreen';
 
@@ -39,6 +41,7 @@ export function RootStack() {
           <Stack.Screen name="StackedSyncStatus" component={SyncStatusScreen} />
           <Stack.Screen name="LightDetail" component={LightDetailScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="AuditPack" component={AuditPackScreen} />
           <Stack.Screen name="ActionForm" component={ActionFormScreen} />
           <Stack.Screen name="TorqueExemptionForm" component={TorqueExemptionFormScreen} />
           <Stack.Screen name="FaultDetail" component={FaultDetailScreen} />
@@ -53,6 +56,7 @@ export function RootStack() {
           <Stack.Screen name="RoundDetail" component={RoundDetailScreen} />
           <Stack.Screen name="RoundMap" component={RoundMapScreen} />
           <Stack.Screen name="ScanTag" component={ScanTagScreen} />
+          <Stack.Screen name="VoidForm" component={VoidFormScreen} />
         </>
       ) : (
         <Stack.Screen name="SignIn" component={SignInScreen} />

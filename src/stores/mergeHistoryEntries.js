@@ -1,4 +1,5 @@
 import { matchesHistoryFilters } from '@domain/matchesHistoryFilters';
+import { createVoidSummary } from '@domain/voids';
 
 import { getFeedItem } from './feed';
 import { convertFaultToItems, convertRecordToItems, convertRoundToItem } from './localHistoryItems';
@@ -28,6 +29,16 @@ function listLocalItems({ query: { lightId, filters = {} }, records, view, inclu
   );
 }
 
+/** Returns a function that marks an item whose void is among `records`, which a fetched item may predate. */
+function createVoidMarker(records) {
+  const voids = records.filter(({ kind, syncState }) => kind === 'record_void' && syncState !== 'failed');
+  const summariesById = new Map(voids.map((record) => [record.body.recordId, createVoidSummary(record)]));
+  return (item) => {
+    const summary = summariesById.get(item.id);
+    return summary && !item.record.void ? { ...item, record: { ...item.record, void: summary } } : item;
+  };
+}
+
 /**
  * Merges fetched history items with what the device knows. The server's copy of an item wins.
  * @param {object} sources
@@ -48,6 +59,7 @@ export function mergeHistoryEntries(sources) {
   const recordsById = new Map(records.map((record) => [record.id, record]));
 
   return [...unfetchedItems.reverse(), ...items]
+    .map(createVoidMarker(records))
     .map((item) => {
       const key = getItemKey(item);
       const { syncState = 'synced', error = null } = recordsById.get(key) ?? item.record;

@@ -1,10 +1,10 @@
 import { createMutex } from './createMutex';
 
 /**
- * Identifies a form. `recordId` is set when the form edits a queued record, and `faultId` or `category` when
- * it was opened for one: each has a draft of its own.
+ * Identifies a form. `recordId` is set when the form edits a queued record, and `faultId`, `category` or
+ * `voidedId` when it was opened for one: each has a draft of its own.
  * @typedef {{kind: string, airportId: string, lightId: string, recordId?: string, faultId?: string,
- *   category?: string}} DraftReference
+ *   category?: string, voidedId?: string}} DraftReference
  */
 
 /** Keeps each user's unsaved form values on disk, because Android can kill the app behind the camera. */
@@ -12,8 +12,8 @@ export function createDrafts({ adapters, repositories, sessions, airportRegistry
   const runExclusive = createMutex();
   let openReference = null;
 
-  function getDraftId({ kind, lightId, recordId, faultId, category }) {
-    return [sessions.getSession()?.user.id, kind, lightId, recordId, faultId, category].join('/');
+  function getDraftId({ kind, lightId, recordId, faultId, category, voidedId }) {
+    return [sessions.getSession()?.user.id, kind, lightId, recordId, faultId, category, voidedId].join('/');
   }
 
   /** Fixes the id at once, so that a queued operation cannot run on the next user's draft. */

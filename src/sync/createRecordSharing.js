@@ -35,10 +35,10 @@ export function createRecordSharing({ adapters, repositories, sessions, clock, q
       throw new AppError('sharing_refused', `No shareable record of userId=${userId}.`);
 
     const exportedAt = clock.getTimestamp();
-    await adapters.shareTextFile({
+    await adapters.shareFile({
       fileName: `flarepath-unsent-records-${exportedAt.slice(0, 10)}.json`,
       mimeType: 'application/json',
-      text: JSON.stringify(
+      content: JSON.stringify(
         { exportedAt, exportedBy: sessions.getSession().user.displayName, records },
         null,
         2,

@@ -15,7 +15,7 @@ async function shareRecordsAs(userFields) {
 
 test("a supervisor shares a colleague's records with their photos, and they stay queued", async () => {
   await shareRecordsAs({ isSupervisor: true });
-  expect(JSON.parse(device.adapters.shareTextFile.sharedFiles[0].text).records).toMatchObject([
+  expect(JSON.parse(device.adapters.shareFile.sharedFiles[0].content).records).toMatchObject([
     {
       userName: 'Demo Engineer',
       lightCode: 'L-001',

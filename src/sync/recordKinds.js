@@ -33,6 +33,10 @@ export const RECORD_KINDS = {
   fault: defineSingleRecordKind((body) => ({ path: '/faults', body })),
   fault_close: defineStatusChangeKind('close'),
   fault_reopen: defineStatusChangeKind('reopen'),
+  record_void: defineSingleRecordKind(({ lightId, voidedRecord, ...body }) => ({
+    path: '/record-voids',
+    body,
+  })),
   torque_exemption: defineSingleRecordKind(({ lightId, ...body }) => ({
     path: `/lights/${lightId}/torque-exemptions`,
     body,

@@ -14,6 +14,7 @@ export function describeAirports(api) {
           inspectionIntervalDays: 30,
           planUpdatedAt: null,
           imagery: null,
+          runwayOperations: {},
         },
       ]);
     });

@@ -5,6 +5,7 @@ import {
   createRequest,
   createRound,
   createTorque,
+  createVoid,
   storeFault,
 } from '../requests';
 
@@ -22,6 +23,15 @@ export function describeSchemas(api) {
       ['InspectionReply', () => postRecord('/inspections', createInspection(api.takeLight()))],
       ['InspectionRoundReply', () => postRecord('/inspection-rounds', createRound(api.airport))],
       ['FaultReply', () => postRecord('/faults', createFaultReport(api.takeLight()))],
+      ['Airport', () => api.airport],
+      [
+        'RecordVoidReply',
+        async () =>
+          postRecord(
+            '/record-voids',
+            createVoid(await postRecord('/actions', createTorque(api.takeLight()))),
+          ),
+      ],
       ['Fault', () => storeFault(api, 'open')],
       ['FaultEvent', async () => (await storeFault(api, 'resolved')).events[1]],
       [

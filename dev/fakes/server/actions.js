@@ -63,7 +63,7 @@ function checkAction(context, request) {
       `faultId=${request.faultId} is not on lightId=${light.id}.`,
     );
   }
-  return { light, computedFields: { complete: isActionComplete(request, light) } };
+  return { light, computedFields: { complete: isActionComplete(request, light), void: null } };
 }
 
 export function createAction(context) {

@@ -8,9 +8,11 @@ const ERRORS = {
   light_not_found: [404, "This light isn't in your organisation's register."],
   fault_not_found: [404, "This fault isn't on the server."],
   photo_not_found: [404, "This photo doesn't belong to any record on the server."],
+  record_not_found: [404, "This record isn't on the server."],
   route_not_found: [404, "The server doesn't support this request. It may need updating."],
   record_conflict: [409, "This record was already uploaded with different values, and can't be changed."],
   invalid_transition: [409, 'This fault was resolved again in the meantime. Check the newer work first.'],
+  already_voided: [409, 'This record has already been voided.'],
   photo_conflict: [409, "A different photo was already uploaded in its place, and can't be changed."],
   photo_too_large: [413, 'This photo is too large. It must be under 2 MB and at most 4096 pixels a side.'],
   invalid_request: [422, "The server couldn't read this request. It or the app may need updating."],
@@ -19,6 +21,9 @@ const ERRORS = {
   serial_unchanged: [422, 'The new serial number must be different from the current one.'],
   note_required: [422, 'A repair needs a note saying what was done.'],
   fault_on_other_light: [422, 'The linked fault belongs to a different light.'],
+  reason_required: [422, 'Give a reason for voiding this record.'],
+  invalid_date_range: [422, 'The first day must not be after the last day.'],
+  empty_scope: [422, 'No lights match this runway, taxiway or circuit.'],
   invalid_photo: [422, "This photo is incomplete or isn't a JPEG."],
 };
 

@@ -1,16 +1,10 @@
-import { isTorqueAction } from '@domain/actions';
+import { isInHistoryCategory } from '@domain/matchesHistoryFilters';
 
 import { requireAirport } from './airports';
 import { requireSupervisor } from './auth';
 import { compareTimestamps } from './database';
 import { requireLight } from './lights';
 import { findFaultEventRecord } from './records';
-
-const CATEGORY_PREDICATES = {
-  faults: ({ kind, record }) => kind === 'fault_event' || (kind === 'action' && !isTorqueAction(record)),
-  torques: ({ kind, record }) => kind === 'torque_exemption' || (kind === 'action' && isTorqueAction(record)),
-  inspections: ({ kind }) => kind === 'inspection' || kind === 'inspection_round',
-};
 
 /** A fault's own records appear as its events. A linked action appears as itself and as its event. */
 function createHistoryItems(database, stored) {
@@ -56,6 +50,7 @@ function containsText(database, { lightId, lightCode, record }, search) {
     record.note,
     record.description,
     record.wrenchId,
+    record.reason,
   ];
   return texts.some((text) => text?.toLowerCase().includes(search.toLowerCase()));
 }
@@ -69,7 +64,7 @@ export function getAirportHistory(context, airportId) {
   const matchesItem = (item) =>
     (!from || item.occurredAt >= from) &&
     (!to || item.occurredAt < to) &&
-    (!category || CATEGORY_PREDICATES[category](item)) &&
+    (!category || isInHistoryCategory(item, category)) &&
     (!userId || item.userId === userId) &&
     containsText(context.database, item, search);
   const items = listHistoryItems(context.database, matchesRecord).filter(matchesItem);

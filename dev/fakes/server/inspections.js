@@ -12,6 +12,10 @@ const schema = createRecordSchema({
   photoKeys: photoKeysSchema,
 });
 
+function checkInspection(context, request) {
+  return { ...checkRecordWithPhotos(context, request), computedFields: { void: null } };
+}
+
 export function createInspection(context) {
-  return writeRecord(context, { kind: 'inspection', schema, checkRequest: checkRecordWithPhotos });
+  return writeRecord(context, { kind: 'inspection', schema, checkRequest: checkInspection });
 }

@@ -67,22 +67,26 @@ function answerRepeatedUpload({ database, user }, { schema, body }) {
 }
 
 /** Adds what only a server knows to the event that `record` has just caused. */
-function completeLatestEvent(fault, { createdAt, receivedAt, isFutureDated }) {
+function completeLatestEvent(fault, { id: recordId, createdAt, receivedAt, isFutureDated }) {
+  if (!findEventOfRecord(fault, recordId)) return fault;
   const event = fault.events.at(-1);
   const id = event.actionId ? randomUUID() : event.id;
   return { ...fault, events: fault.events.with(-1, { ...event, id, createdAt, receivedAt, isFutureDated }) };
 }
 
-function deriveState(database, { kind, lightId, record }) {
+export function convertToAppliedRecord({ kind, record }) {
+  const { userId, userName, occurredAt } = record;
+  return { kind, userId, userName, body: { ...record, createdAt: occurredAt } };
+}
+
+function deriveState(database, stored, deriveLight) {
+  const { lightId, record } = stored;
   const light = database.lights.get(lightId);
   const faults = [...database.faults.values()].filter((fault) => fault.lightId === lightId);
-  const { userId, userName, occurredAt } = record;
-  const state = applyRecords({ light, faults }, [
-    { kind, userId, userName, body: { ...record, createdAt: occurredAt } },
-  ]);
+  const state = applyRecords({ light, faults }, [convertToAppliedRecord(stored)]);
 
   const updatedAt = publishChange(database, light.airportId);
-  database.lights.set(lightId, { ...state.light, updatedAt });
+  database.lights.set(lightId, { ...(deriveLight?.(database, light) ?? state.light), updatedAt });
   for (const fault of state.faults) {
     if (!faults.includes(fault))
       database.faults.set(fault.id, { ...completeLatestEvent(fault, record), updatedAt });
@@ -93,9 +97,11 @@ function deriveState(database, { kind, lightId, record }) {
  * Handles the upload in `context.body`. A repeated id is checked before any other rule.
  * @param {object} writer
  * @param {(context: object, request: object, occurredAt: string) => object} writer.checkRequest Throws a
- *   refusal, or returns the record's `light` (null if it has none) and any `computedFields`.
+ *   refusal, or returns the record's `light` (null if it has none), any `computedFields`, and a
+ *   `faultId` that the request does not name.
+ * @param {(database: object, light: object) => object} [writer.deriveLight] Replaces the app's own rule.
  */
-export function writeRecord(context, { kind, schema, checkRequest }) {
+export function writeRecord(context, { kind, schema, checkRequest, deriveLight }) {
   const body = Object.fromEntries(
     Object.entries(context.body).filter(([name, value]) => value !== null && !IGNORED_FIELDS.includes(name)),
   );
@@ -104,11 +110,14 @@ export function writeRecord(context, { kind, schema, checkRequest }) {
 
   const request = parseBody(schema, body);
   const times = resolveTimes(request.createdAt, deviceTime);
-  const { light, computedFields } = checkRequest(context, request, times.occurredAt);
+  const {
+    light,
+    computedFields,
+    faultId = kind === 'fault' ? request.id : request.faultId,
+  } = checkRequest(context, request, times.occurredAt);
   const record = { ...request, ...computedFields, ...times, userId: user.id, userName: user.displayName };
-  const faultId = kind === 'fault' ? request.id : request.faultId;
-  const stored = { kind, lightId: light?.id ?? null, faultId, request, record };
+  const stored = { kind, lightId: light?.id ?? null, faultId, request, record, previousLight: light };
   database.records.set(request.id, stored);
-  if (light) deriveState(database, stored);
+  if (light) deriveState(database, stored, deriveLight);
   return { status: 201, body: createReply(database, stored) };
 }

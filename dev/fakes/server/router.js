@@ -1,5 +1,6 @@
 import { createAction, createActionBatch } from './actions';
 import { getAirport, listAirports } from './airports';
+import { getAuditPack } from './auditPack';
 import {
   authenticateToken,
   getCurrentUser,
@@ -17,6 +18,7 @@ import { getMapStyle, getPlan, getTile } from './maps';
 import { downloadPhoto, uploadPhoto } from './photos';
 import { createInspectionRound, getRoundFeed } from './rounds';
 import { createTorqueExemption } from './torqueExemptions';
+import { createRecordVoid } from './voids';
 
 /** `handle` receives the request context, then the value of each `{parameter}` in `template`. */
 function defineRoute(template, handle, { isPublic = false } = {}) {
@@ -37,6 +39,7 @@ const ROUTES = [
   defineRoute('GET /airports/{id}/faults', getFaultFeed),
   defineRoute('GET /airports/{id}/inspection-rounds', getRoundFeed),
   defineRoute('GET /airports/{id}/history', getAirportHistory),
+  defineRoute('GET /airports/{id}/audit-pack', getAuditPack),
   defineRoute('GET /airports/{id}/map-style', getMapStyle),
   defineRoute('GET /airports/{id}/tiles/{z}/{x}/{y}', getTile),
   defineRoute('POST /lights/{id}/torque-exemptions', createTorqueExemption),
@@ -48,6 +51,7 @@ const ROUTES = [
   defineRoute('POST /faults', reportFault),
   defineRoute('POST /faults/{id}/close', closeFault),
   defineRoute('POST /faults/{id}/reopen', reopenFault),
+  defineRoute('POST /record-voids', createRecordVoid),
   defineRoute('PUT /photos/{key}', uploadPhoto),
   defineRoute('GET /photos/{key}', downloadPhoto),
 ];

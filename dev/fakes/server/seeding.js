@@ -38,6 +38,7 @@ export function createSeeder(database) {
       inspectionIntervalDays: 30,
       planUpdatedAt: null,
       imagery: null,
+      runwayOperations: {},
       ...overrides,
     };
     ensureOrganization(airport.tenantId);

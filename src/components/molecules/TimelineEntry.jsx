@@ -22,7 +22,7 @@ function createStyles({ colors, radius, spacing }) {
  * One dot on a timeline's rail, which `isLast` ends. `children` are the lines under the title, and `onPress`
  * makes those a button. `footer` lies outside that button, so it can hold controls of its own.
  */
-export function TimelineEntry({ icon, tone, title, pill, caption, isLast, onPress, footer, children }) {
+export function TimelineEntry({ icon, tone, isLast, onPress, footer, children, ...titleRowProps }) {
   const styles = useStyles(createStyles);
   const Lines = onPress ? Touchable : View;
   return (
@@ -35,7 +35,7 @@ export function TimelineEntry({ icon, tone, title, pill, caption, isLast, onPres
       </View>
       <View style={styles.content}>
         <Lines onPress={onPress} style={styles.lines}>
-          <TitleRow title={title} pill={pill} caption={caption} />
+          <TitleRow {...titleRowProps} />
           {children}
         </Lines>
         {footer}

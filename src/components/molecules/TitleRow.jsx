@@ -7,10 +7,10 @@ import { Text } from '@components/atoms/Text';
 const styles = StyleSheet.create({ title: { maxWidth: '100%' } });
 
 /** A bold title with a StatusPill (`pill` holds its props) or a `caption` opposite. */
-export function TitleRow({ title, pill, caption }) {
+export function TitleRow({ title, pill, caption, isStruck }) {
   return (
     <Row isSpread>
-      <Text variant="subtitle" weight="bold" style={styles.title}>
+      <Text variant="subtitle" weight="bold" isStruck={isStruck} style={styles.title}>
         {title}
       </Text>
       {pill && <StatusPill {...pill} />}

@@ -5,6 +5,7 @@ import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
 import { TimelineEntry } from '@components/molecules/TimelineEntry';
+import { VoidSummary } from '@components/molecules/VoidSummary';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { useFormat } from '@hooks/useFormat';
 import { describeRecord, getSyncStatePill } from '@i18n/describeRecord';
@@ -14,6 +15,12 @@ import { spacing } from '@themes/tokens';
 import { PhotoGrid } from './PhotoGrid';
 
 const styles = StyleSheet.create({
+  provenance: { flexShrink: 1, gap: 2 },
+  secondaryRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: 2,
+  },
   footer: { gap: spacing.xs, marginTop: spacing.xs },
   button: { alignSelf: 'flex-start', paddingHorizontal: spacing.md },
 });
@@ -43,34 +50,62 @@ function EntryFooter({ entry, airportId, action }) {
  * @param {boolean} [props.showsLightCode] For a list of several lights under day headings: the light's code
  *   is the title, and the day is left out.
  * @param {object} [props.action] The props of a Button under the entry.
+ * @param {object} [props.secondaryAction] The props of a rarely used Button, beside the time and author.
  */
-export function HistoryEntry({ entry, airportId, isLast, showsLightCode = false, action, onPress }) {
+export function HistoryEntry({
+  entry,
+  airportId,
+  isLast,
+  showsLightCode = false,
+  action,
+  secondaryAction,
+  onPress,
+}) {
   const { t } = useTranslation('history');
   const format = useFormat();
   const { icon, tone, title, detail, note, outcome, attribution } = describeRecord({ t, format }, entry);
   const formatTime = showsLightCode ? format.formatTime : format.formatDayAndTime;
   const lightCode = showsLightCode ? entry.lightCode : null;
+  const isVoided = Boolean(entry.record.void);
   const summary = lightCode ? joinParts(title, detail) : detail;
+  const provenance = (
+    <View style={styles.provenance}>
+      <Text variant="label" color="textSecondary">
+        {attribution ?? joinParts(formatTime(entry.occurredAt), entry.userName)}
+      </Text>
+      <VoidSummary summary={entry.record.void} />
+      {entry.record.isFutureDated && (
+        <Text variant="label" color="warning">
+          {t('futureDated')}
+        </Text>
+      )}
+    </View>
+  );
+
   return (
     <TimelineEntry
       icon={icon}
       tone={tone}
       title={lightCode ?? title}
       pill={getSyncStatePill(t, entry.syncState) ?? (outcome ? { tone, label: outcome } : null)}
+      isStruck={isVoided}
       isLast={isLast}
       onPress={onPress}
-      footer={<EntryFooter entry={entry} airportId={airportId} action={action} />}
+      footer={
+        <>
+          {secondaryAction && (
+            <View style={styles.secondaryRow}>
+              {provenance}
+              <Button variant="text" size="compact" {...secondaryAction} />
+            </View>
+          )}
+          <EntryFooter entry={entry} airportId={airportId} action={action} />
+        </>
+      }
     >
-      {summary ? <Text>{summary}</Text> : null}
-      {note ? <Text>{t('quotedNote', { note })}</Text> : null}
-      <Text variant="label" color="textSecondary">
-        {attribution ?? joinParts(formatTime(entry.occurredAt), entry.userName)}
-      </Text>
-      {entry.record.isFutureDated && (
-        <Text variant="label" color="warning">
-          {t('futureDated')}
-        </Text>
-      )}
+      {summary ? <Text isStruck={isVoided}>{summary}</Text> : null}
+      {note ? <Text isStruck={isVoided}>{t('quotedNote', { note })}</Text> : null}
+      {!secondaryAction && provenance}
     </TimelineEntry>
   );
 }

@@ -1,4 +1,4 @@
-import { parseJson } from '@domain/parseJson';
+import { fetchBytes } from './fetchBytes';
 
 // Enough for 2 MB at 100 kbit/s.
 const PHOTO_TIMEOUT_MS = 180_000;
@@ -18,19 +18,6 @@ export function uploadPhoto(client, { key, formData }) {
   });
 }
 
-/** An error's body arrives as bytes too, and must be recognised as the API's. */
-function decodeErrorBody(data, _headers, status) {
-  return status >= 400 ? parseJson(new TextDecoder().decode(new Uint8Array(data))) : data;
-}
-
-/** @returns {Promise<Uint8Array>} */
-export async function fetchPhoto(client, key) {
-  const buffer = await client.sendRequest({
-    url: getPhotoUrl(key),
-    responseType: 'arraybuffer',
-    transformResponse: decodeErrorBody,
-    timeout: PHOTO_TIMEOUT_MS,
-    isValidResponse: ({ headers }) => headers.get('content-type') === 'image/jpeg',
-  });
-  return new Uint8Array(buffer);
+export function fetchPhoto(client, key) {
+  return fetchBytes(client, { url: getPhotoUrl(key), mimeType: 'image/jpeg', timeout: PHOTO_TIMEOUT_MS });
 }

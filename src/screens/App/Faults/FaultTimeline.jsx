@@ -5,6 +5,7 @@ import { Row } from '@components/atoms/Row';
 import { StatusPill } from '@components/atoms/StatusPill';
 import { Text } from '@components/atoms/Text';
 import { TimelineEntry } from '@components/molecules/TimelineEntry';
+import { VoidSummary } from '@components/molecules/VoidSummary';
 import { useFormat } from '@hooks/useFormat';
 import { getFaultStatusPill } from '@i18n/describeFault';
 import { describeRecord, getSyncStatePill } from '@i18n/describeRecord';
@@ -32,13 +33,18 @@ function EventEntry({ event, isLast }) {
       caption={format.formatDayAndTime(event.occurredAt)}
       isLast={isLast}
     >
-      {summary ? <Text selectable>{summary}</Text> : null}
+      {summary ? (
+        <Text selectable isStruck={Boolean(event.action?.void)}>
+          {summary}
+        </Text>
+      ) : null}
       <Row isSpread>
         <Text variant="label" color="textSecondary">
           {event.userName}
         </Text>
         {syncPill && <StatusPill {...syncPill} />}
       </Row>
+      <VoidSummary summary={event.action?.void} />
       {event.isFutureDated && (
         <Text variant="label" color="warning">
           {t('history:futureDated')}

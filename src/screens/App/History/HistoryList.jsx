@@ -10,6 +10,7 @@ import { Notice } from '@components/molecules/Notice';
 import { HistoryEntry } from '@components/organisms/HistoryEntry';
 import { createHistoryRows } from '@domain/historyRows';
 import { useOpenRound } from '@hooks/useOpenRound';
+import { useVoidAction } from '@screens/App/Voids/useVoidAction';
 import { spacing } from '@themes/tokens';
 
 import { DayHeading } from './DayHeading';
@@ -44,6 +45,7 @@ function useOpenEntry(airportId) {
 
 function EntryRow({ airportId, entry, isLast }) {
   const openEntry = useOpenEntry(airportId);
+  const voidAction = useVoidAction(airportId, entry);
   return (
     <View style={styles.entry}>
       <HistoryEntry
@@ -51,6 +53,7 @@ function EntryRow({ airportId, entry, isLast }) {
         entry={entry}
         isLast={isLast}
         showsLightCode
+        secondaryAction={voidAction}
         onPress={() => openEntry(entry)}
       />
     </View>

@@ -9,6 +9,7 @@ import { LoadingState } from '@components/molecules/LoadingState';
 import { Notice } from '@components/molecules/Notice';
 import { HistoryEntry } from '@components/organisms/HistoryEntry';
 import { hasRecordEditor, openRecordEditor } from '@screens/App/Records/openRecordEditor';
+import { useVoidAction } from '@screens/App/Voids/useVoidAction';
 import { spacing } from '@themes/tokens';
 
 const styles = StyleSheet.create({ content: { padding: spacing.md } });
@@ -36,6 +37,7 @@ function LightHistoryEntry({ airportId, entry, isLast }) {
   const navigation = useNavigation();
   const openFault = () => navigation.navigate('FaultDetail', { airportId, faultId: entry.record.faultId });
   const reference = getQueueReference(entry, airportId);
+  const voidAction = useVoidAction(airportId, entry);
   const editAction = {
     icon: 'pencil-outline',
     label: t('history.edit'),
@@ -47,6 +49,7 @@ function LightHistoryEntry({ airportId, entry, isLast }) {
       entry={entry}
       isLast={isLast}
       action={entry.isEditable && hasRecordEditor(reference) ? editAction : undefined}
+      secondaryAction={voidAction}
       onPress={entry.kind === 'fault_event' && entry.syncState !== 'failed' ? openFault : undefined}
     />
   );

@@ -74,7 +74,8 @@ function OtherTorquesSection({ entries }) {
 export function TorqueTab({ light, history }) {
   const { t } = useTranslation('lightDetail');
   const torqueEntries = history.entries.filter(
-    ({ kind, record, syncState }) => kind === 'action' && isTorqueAction(record) && syncState !== 'failed',
+    ({ kind, record, syncState }) =>
+      kind === 'action' && isTorqueAction(record) && !record.void && syncState !== 'failed',
   );
   const lastTorqueEntry = torqueEntries.find(
     ({ occurredAt, record }) => record.complete && occurredAt === light.lastTorqueAt,

@@ -2,6 +2,7 @@ const ROUTES_BY_KIND = {
   action: 'ActionForm',
   fault: 'FaultForm',
   inspection: 'InspectionForm',
+  record_void: 'VoidForm',
   torque_exemption: 'TorqueExemptionForm',
 };
 

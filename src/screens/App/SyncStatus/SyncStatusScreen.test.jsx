@@ -189,6 +189,6 @@ describe("another user's unsent records", () => {
   test('can be shared as a file by a supervisor', async () => {
     const { adapters } = await renderAsSecondUser({ isSupervisor: true });
     await pressButton('Share as a file');
-    await waitFor(() => expect(adapters.shareTextFile.sharedFiles[0].text).toContain('L-001'));
+    await waitFor(() => expect(adapters.shareFile.sharedFiles[0].content).toContain('L-001'));
   });
 });

@@ -14,7 +14,10 @@ import { useSaveRecord } from './useSaveRecord';
  * @param {(values: object) => object} options.createBody Returns the request without `id` and `createdAt`.
  * @param {(body: object) => void} options.onSaved Called once the record is on disk.
  */
-export function useRecordForm(source, { initialValues, validationSchema, createBody, onSaved }) {
+export function useRecordForm(
+  source,
+  { initialValues, validationSchema, createBody, onSaved, closesOnSave = true },
+) {
   const navigation = useNavigation();
   const [isRestored, setIsRestored] = useState(source.draft !== null);
   const {
@@ -34,8 +37,8 @@ export function useRecordForm(source, { initialValues, validationSchema, createB
   const discardPrompt = useDiscardPrompt({ hasUnsavedChanges, isSaving, onDiscard: draft.removeDraft });
 
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved && closesOnSave) navigation.goBack();
+  }, [isSaved, closesOnSave, navigation]);
 
   function resetValues() {
     setIsRestored(false);
@@ -47,6 +50,7 @@ export function useRecordForm(source, { initialValues, validationSchema, createB
     source,
     formik,
     isSaving,
+    isSaved,
     saveError,
     draftError: draft.error,
     isRestored,
