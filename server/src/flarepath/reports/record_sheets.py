@@ -1,7 +1,9 @@
 """One sheet for each kind of record."""
 
 from collections.abc import Callable, Iterable
+from datetime import datetime
 from operator import attrgetter
+from zoneinfo import ZoneInfo
 
 from flarepath.reports.coverage import list_unchecked
 from flarepath.reports.pack import AuditPack
@@ -51,14 +53,20 @@ def list_record_sheets(pack: AuditPack) -> list[Sheet]:
 def _add_provenance(records: PackRecords, columns: Columns) -> Columns:
     return {
         "Performed": attrgetter("occurred_at"),
-        # Tells apart the two equal hours of a clock-change night.
-        "Zone": lambda row: row.occurred_at.astimezone(records.period.time_zone).tzname(),
         "Author": lambda row: records.user_names[row.user_id],
         **columns,
         "Received": attrgetter("received_at"),
         "Phone time, if corrected": lambda row: row.created_at if row.is_future_dated else None,
+        "Zone, if ambiguous": lambda row: _get_ambiguous_zone(row.occurred_at, records.period.time_zone),
         "Record ID": lambda row: str(row.id),
     }
+
+
+def _get_ambiguous_zone(timestamp: datetime, time_zone: ZoneInfo) -> str | None:
+    """Return "BST" or "GMT", for example, within the repeated hour of a clock-change night."""
+    local_time = timestamp.astimezone(time_zone)
+    is_repeated = local_time.fold or local_time.utcoffset() != local_time.replace(fold=1).utcoffset()
+    return local_time.tzname() if is_repeated else None
 
 
 def _get_void_columns(records: PackRecords) -> Columns:

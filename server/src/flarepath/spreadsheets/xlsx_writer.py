@@ -53,7 +53,7 @@ class _SheetWriter:
 
     def _write_cell(self, row: int, column: int, value: Value) -> None:
         if isinstance(value, str):
-            self._write_text(row, column, replace_illegal_characters(value))
+            self._write_text(row, column, value)
         elif isinstance(value, datetime):
             local_time = value.astimezone(self._time_zone).replace(tzinfo=None)
             self._worksheet.write_datetime(row, column, local_time, self._timestamp_format)
@@ -65,7 +65,11 @@ class _SheetWriter:
             self._worksheet.write_number(row, column, value)
 
     def _write_text(self, row: int, column: int, text: str) -> None:
-        if text.startswith("<r>"):
+        if not text.isprintable():
+            text = replace_illegal_characters(text)
+        if text[0].isalnum():
+            self._worksheet.write_string(row, column, text)
+        elif text.startswith("<r>"):
             # write_string would copy "<r>...</r>" into the file as XML. Fragments are escaped.
             self._worksheet.write_rich_string(row, column, text[0], text[1], text[2:])
         else:

@@ -53,6 +53,10 @@ def create_missing_torques(pack: AuditPack) -> Iterator[Flowable]:
         BODY_STYLE,
     )
     yield from _create_code_table(pack, (item for item in pack.lights if item.torque is Evidence.MISSING))
+    yield from create_subheading("Torqued only according to the imported register")
+    yield from _create_code_table(
+        pack, (item for item in pack.lights if item.torque is Evidence.REGISTER_ONLY)
+    )
 
 
 def create_exemptions(pack: AuditPack) -> Iterator[Flowable]:
