@@ -97,9 +97,11 @@ class AuditPack:
                 "Lights inspected only according to the register": self.inspection_counts[
                     Evidence.REGISTER_ONLY
                 ],
+            },
+            Section.MISSING_TORQUES: {
+                "Lights with no complete torque": self.torque_counts[Evidence.MISSING],
                 "Lights torqued only according to the register": self.torque_counts[Evidence.REGISTER_ONLY],
             },
-            Section.MISSING_TORQUES: {"Lights with no complete torque": self.torque_counts[Evidence.MISSING]},
             Section.FOLLOW_UP: {
                 "Out-of-range torques with no follow-up": sum(
                     issue.follow_up is None for issue in self.out_of_range_torques

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from datetime import date
+from uuid import UUID
 
 from reportlab.platypus import Flowable
 
@@ -97,6 +98,7 @@ def create_rounds(pack: AuditPack) -> Iterator[Flowable]:
     yield from create_subheading("Days with no round")
     yield create_paragraph(f"{'; '.join(ranges) or 'None'}.", BODY_STYLE)
     yield from create_subheading("Rounds, those with unchecked systems first")
+    fault_ids = {fault.id for fault in records.faults}
     rounds = sorted(records.rounds, key=lambda item: not list_unchecked(item))
     columns = [
         Column("Finished", 3.7),
@@ -107,7 +109,7 @@ def create_rounds(pack: AuditPack) -> Iterator[Flowable]:
         Column("Note", 5.9),
     ]
     yield from create_table(
-        columns, [_describe_round(records, item) for item in rounds], records.period.time_zone
+        columns, [_describe_round(records, item, fault_ids) for item in rounds], records.period.time_zone
     )
 
 
@@ -163,13 +165,13 @@ def _describe_bolts(torque: Row, light: Row) -> str:
     return f"{torque.bolts_checked} of {light.bolt_count} bolts"
 
 
-def _describe_round(records: PackRecords, item: Row) -> tuple[object, ...]:
+def _describe_round(records: PackRecords, item: Row, pack_fault_ids: set[UUID]) -> tuple[object, ...]:
     unchecked = list_unchecked(item)
     return (
         item.occurred_at,
         records.user_names[item.user_id],
         f"{len(item.coverage) - len(unchecked)} of {len(item.coverage)}",
-        len(item.fault_ids),
+        len(pack_fault_ids.intersection(item.fault_ids)),
         Flagged("\n".join(map(describe_check, unchecked))),
         item.note,
     )
