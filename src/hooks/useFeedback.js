@@ -5,14 +5,14 @@ import Toast from 'react-native-toast-message';
 import { useAdapters } from '@context/AdaptersContext';
 
 function createNotifier(tone, playHaptic) {
-  return (title, message) => {
+  return (title, message, toastOptions) => {
     playHaptic();
-    Toast.show({ type: 'status', text1: title, text2: message, props: { tone } });
+    Toast.show({ type: 'status', text1: title, text2: message, props: { tone }, ...toastOptions });
     AccessibilityInfo.announceForAccessibility(title);
   };
 }
 
-/** Returns functions of `(title, message)` that report an outcome with a toast and a haptic. */
+/** Returns functions of `(title, message, toastOptions)` that report an outcome with a toast and a haptic. */
 export function useFeedback() {
   const { haptics } = useAdapters();
   return useMemo(

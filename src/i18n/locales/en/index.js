@@ -1,5 +1,6 @@
 import airportHistory from './airportHistory.json';
 import airports from './airports.json';
+import auditPack from './auditPack.json';
 import camera from './camera.json';
 import common from './common.json';
 import crash from './crash.json';
@@ -28,6 +29,7 @@ import torqueRun from './torqueRun.json';
 export const en = {
   airportHistory,
   airports,
+  auditPack,
   camera,
   common,
   crash,

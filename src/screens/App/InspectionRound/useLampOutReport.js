@@ -6,6 +6,7 @@ import { useRuntime } from '@context/RuntimeContext';
 import { createFaultBody, getInitialFaultValues } from '@domain/faultForm';
 import { isFaultUnresolved } from '@domain/faults';
 import { useCommand } from '@hooks/useCommand';
+import { useFaultFeedback } from '@hooks/useFaultFeedback';
 import { useFeedback } from '@hooks/useFeedback';
 import { useLightFaults } from '@hooks/useLightFaults';
 
@@ -19,6 +20,7 @@ export function useLampOutReport({ light, roundId, onReported }) {
   const { showSuccess } = useFeedback();
   const [faultId] = useState(createUuid);
   const { airportId } = light;
+  const announceFault = useFaultFeedback(airportId);
   const knownFault = useLightFaults(airportId, light.id).find(
     (fault) =>
       fault.id !== faultId && fault.category === CATEGORY && isFaultUnresolved(fault) && fault.isLinkable,
@@ -27,11 +29,12 @@ export function useLampOutReport({ light, roundId, onReported }) {
   const report = useCommand(async () => {
     if (knownFault) {
       await progress.addStep(roundId, { faultId: knownFault.id });
+      showSuccess(t('added'));
     } else {
       const body = { id: faultId, ...createFaultBody(getInitialFaultValues({ category: CATEGORY }), light) };
       await records.saveRecord({ kind: 'fault', airportId, body, step: { progressId: roundId, faultId } });
+      announceFault(faultId, t('reported'));
     }
-    showSuccess(t(knownFault ? 'added' : 'reported'));
     onReported();
   });
 

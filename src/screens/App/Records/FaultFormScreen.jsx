@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createFaultBody, faultSchema, getInitialFaultValues } from '@domain/faultForm';
 import { FAULT_SEVERITIES } from '@domain/faults';
-import { useFeedback } from '@hooks/useFeedback';
+import { useFaultFeedback } from '@hooks/useFaultFeedback';
 
 import { CategoryField } from './fields/CategoryField';
 import { ExistingFaultNotice } from './fields/ExistingFaultNotice';
@@ -15,13 +15,13 @@ import { useRecordForm } from './form/useRecordForm';
 
 function FaultForm({ source, params }) {
   const { t } = useTranslation('records', { keyPrefix: 'fault' });
-  const { showSuccess } = useFeedback();
+  const announceFault = useFaultFeedback(source.light.airportId);
   const { light, editedRecord } = source;
   const form = useRecordForm(source, {
     initialValues: getInitialFaultValues(editedRecord?.body ?? params),
     validationSchema: faultSchema,
     createBody: (values) => createFaultBody(values, light),
-    onSaved: () => showSuccess(t('saved')),
+    onSaved: ({ id }) => announceFault(id, t('saved')),
   });
   const { category } = form.formik.values;
   const severityOptions = FAULT_SEVERITIES.map((value) => ({ value, label: t(`severityLevel.${value}`) }));

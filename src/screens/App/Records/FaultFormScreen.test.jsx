@@ -4,6 +4,7 @@ import { enterText, openForm, pressRadio, waitForRecords } from '@dev/testing/fo
 import { pressButton } from '@dev/testing/pressButton';
 import { createScenario } from '@dev/testing/renderApp';
 import { renderLightDetail } from '@dev/testing/renderLightDetail';
+import { createRow } from '@dev/testing/serviceabilityHelpers';
 
 async function openFaultForm(existingFaults = []) {
   const scenario = createScenario();
@@ -64,4 +65,24 @@ describe('a fault report', () => {
 
     expect(screen.queryByText(/Already reported/)).not.toBeOnTheScreen();
   });
+});
+
+it('says at once, offline, that a saved fault breaks an objective', async () => {
+  const airport = { runwayOperations: { '09L': ['cat_ii_iii'] } };
+  // L1 lies apart, so that a tap on the map opens it without the chooser.
+  const lights = createRow('runway_centerline', 40).map((light, index) => ({
+    ...light,
+    lon: index === 0 ? 0.06 : index / 1000,
+  }));
+  const scenario = createScenario({ airport, lights });
+  scenario.server.addFault(scenario.user, { lightId: 'L2' });
+  await renderLightDetail(scenario);
+  scenario.adapters.transport.setOffline(true);
+  await openForm('Report Fault');
+  await pressRadio('Lamp out');
+
+  await pressButton('Save fault');
+
+  expect(await screen.findByText('Fault saved. Below objective')).toBeOnTheScreen();
+  expect(screen.getByText(/Adjacent lights out: L1 and L2/)).toBeOnTheScreen();
 });
