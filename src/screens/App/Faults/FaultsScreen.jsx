@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native';
 
 import { useAirportId } from '@context/AirportContext';
 import { useAirport } from '@hooks/useAirport';
-import { useAirportUser } from '@hooks/useAirportUser';
 import { useFaultsInService } from '@hooks/useFaultsInService';
 import { useLights } from '@hooks/useLights';
 import { useSyncAction } from '@hooks/useSyncAction';
@@ -16,16 +15,10 @@ export function FaultsScreen({ navigation }) {
   const { t } = useTranslation('faults');
   const airportId = useAirportId();
   const airport = useAirport(airportId);
-  const user = useAirportUser(airportId);
   // Lights and faults are one download, with one status.
   const { status, error } = useLights(airportId);
   const faults = useFaultsInService(airportId);
   const syncAction = useSyncAction();
-  const historyAction = {
-    icon: 'history',
-    label: t('openHistory'),
-    onPress: () => navigation.navigate('History', { airportId }),
-  };
 
   function openFault(fault) {
     Keyboard.dismiss();
@@ -37,7 +30,7 @@ export function FaultsScreen({ navigation }) {
       title={t('title')}
       subtitle={airport.name}
       navigationIcon="menu"
-      actions={user?.isSupervisor ? [historyAction, syncAction] : [syncAction]}
+      actions={[syncAction]}
       isScrollable={status !== 'ready'}
     >
       {status === 'ready' ? (

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@components/atoms/Row';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
-import { DayButton } from '@components/organisms/DayButton';
 import { HISTORY_CATEGORIES, HISTORY_PERIODS, selectPeriod } from '@domain/historyFilters';
 import { listCircuitIds } from '@domain/map/lightOrder';
 import { useLights } from '@hooks/useLights';
 import { useUsers } from '@hooks/useUsers';
 import { spacing } from '@themes/tokens';
 
+import { DayRangeButtons } from './DayRangeButtons';
 import { FilterDropdown } from './FilterDropdown';
 
 const styles = StyleSheet.create({
@@ -51,27 +51,6 @@ function OptionalDropdown({ name, options, value, onChange }) {
   );
 }
 
-function DayRangeButtons({ value: { firstDay, lastDay }, currentTime, onChange }) {
-  const { t } = useTranslation('airportHistory', { keyPrefix: 'period' });
-  return (
-    <Row isSpread style={styles.gutter}>
-      <DayButton
-        label={t('firstDay')}
-        value={firstDay}
-        maximumTime={lastDay}
-        onChange={(day) => onChange({ firstDay: day, lastDay })}
-      />
-      <DayButton
-        label={t('lastDay')}
-        value={lastDay}
-        minimumTime={firstDay}
-        maximumTime={currentTime}
-        onChange={(day) => onChange({ firstDay, lastDay: day })}
-      />
-    </Row>
-  );
-}
-
 export function HistoryFilters({ airportId, filters, currentTime, onChange }) {
   const { t } = useTranslation('airportHistory');
   const { lights } = useLights(airportId);
@@ -103,7 +82,7 @@ export function HistoryFilters({ airportId, filters, currentTime, onChange }) {
         <OptionalDropdown name="person" options={userOptions} {...getFieldProps('userId')} />
       </Row>
       {filters.period === 'custom' && (
-        <DayRangeButtons currentTime={currentTime} {...getFieldProps('customDays')} />
+        <DayRangeButtons currentTime={currentTime} style={styles.gutter} {...getFieldProps('customDays')} />
       )}
     </View>
   );

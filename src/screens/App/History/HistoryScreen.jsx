@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@components/atoms/Button';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { SearchField } from '@components/molecules/SearchField';
 import { useRuntime } from '@context/RuntimeContext';
@@ -38,7 +39,7 @@ function EmptyHistory({ isFiltered, onClearFilters }) {
 }
 
 /** The records of a whole airport, for supervisors. */
-export function HistoryScreen({ route }) {
+export function HistoryScreen({ navigation, route }) {
   const { airportId } = route.params;
   const { t } = useTranslation('airportHistory');
   const airport = useAirport(airportId);
@@ -62,13 +63,25 @@ export function HistoryScreen({ route }) {
     ? { icon: 'magnify-close', label: t('closeSearch') }
     : { icon: 'magnify', label: t('openSearch') };
 
+  const days = getDayRange(filters, currentTime);
+  const openAuditPack = () =>
+    navigation.navigate('AuditPack', { airportId, circuitId: filters.circuitId, ...days });
+  const footer = (
+    <>
+      <HistorySummary days={days} totalCount={history.totalCount} />
+      {!isSearchOpen && (
+        <Button icon="file-export-outline" label={t('auditPack:open')} onPress={openAuditPack} />
+      )}
+    </>
+  );
+
   return (
     <Screen
       title={t('title')}
       subtitle={airport?.name}
       actions={[{ ...searchAction, onPress: toggleSearch }]}
       isScrollable={false}
-      footer={<HistorySummary days={getDayRange(filters, currentTime)} totalCount={history.totalCount} />}
+      footer={footer}
     >
       {isSearchOpen && (
         <View style={styles.search}>

@@ -37,7 +37,7 @@ function createHistoryScenario() {
 
 async function renderHistory(scenario = createHistoryScenario(), prepareTransport) {
   await renderMap(scenario);
-  await selectTab('Faults');
+  await selectTab('Overview');
   prepareTransport?.(scenario.adapters.transport);
   await pressButton('Airport history');
   await screen.findByRole('heading', { name: 'History' });
