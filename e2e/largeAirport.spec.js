@@ -1,9 +1,8 @@
 const { addAndOpenAirport, openAirport } = require('./support/airports');
 const { expect, test } = require('./support/fixtures');
 const { getDrawnLightCount, getLightColor, getMapCallCounts, selectMapView } = require('./support/map');
-const { selectRadio } = require('./support/navigation');
 const { BLOCKED_REQUEST_ERROR, blockApi, blockWebSocket, getOfflineBanner } = require('./support/network');
-const { openActionForm, openForm, saveForm } = require('./support/records');
+const { reportLampOut, resolveFault } = require('./support/records');
 const { generateRegister } = require('./support/register');
 const { postTorque } = require('./support/serverState');
 
@@ -66,16 +65,10 @@ test('Fault colours on a large airport: red, then green, with no reload', async 
   await expect.poll(() => getLightColor(page, light)).toBe('green');
   const { sourceLoad } = await getMapCallCounts(page);
 
-  await openForm(page, light, 'Report Fault');
-  await selectRadio(page, 'Lamp out');
-  await saveForm(page, light);
+  await reportLampOut(page, light);
   await expect.poll(() => getLightColor(page, light)).toBe('red');
 
-  await openActionForm(page, light, 'Repair');
-  await page.getByLabel('Note', { exact: true }).fill('Fitted a new lamp');
-  await page.getByRole('combobox', { name: 'Linked fault' }).selectOption({ index: 1 });
-  await page.getByRole('checkbox', { name: 'Mark fault as resolved' }).check();
-  await saveForm(page, light);
+  await resolveFault(page, light);
   await expect.poll(() => getLightColor(page, light)).toBe('green');
   expect(await getMapCallCounts(page)).toMatchObject({ sourceLoad });
 });

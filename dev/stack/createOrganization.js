@@ -44,7 +44,7 @@ async function createOrganization(server, { name, tenantId }) {
   }
 
   await runCommand('organization', 'create', name);
-  return { createUser, createAirport, importLights, exportQrPayload };
+  return { runCommand, createUser, createAirport, importLights, exportQrPayload };
 }
 
 module.exports = { createOrganization };

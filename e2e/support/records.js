@@ -31,6 +31,21 @@ async function recordTorque(page, light, torqueText) {
   await saveForm(page, light);
 }
 
+async function reportLampOut(page, light) {
+  await openForm(page, light, 'Report Fault');
+  await selectRadio(page, 'Lamp out');
+  await saveForm(page, light);
+}
+
+/** Saves a repair that resolves the only unresolved fault of `light`. */
+async function resolveFault(page, light) {
+  await openActionForm(page, light, 'Repair');
+  await page.getByLabel('Note', { exact: true }).fill('Fitted a new lamp');
+  await page.getByRole('combobox', { name: 'Linked fault' }).selectOption({ index: 1 });
+  await page.getByRole('checkbox', { name: 'Mark fault as resolved' }).check();
+  await saveForm(page, light);
+}
+
 /** Passes every item of the inspection checklist except `failedItem`. */
 async function fillChecklist(page, failedItem) {
   for (const name of CHECKLIST_ITEMS) {
@@ -63,6 +78,8 @@ module.exports = {
   openFault,
   openForm,
   recordTorque,
+  reportLampOut,
+  resolveFault,
   saveForm,
   takePhotos,
 };

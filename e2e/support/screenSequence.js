@@ -70,7 +70,7 @@ async function visitOverviewScreens({ page, visit }) {
   await visit('overview');
   await pressButton(page, 'Shift handover');
   await visit('handover');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Done');
   await pressButton(page, 'Airport history');
   await visit('airport-history');
   await pressButton(page, 'Export audit pack');
