@@ -19,7 +19,7 @@ function Segment({ option, isSelected, onPress, style }) {
   return (
     <Touchable
       role="radio"
-      aria-label={figure ? `${label}: ${figure}` : label}
+      aria-label={option.accessibilityLabel ?? (figure ? `${label}: ${figure}` : label)}
       aria-checked={isSelected}
       onPress={onPress}
       style={[
@@ -48,6 +48,7 @@ function Segment({ option, isSelected, onPress, style }) {
  * @param {object} props
  * @param {object[]} props.options Each has `value` and `label`, and optionally `icon`, `iconColor`, the `tone`
  *   that it takes when selected, and a `figure` (a formatted count) above the label.
+ *   `accessibilityLabel` replaces the label for screen readers, when the icon carries meaning.
  * @param {boolean} [props.hasEqualWidths] For short labels: the segments keep their width when an icon appears.
  */
 export function SegmentedControl({ label, options, value, onChange, hasEqualWidths = false, style }) {
