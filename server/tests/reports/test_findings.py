@@ -151,3 +151,41 @@ def test_scope_selects_lights_and_their_records(
 
     assert {row["Light"] for row in sheets["Lights"]} == expected_codes
     assert {row["Light"] for row in sheets["Actions"]} == expected_codes
+
+
+def test_follow_up_after_the_period_leaves_the_gap(export_sheets, engineer, light):
+    upload_record(engineer, "/actions", build_replace(light))
+    upload_torque(engineer, light, torqueNm=50)
+    upload_torque(engineer, light, createdAt=APRIL)
+
+    sheets = export_sheets()
+
+    rows = sheets["Unfinished work"] + sheets["Out of range"]
+    assert [(row["At period end"], row["Follow-up"].month) for row in rows] == [("Outstanding", 4)] * 2
+
+
+def test_torque_that_leaves_out_bolts_is_no_follow_up(export_sheets, engineer, light):
+    for created_at in (format_hour(1), format_hour(2), APRIL):
+        upload_torque(engineer, light, boltsChecked=1, createdAt=created_at)
+
+    assert [row["Follow-up"] for row in export_sheets()["Unfinished work"]] == ["None", "None"]
+
+
+def test_scoped_pack_counts_the_lights_that_it_cannot_assign(export_text, factory, airport, light):
+    factory.create_light(airport, "R1", surface_designator="09L–27R")
+    factory.create_light(airport, "T1", surface_designator="A")
+
+    text = export_text("--surface", "09L")
+
+    assert "Lights in service 1 " in text
+    assert "Lights left out for lack of a runway, taxiway or circuit 1 " in text
+
+
+def test_repair_voided_in_the_period_is_listed_without_a_repair_time(export_sheets, supervisor, light):
+    upload_void(
+        supervisor, upload_repaired_fault(supervisor, light, reported_at=FEBRUARY, resolved_at=FEBRUARY)
+    )
+
+    [row] = export_sheets()["Faults"]
+
+    assert (row["Resolving action"], row["Hours to repair"]) == ("Void", None)

@@ -21,15 +21,19 @@ class FaultOutcome(NamedTuple):
 
     @property
     def repair_time(self) -> timedelta | None:
-        """None also if wrong phone clocks put the resolution before the report."""
-        if self.resolution is None or self.resolution.occurred_at < self.fault.occurred_at:
+        """None also if the repair is void, or if wrong phone clocks put it before the report."""
+        if (
+            self.resolution is None
+            or self.is_resolution_voided
+            or self.resolution.occurred_at < self.fault.occurred_at
+        ):
             return None
         duration: timedelta = self.resolution.occurred_at - self.fault.occurred_at
         return duration
 
 
 def assess_faults(records: PackRecords) -> Iterator[FaultOutcome]:
-    """Yield the faults that were unresolved at some time in the period."""
+    """Yield the faults that were unresolved at some time in the period, or whose repair was voided in it."""
     events_by_fault = defaultdict(list)
     for event in sorted(records.fault_events, key=lambda event: event.sequence_number):
         events_by_fault[event.fault_id].append(event)
@@ -43,10 +47,13 @@ def assess_faults(records: PackRecords) -> Iterator[FaultOutcome]:
         resolution = (
             resolutions[-1] if resolutions and status in (FaultStatus.RESOLVED, FaultStatus.CLOSED) else None
         )
-        if resolution is None or max(fault.occurred_at, resolution.occurred_at) in records.period:
+        void = records.voids.get(resolution.action_id) if resolution else None
+        was_unresolved = (
+            resolution is None or max(fault.occurred_at, resolution.occurred_at) in records.period
+        )
+        if was_unresolved or (void and void.occurred_at in records.period):
             reopen_count = sum(event.type == FaultEventType.REOPENED for event in events)
-            is_voided = resolution is not None and resolution.action_id in records.voids
-            yield FaultOutcome(fault, status, resolution, reopen_count, is_voided)
+            yield FaultOutcome(fault, status, resolution, reopen_count, void is not None)
 
 
 def list_repair_times(faults: list[FaultOutcome]) -> list[timedelta]:

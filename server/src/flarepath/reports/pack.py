@@ -103,8 +103,8 @@ class AuditPack:
                 "Lights torqued only according to the register": self.torque_counts[Evidence.REGISTER_ONLY],
             },
             Section.FOLLOW_UP: {
-                "Out-of-range torques with no follow-up": sum(
-                    issue.follow_up is None for issue in self.out_of_range_torques
+                "Out-of-range torques not followed up in the period": sum(
+                    issue.is_outstanding for issue in self.out_of_range_torques
                 ),
                 "New units not torqued, and torques that left out bolts": len(self.unfinished_work),
             },
@@ -136,6 +136,9 @@ class AuditPack:
                 ),
             },
         }
+        if records.request.is_scoped:
+            description = "Lights left out for lack of a runway, taxiway or circuit"
+            counts_by_section[Section.COVERAGE][description] = records.unassigned_light_count
         return [
             Gap(*item, section) for section, counts in counts_by_section.items() for item in counts.items()
         ]

@@ -21,7 +21,7 @@ from flarepath.organizations.models import Organization, User
 from flarepath.photometry.models import PhotometricReading
 from flarepath.records.models import Entry, LightEntry
 from flarepath.reports.request import PackRequest, Period
-from flarepath.reports.scope import get_surface_keys, match_period, match_scope
+from flarepath.reports.scope import count_unassigned_lights, get_surface_keys, match_period, match_scope
 from flarepath.reports.wording import get_natural_key
 from flarepath.rounds.models import InspectionRound
 from flarepath.timestamps import get_current_timestamp
@@ -42,6 +42,8 @@ class PackRecords:
     generated_at: datetime
     user_names: dict[UUID, str]
     lights: dict[UUID, Row]
+    # Lights that may be in scope, but lack the designator or circuit that would show it.
+    unassigned_light_count: int
     actions: list[Row]
     inspections: list[Row]
     readings: list[Row]
@@ -54,7 +56,7 @@ class PackRecords:
     # Of any date, by the id of the voided record.
     voids: dict[UUID, Row]
     voided_records: dict[UUID, Row]
-    # By light id, the valid torque nearest to the period on either side.
+    # By light id, the valid torque nearest to the period on either side. A later one covers all bolts.
     earlier_torques: dict[UUID, Row]
     later_torques: dict[UUID, Row]
 
@@ -83,6 +85,8 @@ def load_pack_records(session: Session, *, request: PackRequest) -> PackRecords:
     voided_records = [
         row for model in (Action, Inspection) for row in loader.load_entries(model, is_voided(model))
     ]
+    bolt_count = select(Light.bolt_count).where(Light.id == Action.light_id).scalar_subquery()
+    covers_all_bolts = (Action.bolts_checked < bolt_count).is_not(True)
     return PackRecords(
         request=request,
         airport=airport,
@@ -90,6 +94,7 @@ def load_pack_records(session: Session, *, request: PackRequest) -> PackRecords:
         generated_at=get_current_timestamp(),
         user_names=_load_user_names(session, airport),
         lights={light.id: light for light in sorted(lights, key=lambda light: get_natural_key(light.code))},
+        unassigned_light_count=count_unassigned_lights(session, request),
         actions=loader.load_period(Action),
         inspections=loader.load_period(Inspection),
         readings=loader.load_period(PhotometricReading),
@@ -102,7 +107,9 @@ def load_pack_records(session: Session, *, request: PackRequest) -> PackRecords:
         voids={void.record_id: void for void in loader.load_entries(RecordVoid)},
         voided_records={row.id: row for row in voided_records},
         earlier_torques=loader.load_first_torques(Action.occurred_at < start, Action.occurred_at.desc()),
-        later_torques=loader.load_first_torques(Action.occurred_at >= end, Action.occurred_at.asc()),
+        later_torques=loader.load_first_torques(
+            (Action.occurred_at >= end) & covers_all_bolts, Action.occurred_at.asc()
+        ),
     )
 
 
@@ -153,7 +160,7 @@ def _load_user_names(session: Session, airport: Airport) -> dict[UUID, str]:
 
 def _narrow_rounds(rounds: list[Row], lights: list[Row], request: PackRequest) -> list[Row]:
     """Keep the checks that cover any of `lights`, and the rounds that have such a check."""
-    if not request.surface_designator and not request.circuit_id:
+    if not request.is_scoped:
         return rounds
 
     def get_keys(designator: str | None, system: str | None) -> set[tuple[str, str | None]]:

@@ -45,3 +45,7 @@ class PackRequest:
     surface_designator: str | None = None
     circuit_id: str | None = None
     requested_by: str | None = None
+
+    @property
+    def is_scoped(self) -> bool:
+        return bool(self.surface_designator or self.circuit_id)

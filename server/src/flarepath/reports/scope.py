@@ -2,8 +2,8 @@
 
 import re
 
-from sqlalchemy import ColumnElement, exists, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, and_, exists, false, func, or_, select
+from sqlalchemy.orm import QueryableAttribute, Session
 
 from flarepath.actions.models import Action
 from flarepath.api.schemas import MAX_YEAR, MIN_YEAR
@@ -17,7 +17,7 @@ from flarepath.reports.request import PackRequest, Period
 
 MAX_RECORD_COUNT = 250_000
 
-_RUNWAY = re.compile(r"(?:RWY|RUNWAY)?(\d\d?[LCR]?)(?:[/-](\d\d?[LCR]?))?")
+_RUNWAY = re.compile(r"(?:RWY|RUNWAY)?(\d\d?[LCR]?)(?:[/–-](\d\d?[LCR]?))?")
 
 
 def check_pack_request(session: Session, *, request: PackRequest) -> None:
@@ -48,16 +48,33 @@ def match_period(model: type[Entry], period: Period) -> ColumnElement[bool]:
 
 def match_scope(session: Session, request: PackRequest) -> ColumnElement[bool]:
     """Build the condition for the pack's lights, decommissioned ones included."""
-    condition = Light.airport_id == request.airport_id
+    return and_(Light.airport_id == request.airport_id, *_list_filters(session, request).values())
+
+
+def count_unassigned_lights(session: Session, request: PackRequest) -> int:
+    """Count the lights in service that are outside the scope only because a register field is empty."""
+    filters = _list_filters(session, request)
+    statement = select(func.count()).where(
+        Light.airport_id == request.airport_id,
+        (Light.decommissioned_at < request.period.end).is_not(True),
+        or_(false(), *(column.is_(None) for column in filters)),
+        *(column.is_(None) | condition for column, condition in filters.items()),
+    )
+    return session.execute(statement).scalar_one()
+
+
+def _list_filters(
+    session: Session, request: PackRequest
+) -> dict[QueryableAttribute[str | None], ColumnElement[bool]]:
+    filters: dict[QueryableAttribute[str | None], ColumnElement[bool]] = {}
     if request.surface_designator:
         keys = get_surface_keys(request.surface_designator)
-        designators = session.scalars(select(Light.surface_designator).where(condition).distinct())
-        condition &= Light.surface_designator.in_(
-            [item for item in designators if get_surface_keys(item) & keys]
-        )
+        statement = select(Light.surface_designator).filter_by(airport_id=request.airport_id).distinct()
+        designators = [item for item in session.scalars(statement) if get_surface_keys(item) & keys]
+        filters[Light.surface_designator] = Light.surface_designator.in_(designators)
     if request.circuit_id:
-        condition &= func.lower(Light.circuit_id) == func.lower(request.circuit_id)
-    return condition
+        filters[Light.circuit_id] = func.lower(Light.circuit_id) == func.lower(request.circuit_id)
+    return filters
 
 
 def get_surface_keys(designator: str | None) -> set[str]:

@@ -10,11 +10,13 @@ from flarepath.reports.records import PackRecords, Row
 
 
 class TorqueIssue(NamedTuple):
-    """`follow_up` is the light's next complete torque, even if it was after the period."""
+    """`follow_up` is the light's next complete torque of all bolts, even if it was after the period."""
 
     action: Row
     light: Row
     follow_up: Row | None
+    # True if there was no follow-up before the period ended.
+    is_outstanding: bool
 
 
 class WrenchUse(NamedTuple):
@@ -35,11 +37,11 @@ def find_out_of_range_torques(records: PackRecords) -> list[TorqueIssue]:
 
 
 def find_unfinished_work(records: PackRecords) -> list[TorqueIssue]:
-    """Return the replacements that no torque followed, and the last torques that left out bolts."""
+    """Return the replacements and the torques that left out bolts, if outstanding at the period's end."""
     return [
         issue
         for issue in _pair_with_next_torque(records)
-        if issue.follow_up is None and issue.action.complete
+        if issue.is_outstanding and issue.action.complete
         if issue.action.type == ActionType.REPLACE or has_unchecked_bolts(issue.action, issue.light)
     ][::-1]
 
@@ -68,6 +70,8 @@ def _pair_with_next_torque(records: PackRecords) -> Iterator[TorqueIssue]:
     """Yield every unvoided action, newest first."""
     next_torques = dict(records.later_torques)
     for action in reversed(records.exclude_voided(records.actions)):
-        yield TorqueIssue(action, records.lights[action.light_id], next_torques.get(action.light_id))
-        if action.type in TORQUE_ACTION_TYPES and action.complete:
+        light, follow_up = records.lights[action.light_id], next_torques.get(action.light_id)
+        is_outstanding = follow_up is None or follow_up.occurred_at not in records.period
+        yield TorqueIssue(action, light, follow_up, is_outstanding)
+        if action.type in TORQUE_ACTION_TYPES and action.complete and not has_unchecked_bolts(action, light):
             next_torques[action.light_id] = action

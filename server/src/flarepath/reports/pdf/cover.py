@@ -89,7 +89,9 @@ def _create_fact_grid(facts: dict[str, str], *, column_count: int) -> Table:
 
 def _create_tiles(pack: AuditPack) -> Table:
     repair_time = get_median_repair_time(pack.faults)
-    resolved_count = sum(item.resolution is not None for item in pack.faults)
+    resolved_count = sum(
+        item.resolution is not None and not item.is_resolution_voided for item in pack.faults
+    )
     round_day_count, day_count = sum(pack.has_round_by_day.values()), len(pack.has_round_by_day)
     tiles = [
         ("Torque recorded", *_describe_share(pack.torque_counts)),

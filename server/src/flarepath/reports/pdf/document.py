@@ -1,3 +1,4 @@
+import textwrap
 from collections.abc import Iterator
 from io import BytesIO
 
@@ -28,7 +29,7 @@ from flarepath.pdf import (
 from flarepath.reports.pack import AuditPack, Section
 from flarepath.reports.pdf.cover import create_cover
 from flarepath.reports.pdf.fault_section import create_faults
-from flarepath.reports.pdf.layout import CONTENT_WIDTH, MARGIN, Column, create_table
+from flarepath.reports.pdf.layout import CONTENT_WIDTH, MARGIN, Column, create_table, get_printable_text
 from flarepath.reports.pdf.light_sections import create_coverage, create_exemptions, create_missing_torques
 from flarepath.reports.pdf.record_sections import (
     create_corrections,
@@ -39,6 +40,7 @@ from flarepath.reports.pdf.record_sections import (
 
 FOOTER_Y = 11 * mm
 FOOTER_FONT_SIZE = 7.5
+MAX_FOOTER_SCOPE_LENGTH = 50
 
 _HEADING_STYLE = create_text_style(14, font_name=BOLD_FONT, textColor=PRIMARY_COLOR, spaceBefore=18)
 _DEFINITIONS = {
@@ -58,11 +60,15 @@ _DEFINITIONS = {
 
 
 def render_pdf(pack: AuditPack) -> bytes:
-    title = f"{pack.records.airport.icao} audit pack, {pack.list_facts()['Period']}"
+    facts = pack.list_facts()
+    scope = textwrap.shorten(
+        get_printable_text(str(facts["Scope"])), MAX_FOOTER_SCOPE_LENGTH, placeholder="…"
+    )
+    title = f"{pack.records.airport.icao} audit pack · {facts['Period']} · {scope}"
 
     def draw_footer(canvas: Canvas, _document: BaseDocTemplate) -> None:
         _set_footer_font(canvas)
-        canvas.drawString(MARGIN, FOOTER_Y, f"Flarepath · {title}")
+        canvas.drawString(MARGIN, FOOTER_Y, title)
         canvas.doForm(f"page{canvas.getPageNumber()}")
 
     output = BytesIO()

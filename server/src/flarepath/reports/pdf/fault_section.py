@@ -33,7 +33,7 @@ _FAULT_COLUMNS = [
 
 def create_faults(pack: AuditPack) -> Iterator[Flowable]:
     yield create_paragraph(
-        "Faults that were unresolved at any time in the period, including those reported before it.",
+        "Faults that were unresolved at any time in the period, or whose repair was voided in it.",
         BODY_STYLE,
     )
     yield from _create_severity_table(pack)

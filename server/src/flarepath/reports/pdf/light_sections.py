@@ -17,6 +17,7 @@ from flarepath.reports.pdf.figures import (
 )
 from flarepath.reports.pdf.layout import (
     BODY_STYLE,
+    NOTE_STYLE,
     SUBHEADING_STYLE,
     Column,
     Flagged,
@@ -45,6 +46,10 @@ def create_coverage(pack: AuditPack) -> Iterator[Flowable]:
     }
     for title, table in tables.items():
         yield KeepTogether([create_paragraph(title, SUBHEADING_STYLE), *table])
+    yield create_paragraph("The workbook's Lights sheet names each light with no inspection.", NOTE_STYLE)
+    if light_count := pack.records.unassigned_light_count:
+        text = "Lights not in this pack because the register does not say whether they are in its scope"
+        yield create_paragraph(f"{text}: {light_count:,}. The whole airport's pack has them.", BODY_STYLE)
 
 
 def create_missing_torques(pack: AuditPack) -> Iterator[Flowable]:

@@ -19,7 +19,7 @@ from flarepath.reports.pdf.layout import (
     format_value,
 )
 from flarepath.reports.records import PackRecords, Row
-from flarepath.reports.torques import TorqueIssue, has_unchecked_bolts
+from flarepath.reports.torques import TorqueIssue
 from flarepath.reports.wording import (
     describe_check,
     format_date_range,
@@ -29,16 +29,16 @@ from flarepath.reports.wording import (
 )
 from flarepath.voids.models import VoidableKind
 
-_ISSUE_COLUMNS = [Column("Performed", 3.7), Column("Light", 3), Column("Author", 3.2)]
+_ISSUE_COLUMNS = [Column("Performed", 4), Column("Light", 3), Column("Author", 3.2)]
 
 
 def create_follow_up(pack: AuditPack) -> Iterator[Flowable]:
     records, time_zone = pack.records, pack.records.period.time_zone
     yield create_paragraph(
-        "The follow-up of an action is the light's next complete torque, even one after the period.",
+        "A follow-up is the light's next complete torque of all bolts. One after the period leaves a gap.",
         BODY_STYLE,
     )
-    yield from create_subheading("Out-of-range torques, those with no follow-up first")
+    yield from create_subheading("Out-of-range torques, gaps first")
     rows = [
         (
             *_identify_issue(records, issue),
@@ -47,21 +47,30 @@ def create_follow_up(pack: AuditPack) -> Iterator[Flowable]:
             _describe_follow_up(records, issue),
             issue.action.note,
         )
-        for issue in sorted(pack.out_of_range_torques, key=lambda issue: issue.follow_up is not None)
+        for issue in sorted(pack.out_of_range_torques, key=lambda issue: not issue.is_outstanding)
     ]
     torque_columns = [
         Column("Torque\n(N·m)", 1.6, is_numeric=True),
         Column("Required\n(N·m)", 2, is_numeric=True),
     ]
     yield from create_table(
-        [*_ISSUE_COLUMNS, *torque_columns, Column("Follow-up", 4), Column("Note", 3.5)], rows, time_zone
+        [*_ISSUE_COLUMNS, *torque_columns, Column("Follow-up", 4.3), Column("Note", 3.5)], rows, time_zone
     )
     yield from create_subheading("New units not torqued, and torques that left out bolts")
     rows = [
-        (*_identify_issue(records, issue), _describe_unfinished_work(issue), issue.action.note)
+        (
+            *_identify_issue(records, issue),
+            _describe_unfinished_work(issue),
+            _describe_follow_up(records, issue),
+            issue.action.note,
+        )
         for issue in pack.unfinished_work
     ]
-    yield from create_table([*_ISSUE_COLUMNS, Column("Finding", 4.4), Column("Note", 6.7)], rows, time_zone)
+    yield from create_table(
+        [*_ISSUE_COLUMNS, Column("Finding", 4.4), Column("Follow-up", 4.3), Column("Note", 3.5)],
+        rows,
+        time_zone,
+    )
 
 
 def create_wrenches(pack: AuditPack) -> Iterator[Flowable]:
@@ -152,8 +161,8 @@ def _describe_follow_up(records: PackRecords, issue: TorqueIssue) -> object:
     torque = issue.follow_up
     if torque is None:
         return Flagged("None")
-    bolts = f", {_describe_bolts(torque, issue.light)}" if has_unchecked_bolts(torque, issue.light) else ""
-    return f"{torque.torque_nm:g} N·m{bolts}\n{_describe_origin(records, torque)}"
+    text = f"{torque.torque_nm:g} N·m\n{_describe_origin(records, torque)}"
+    return Flagged(f"Late: {text}") if issue.is_outstanding else text
 
 
 def _describe_unfinished_work(issue: TorqueIssue) -> Flagged:
