@@ -88,7 +88,7 @@ def _generate_precision_approach_lights(direction: Direction) -> Iterator[Light]
                 for index in range(1, 11):
                     position = direction.get_position(-distance_m, sign * (5 + 4 * index))
                     barrette = (f"X{side}{number:02}", index)
-                    yield Light(fixture, direction.designator, position, barrette=barrette)
+                    yield Light(fixture, direction.designator, position, row=barrette, barrette=barrette)
 
 
 def _generate_simple_approach_lights(direction: Direction) -> Iterator[Light]:

@@ -19,12 +19,21 @@ function areConsecutive(indexes, lower, upper) {
   return !indexes.includes(lower + 1) && !indexes.some((index) => index > lower && index < upper);
 }
 
+/** Several lights may share an index, as a barrette's do in some registers. Their own order is the barrette's. */
 function findPairsInLine({ indexes, outLights }, indexField) {
   outLights.sort((first, second) => first[indexField] - second[indexField]);
-  return outLights
-    .slice(1)
-    .map((light, position) => [outLights[position], light])
-    .filter(([first, second]) => areConsecutive(indexes, first[indexField], second[indexField]));
+  const pairs = [];
+  outLights.forEach((first, position) => {
+    for (let next = position + 1; next < outLights.length; next += 1) {
+      const pair = [first, outLights[next]];
+      const [lower, upper] = pair.map((light) => light[indexField]);
+      if (!areConsecutive(indexes, lower, upper)) break;
+      const isAcrossBarrette =
+        lower === upper && isWithinBarrette(pair) && first.barretteIndex !== pair[1].barretteIndex;
+      if (!isAcrossBarrette) pairs.push(pair);
+    }
+  });
+  return pairs;
 }
 
 function findPairsAlong({ lights, outLights }, order) {
@@ -45,9 +54,32 @@ function findPairsAlong({ lights, outLights }, order) {
 // Several operations assess the same group.
 const findRowPairs = memoizeByObject((group) => findPairsAlong(group, ROW));
 const findBarrettePairs = memoizeByObject((group) => findPairsAlong(group, BARRETTE));
-const findLightsWithoutRow = memoizeByObject((lights) =>
-  lights.filter((light) => light.lightRowId === null || light.lightRowIndex === null),
-);
+
+function hasOnlySingleLightRows(lights) {
+  const rowIds = new Set();
+  return (
+    lights.length > 1 &&
+    lights.every(
+      ({ lightRowId }) => lightRowId === null || (!rowIds.has(lightRowId) && rowIds.add(lightRowId)),
+    )
+  );
+}
+
+/** A barrette's order places a light only if some light of that barrette is in a row, or it is the only one. */
+const findLightsWithoutOrder = memoizeByObject((lights) => {
+  const lightsWithoutRow = hasOnlySingleLightRows(lights)
+    ? lights
+    : lights.filter((light) => light.lightRowId === null || light.lightRowIndex === null);
+  if (lightsWithoutRow.length === 0) return [];
+  const rowlessLights = new Set(lightsWithoutRow);
+  const placedBarretteIds = new Set(
+    lights.filter((light) => !rowlessLights.has(light)).map((light) => light.barretteId),
+  );
+  const isOneBarrette = lights.every((light) => light.barretteId === lights[0].barretteId);
+  return lightsWithoutRow.filter(
+    (light) => !hasOrder(light, BARRETTE) || !(isOneBarrette || placedBarretteIds.has(light.barretteId)),
+  );
+});
 
 /**
  * Returns the unserviceable lights that are consecutive in a row or barrette where `adjacency` forbids it.
@@ -64,11 +96,5 @@ export function findForbiddenPairs(group, adjacency) {
 
 /** Returns the lights whose neighbours the register does not give, as far as `adjacency` needs them. */
 export function findUnorderedLights(lights, adjacency) {
-  if (adjacency === 'unrestricted') return [];
-  const lightsWithoutRow = findLightsWithoutRow(lights);
-  // Barrettes alone say nothing of the order from one barrette to the next.
-  const lacksRows =
-    lightsWithoutRow.length === lights.length &&
-    lights.some((light) => light.barretteId !== lights[0].barretteId);
-  return lacksRows ? lights : lightsWithoutRow.filter((light) => !hasOrder(light, BARRETTE));
+  return adjacency === 'unrestricted' ? [] : findLightsWithoutOrder(lights);
 }

@@ -98,3 +98,51 @@ describe('without an order', () => {
     });
   });
 });
+
+it('does not assess barrettes that are in no row, though another one is', () => {
+  const lights = createBarrettes('touchdown_zone').map((light) =>
+    light.lightRowIndex > 28 ? light : { ...light, lightRowId: null },
+  );
+
+  expect(assessFirstSystem(lights, ['A1', 'A2'])).toMatchObject({
+    status: 'not_assessed',
+    unorderedCount: 84,
+  });
+});
+
+it('takes no order from rows of one light each', () => {
+  const lights = createRow('stop_bar', 8).map((light) => ({ ...light, lightRowId: light.code }));
+
+  expect(assessFirstSystem(lights, ['L1', 'L2'])).toMatchObject({
+    status: 'not_assessed',
+    unorderedCount: 8,
+  });
+});
+
+it.each([
+  ['cat_ii_iii', ['A1', 'B1', 'A2'], ['A1+A2', 'B1+A2']],
+  ['cat_i', ['A1', 'C1'], []],
+])('where barrettes share one row, %s with %j out forbids %j', (operation, outCodes, expected) => {
+  const lights = createBarrettes('approach_inner').map((light) => ({ ...light, lightRowId: 'C' }));
+
+  expect(assessFirstSystem(lights, outCodes, operation).pairs).toEqual(expected);
+});
+
+describe('a row id on two taxiways', () => {
+  it('is one row when its indexes run on', () => {
+    const lights = createRow('taxiway_centerline', 10).map((light, index) => ({
+      ...light,
+      surfaceDesignator: index < 5 ? 'A' : 'A1',
+    }));
+
+    expect(assessFirstSystem(lights, ['L5', 'L6']).pairs).toEqual(['L5+L6']);
+  });
+
+  it('is two rows when its indexes repeat', () => {
+    const lights = ['A', 'B'].flatMap((prefix) =>
+      createRow('taxiway_centerline', 10, { prefix, surfaceDesignator: prefix, lightRowId: 'C' }),
+    );
+
+    expect(assessFirstSystem(lights, ['A5', 'B6']).pairs).toEqual([]);
+  });
+});

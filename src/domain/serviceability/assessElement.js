@@ -1,5 +1,6 @@
 import { findForbiddenPairs, findUnorderedLights } from './adjacency';
 import { getAllowedOutCount } from './objectives';
+import { mayBelongToElement } from './unassignedOutages';
 
 /** @typedef {import('@services/api/types').Light} Light */
 /** @typedef {'below' | 'not_assessed' | 'meets'} ServiceabilityStatus */
@@ -19,11 +20,12 @@ import { getAllowedOutCount } from './objectives';
  * @property {number | null} spareCount How many more may fail, if not adjacent; negative past the limit.
  * @property {[Light, Light][]} adjacentPairs Only those that the objective forbids.
  * @property {number} unorderedCount The lights whose adjacency cannot be assessed.
+ * @property {Light[]} unassignedOutLights Unassessed lights that are out, and may belong here.
  */
 
-function getStatus({ lights, outLights, spareCount, adjacentPairs }, unorderedLights) {
+function getStatus({ lights, outLights, spareCount, adjacentPairs, unassignedOutLights }, unorderedLights) {
   if (spareCount < 0 || adjacentPairs.length > 0) return 'below';
-  if (lights.length === 0) return 'not_assessed';
+  if (lights.length === 0 || unassignedOutLights.length > 0) return 'not_assessed';
   if (outLights.length < 2) return 'meets';
   const outLightSet = new Set(outLights);
   return unorderedLights.some((light) => outLightSet.has(light)) ? 'not_assessed' : 'meets';
@@ -31,11 +33,12 @@ function getStatus({ lights, outLights, spareCount, adjacentPairs }, unorderedLi
 
 /**
  * @param {Pick<Element, 'designator' | 'operation' | 'system' | 'objective'>} identity
- * @param {{lights: Light[], outLights: Light[]}} group
- * @param {typeof group} [neighborhood] A superset of `group` into which its rows continue.
+ * @param {object} sources
+ * @param {{lights: Light[], outLights: Light[]}} sources.group
+ * @param {typeof sources.group} sources.neighborhood A superset of `group` into which its rows continue.
  * @returns {Element}
  */
-export function assessElement(identity, group, neighborhood = group) {
+export function assessElement(identity, { group, neighborhood, unassessedOutLights }) {
   const { designator, operation, system, objective } = identity;
   const { lights, outLights } = group;
   const allowedOutCount = getAllowedOutCount(objective, lights.length);
@@ -55,6 +58,9 @@ export function assessElement(identity, group, neighborhood = group) {
       pair.some((light) => outLightSet.has(light)),
     ),
     unorderedCount: unorderedLights.length,
+    unassignedOutLights: unassessedOutLights.filter((light) =>
+      mayBelongToElement(light, { ...identity, lights }),
+    ),
   };
   return { ...element, status: getStatus(element, unorderedLights) };
 }

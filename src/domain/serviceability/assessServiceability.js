@@ -1,6 +1,6 @@
 import { compareNaturally } from '../map/lightOrder';
 import { assessElement, combineStatuses } from './assessElement';
-import { groupLights, mergeGroups } from './groupLights';
+import { extendAlongRows, findSharedRows, groupLights, mergeGroups } from './groupLights';
 import { APPROACH_SYSTEMS, RUNWAY_OBJECTIVES, STANDALONE_OBJECTIVES } from './objectives';
 import { createOutagePredicate } from './outages';
 
@@ -22,6 +22,7 @@ import { createOutagePredicate } from './outages';
  * @property {Element[]} papis
  * @property {Element[]} elements All of the above.
  * @property {import('@services/api/types').Light[]} unassessedLights Without a system or a usable designator.
+ * @property {import('@services/api/types').Light[]} unassessedOutLights
  */
 
 /** Returns a function that gives the lights of one element of a direction, as the same object each time. */
@@ -36,15 +37,14 @@ function createGroupSelector(groups, direction) {
   };
 }
 
-function assessOperation(selectGroup, designator, operation) {
+function assessOperation({ selectGroup, unassessedOutLights }, designator, operation) {
   const { minPercents, ...rule } = RUNWAY_OBJECTIVES[operation];
   const elements = Object.entries(minPercents).map(([system, minPercent]) => {
     const group = selectGroup(system);
     const neighborhood = APPROACH_SYSTEMS.includes(system) ? selectGroup('approach') : group;
     return assessElement(
       { designator, operation, system, objective: { ...rule, minPercent } },
-      group,
-      neighborhood,
+      { group, neighborhood, unassessedOutLights },
     );
   });
   return { operation, status: combineStatuses(elements), elements };
@@ -58,7 +58,7 @@ function getDirectionSortKey(designator) {
   return ((heading - 1) % 18) * 10 + (isReciprocal ? 'RCL' : 'LCR').indexOf(side) * 2 + Number(isReciprocal);
 }
 
-function assessDirections(groups, runwayOperations) {
+function assessDirections({ groups, unassessedOutLights }, runwayOperations) {
   const designators = new Set([
     ...Object.keys(runwayOperations),
     ...groups.flatMap((group) => group.directions),
@@ -69,19 +69,25 @@ function assessDirections(groups, runwayOperations) {
       const selectGroup = createGroupSelector(groups, designator);
       const operations = Object.keys(RUNWAY_OBJECTIVES)
         .filter((operation) => runwayOperations[designator]?.includes(operation))
-        .map((operation) => assessOperation(selectGroup, designator, operation));
+        .map((operation) => assessOperation({ selectGroup, unassessedOutLights }, designator, operation));
       return { designator, status: combineStatuses(operations), operations };
     });
 }
 
-function assessStandalone(groups, system) {
+function assessStandalone({ groups, unassessedOutLights }, system) {
   const objective = STANDALONE_OBJECTIVES[system];
-  return groups
-    .filter((group) => group.system === system)
+  const ownGroups = groups.filter((group) => group.system === system);
+  const sharedRows = findSharedRows(ownGroups);
+  return ownGroups
     .sort((first, second) => compareNaturally(first.designator, second.designator))
-    .map((group) =>
-      assessElement({ designator: group.designator, operation: null, system, objective }, group),
-    );
+    .map((group) => {
+      const identity = { designator: group.designator, operation: null, system, objective };
+      return assessElement(identity, {
+        group,
+        neighborhood: extendAlongRows(group, sharedRows),
+        unassessedOutLights,
+      });
+    });
 }
 
 /**
@@ -89,16 +95,19 @@ function assessStandalone(groups, system) {
  * @returns {Assessment}
  */
 export function assessServiceability({ lights, faults, runwayOperations }) {
-  const { groups, unassessedLights } = groupLights(lights, createOutagePredicate(faults));
-  const directions = assessDirections(groups, runwayOperations);
-  const stopBars = assessStandalone(groups, 'stop_bar');
-  const taxiways = assessStandalone(groups, 'taxiway_centerline');
-  const papis = assessStandalone(groups, 'papi');
+  const isOut = createOutagePredicate(faults);
+  const { groups, unassessedLights } = groupLights(lights, isOut);
+  const unassessedOutLights = unassessedLights.filter(isOut);
+  const register = { groups, unassessedOutLights };
+  const directions = assessDirections(register, runwayOperations);
+  const stopBars = assessStandalone(register, 'stop_bar');
+  const taxiways = assessStandalone(register, 'taxiway_centerline');
+  const papis = assessStandalone(register, 'papi');
   const runwayElements = directions
     .flatMap(({ operations }) => operations)
     .flatMap(({ elements }) => elements);
   const elements = [...runwayElements, ...papis, ...stopBars, ...taxiways];
-  return { directions, stopBars, taxiways, papis, elements, unassessedLights };
+  return { directions, stopBars, taxiways, papis, elements, unassessedLights, unassessedOutLights };
 }
 
 /**

@@ -99,3 +99,31 @@ describe('findElementsBrokenBy', () => {
     expect(findElementsBrokenBy(airportState, 'L1')).toEqual([]);
   });
 });
+
+it.each([
+  ['not_assessed', { surfaceDesignator: null, lightRowId: null }],
+  ['not_assessed', { lightingSystem: null, lightRowId: null }],
+  ['not_assessed', { lightingSystem: null, surfaceDesignator: null }],
+  ['meets', { lightingSystem: null, surfaceDesignator: '27L' }],
+  ['meets', { lightingSystem: 'taxiway_edge', surfaceDesignator: null }],
+])('a row is %s while a light with %j is out', (expected, overrides) => {
+  const [outLight, ...otherLights] = createRow('runway_edge', 40);
+
+  const assessment = assessServiceability(
+    createAirportState([{ ...outLight, ...overrides }, ...otherLights], ['L1'], 'takeoff'),
+  );
+
+  expect(assessment.elements[0].status).toBe(expected);
+  expect(assessment.unassessedOutLights).toHaveLength(1);
+});
+
+it('takes two spellings of a stop bar as one', () => {
+  const lights = createRow('stop_bar', 8).map((light, index) => ({
+    ...light,
+    surfaceDesignator: index < 4 ? 'S1' : 's 1',
+  }));
+
+  expect(assessServiceability(createAirportState(lights, ['L1', 'L3', 'L6'])).stopBars).toMatchObject([
+    { designator: 'S1', status: 'below' },
+  ]);
+});
