@@ -58,7 +58,7 @@ function ShortfallNotice({ element }) {
 
 function ElementFigures({ element, title }) {
   const { t } = useTranslation('overview');
-  const { lights, outLights, percent, objective, unorderedCount } = element;
+  const { lights, outLights, percent, objective, unorderedCount, unassignedOutLights } = element;
   const tone = getTone(element);
   const counts = { serviceableCount: lights.length - outLights.length, lightCount: lights.length };
   return (
@@ -80,6 +80,11 @@ function ElementFigures({ element, title }) {
           {describeLimit(t, objective)}
         </Text>
       </Row>
+      {unassignedOutLights.length > 0 && (
+        <Text variant="label" color="textSecondary">
+          {t('element.unassigned', { count: unassignedOutLights.length })}
+        </Text>
+      )}
       {unorderedCount > 0 && (
         <Text variant="label" color="textSecondary">
           {t('element.unordered', { count: unorderedCount })}

@@ -16,13 +16,13 @@ import { SystemGroupCard } from './SystemGroupCard';
 import { UnassessedLights } from './UnassessedLights';
 
 function Serviceability({
-  assessment: { directions, elements, papis, stopBars, taxiways, unassessedLights },
+  assessment: { directions, elements, papis, stopBars, taxiways, unassessedLights, unassessedOutLights },
 }) {
   const { t } = useTranslation('overview');
   const condition = t('objectives:lowVisibility');
   return (
     <>
-      <UnassessedLights lights={unassessedLights} />
+      <UnassessedLights lights={unassessedLights} outCount={unassessedOutLights.length} />
       {directions.length > 0 && <RunwayServiceability directions={directions} />}
       <FixFirst elements={elements} />
       <SystemGroupCard title={t('groups.papis')} elements={papis} />

@@ -66,6 +66,16 @@ test('a register without systems counts its lights as not assessed and passes no
   expect(screen.queryByText('Meets objective')).toBeNull();
 });
 
+test('a light that is out and has no designator is counted, and explains why its system is not assessed', async () => {
+  await renderOverview({
+    lights: [...LIGHTS, ...createRow('LOST', 'stop_bar', null, 2)],
+    outCodes: ['LOST-1'],
+  });
+
+  expect(screen.getByText('2 lights not assessed · 1 out')).toBeOnTheScreen();
+  expect(screen.getByText(/^1 light of this system is out/)).toBeOnTheScreen();
+});
+
 test('lists a stop bar that has too many lights out', async () => {
   await renderOverview({ outCodes: ['STB-1', 'STB-3', 'STB-5'] });
 
