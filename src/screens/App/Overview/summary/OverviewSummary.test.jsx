@@ -111,6 +111,12 @@ describe('the handover', () => {
     expect(text.match(/^• L-/gm)).toHaveLength(expectedCount);
   });
 
+  test('counts the outages among lights that are not assessed', async () => {
+    const scenario = createScenario({ lights: [{ lightingSystem: null }] });
+    addFaults(scenario);
+    expect(await shareHandover(await renderOverview(scenario))).toContain('1 of those lights out');
+  });
+
   test('mentions unsent work', async () => {
     const text = await shareHandover(await renderOverview(createScenario(), renderWithQueuedTorque));
     expect(text).toContain('1 change on this phone is waiting to upload');

@@ -28,7 +28,7 @@ function createHeaderLines(
   ];
 }
 
-function describeUnassessed(t, { directions, elements, unassessedLights }) {
+function describeUnassessed(t, { directions, elements, unassessedLights, unassessedOutLights }) {
   const designators = directions
     .filter(({ operations }) => operations.length === 0)
     .map(({ designator }) => designator);
@@ -44,6 +44,7 @@ function describeUnassessed(t, { directions, elements, unassessedLights }) {
       elements.filter(({ unorderedCount }) => unorderedCount > 0),
     ),
     describeCount('round:lightCount', unassessedLights),
+    describeCount('shiftSummary:handover.unassessedOutCount', unassessedOutLights),
   );
   if (subjects) return t('shiftSummary:handover.notAssessed', { subjects });
   return elements.length === 0 && t('shiftSummary:handover.nothingAssessed');
