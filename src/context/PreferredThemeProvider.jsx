@@ -1,20 +1,15 @@
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 
 import { usePreferences } from '@hooks/usePreferences';
 import { darkTheme, lightTheme } from '@themes/themes';
 
 import { ThemeContext } from './ThemeContext';
 
-/** Provides the theme that the user chose, or the system's, to our components and to Paper's. */
+/** Provides the theme that the user chose, or the system's. */
 export function PreferredThemeProvider({ children }) {
   const systemScheme = useColorScheme();
   const { theme: preference } = usePreferences();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
-  return (
-    <ThemeContext value={theme}>
-      <PaperProvider theme={theme.paper}>{children}</PaperProvider>
-    </ThemeContext>
-  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

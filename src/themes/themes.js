@@ -1,28 +1,7 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 import { darkColors, lightColors, tones } from './colors';
 import { radius, sizes, spacing, typography } from './tokens';
-
-function createPaperTheme(baseTheme, colors) {
-  return {
-    ...baseTheme,
-    colors: {
-      ...baseTheme.colors,
-      primary: colors.primary,
-      onPrimary: colors.onPrimary,
-      background: colors.page,
-      surface: colors.card,
-      onSurface: colors.text,
-      onSurfaceVariant: colors.textSecondary,
-      outline: colors.outline,
-      outlineVariant: colors.divider,
-      error: colors.danger,
-      onError: colors.onDanger,
-      backdrop: colors.scrim,
-    },
-  };
-}
 
 function createNavigationTheme(baseTheme, colors) {
   return {
@@ -48,7 +27,6 @@ function createTheme({ isDark }) {
     radius,
     sizes,
     typography,
-    paper: createPaperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors),
     navigation: createNavigationTheme(isDark ? DarkTheme : DefaultTheme, colors),
   };
 }
