@@ -23,7 +23,7 @@ function getMedian(values) {
 
 function sampleLights(lights) {
   const step = Math.ceil(lights.length / BEARING_SAMPLE_SIZE);
-  return lights.filter((light, index) => index % step === 0);
+  return Array.from({ length: Math.ceil(lights.length / step) }, (_, index) => lights[index * step]);
 }
 
 function getMedianPosition(lights) {
@@ -82,7 +82,8 @@ function offsetCamera(camera, { top, right, bottom, left }) {
   return { ...camera, center: unproject(((right - left) * scale) / 2, ((top - bottom) * scale) / 2) };
 }
 
-function fitAtBearing(lights, origin, bearing, { width, height, padding }) {
+/** Returns the centre, and the size in metres, of the rectangle around `lights` that is upright at `bearing`. */
+function getBounds(lights, origin, bearing) {
   const { project, unproject } = createProjection(origin, bearing);
   let [minX, maxX, minY, maxY] = [Infinity, -Infinity, Infinity, -Infinity];
   for (const light of lights) {
@@ -92,13 +93,18 @@ function fitAtBearing(lights, origin, bearing, { width, height, padding }) {
     if (y < minY) minY = y;
     if (y > maxY) maxY = y;
   }
+  return { center: unproject((minX + maxX) / 2, (minY + maxY) / 2), width: maxX - minX, height: maxY - minY };
+}
+
+function fitBounds(bounds, bearing, { width, height, padding }) {
+  const { center } = bounds;
   const requiredScale = Math.max(
-    (maxX - minX) / Math.max(width - padding.left - padding.right, 1),
-    (maxY - minY) / Math.max(height - padding.top - padding.bottom, 1),
+    bounds.width / Math.max(width - padding.left - padding.right, 1),
+    bounds.height / Math.max(height - padding.top - padding.bottom, 1),
   );
-  const requiredZoom = Math.log2(getMetresPerPoint({ center: origin, zoom: 0 }) / requiredScale);
+  const requiredZoom = Math.log2(getMetresPerPoint({ center, zoom: 0 }) / requiredScale);
   const zoom = Math.max(MIN_ZOOM, Math.min(requiredZoom, MAX_FIT_ZOOM));
-  return offsetCamera({ center: unproject((minX + maxX) / 2, (minY + maxY) / 2), zoom, bearing }, padding);
+  return offsetCamera({ center, zoom, bearing: normalizeAxis(bearing) }, padding);
 }
 
 /**
@@ -113,8 +119,12 @@ export function fitCamera(lights, viewport, airfieldLights = lights) {
   const sample = sampleLights(airfieldLights);
   const origin = getMedianPosition(sample);
   const runwayBearing = findRunwayBearing(sample, origin);
-  const [upright, level] = [runwayBearing, runwayBearing + 90].map((bearing) =>
-    fitAtBearing(lights, origin, normalizeAxis(bearing), viewport),
+  const bounds = getBounds(lights, origin, runwayBearing);
+  const upright = fitBounds(bounds, runwayBearing, viewport);
+  const level = fitBounds(
+    { ...bounds, width: bounds.height, height: bounds.width },
+    runwayBearing + 90,
+    viewport,
   );
   return level.zoom > upright.zoom ? level : upright;
 }

@@ -39,9 +39,12 @@ export function createCodeSorter() {
 
 /** Lists the circuits of `lights` in natural order. */
 export function listCircuitIds(lights) {
-  return [...new Set(lights.map((light) => light.circuitId))]
-    .filter((circuitId) => circuitId !== null)
-    .sort(compareNaturally);
+  const sortKeysById = new Map();
+  for (const { circuitId } of lights) {
+    if (circuitId !== null && !sortKeysById.has(circuitId))
+      sortKeysById.set(circuitId, getNaturalSortKey(circuitId));
+  }
+  return [...sortKeysById].sort((first, second) => compareText(first[1], second[1])).map(([id]) => id);
 }
 
 function sortByGroup(lights, groups, getGroup) {
@@ -68,8 +71,8 @@ export function sortLights(lightsByCode, { field, isDescending, view }) {
   return sortByGroup(lightsByCode, applyDirection(['warning', ...view.categories]), getStatus);
 }
 
-function compareMatches(first, second) {
-  return first.code.length - second.code.length || compareText(first.code, second.code);
+function compareMatches({ code: first }, { code: second }) {
+  return first.length - second.length || (first < second ? -1 : 1);
 }
 
 /** Returns the first `limit` search matches, shortest code first. */

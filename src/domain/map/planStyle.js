@@ -48,3 +48,12 @@ export function buildPlanLayers(colors) {
 export function serializePlan(plan) {
   return JSON.stringify(plan ?? { type: 'FeatureCollection', features: [] });
 }
+
+/** Returns the vertices of `plan` as `{lon, lat}`. */
+export function listPlanPositions(plan) {
+  const values = plan.features.flatMap(({ geometry }) => geometry.coordinates.flat(Infinity));
+  return Array.from({ length: values.length / 2 }, (_, index) => ({
+    lon: values[2 * index],
+    lat: values[2 * index + 1],
+  }));
+}

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({ container: { flex: 1, overflow: 'hidden' } })
  * A MapCanvas that the user can move and press, with labels, controls and the phone's position.
  *
  * @param {object} props `plan`, `view` and `filter` are MapCanvas's.
- * @param {Light[]} props.lights At least one.
+ * @param {Light[]} props.lights At least one, unless there is a plan.
  * @param {{source: object, attribution: string | null} | null} props.imagery
  * @param {{lightId?: string}} [props.selection] Marks a light. Each new object moves the camera to it.
  * @param {number} [props.bottomInset] The height at the bottom that another view covers.
@@ -43,7 +43,7 @@ export function LightMap({
     () => selectedId && lights.find(({ id }) => id === selectedId),
     [lights, selectedId],
   );
-  const camera = useMapCamera({ lights, filter, selection, selectedLight, bottomInset });
+  const camera = useMapCamera({ lights, plan, filter, selection, selectedLight, bottomInset });
 
   function handlePress(position) {
     const shownLights = new Set(filter.filterLights(lights));

@@ -2,11 +2,12 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 
 import { excludeOutliers, fitCamera, focusCamera, MIN_FOCUS_ZOOM } from '@domain/map/camera';
+import { listPlanPositions } from '@domain/map/planStyle';
 
 import { useFollowMode } from './useFollowMode';
 
 // Leaves room for the runway designators, the buttons on the right and the scale bar at the bottom.
-const FIT_PADDING = { top: 32, right: 96, bottom: 40, left: 48 };
+const FIT_PADDING = { top: 48, right: 96, bottom: 40, left: 48 };
 const FILTER_CHIP_PADDING = 72;
 
 /**
@@ -16,7 +17,7 @@ const FILTER_CHIP_PADDING = 72;
  * `store` changes on every frame of a movement, and only its subscribers render then;
  * `idleCamera` changes when a movement ends. It and `size` are null until the first layout.
  */
-export function useMapCamera({ lights, filter, selection, selectedLight, bottomInset }) {
+export function useMapCamera({ lights, plan, filter, selection, selectedLight, bottomInset }) {
   const mapRef = useRef(null);
   // The destination of the movement in progress. A further change builds on it, not on a frame on the way.
   const targetRef = useRef(null);
@@ -31,6 +32,7 @@ export function useMapCamera({ lights, filter, selection, selectedLight, bottomI
   }
 
   function getFittedCamera(viewport) {
+    if (lights.length === 0) return fitCamera(excludeOutliers(listPlanPositions(plan)), viewport);
     const airfieldLights = excludeOutliers(lights);
     const matches = filter.filterLights(airfieldLights);
     return fitCamera(matches.length > 0 ? matches : airfieldLights, viewport, airfieldLights);

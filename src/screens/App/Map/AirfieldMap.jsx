@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LightMap } from '@components/organisms/LightMap/LightMap';
@@ -51,7 +51,6 @@ export function AirfieldMap({
   const { position } = useRuntime();
   const plan = usePlan(airport.id);
   const imagery = useVisibleImagery(airport);
-  const shownLights = useMemo(() => filter.filterLights(lights), [filter, lights]);
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
 
@@ -77,7 +76,12 @@ export function AirfieldMap({
         />
         <View style={styles.chips}>
           {children}
-          <NearestLights lights={shownLights} view={view} onChoose={(light) => onPickLights([light])} />
+          <NearestLights
+            lights={lights}
+            filter={filter}
+            view={view}
+            onChoose={(light) => onPickLights([light])}
+          />
         </View>
       </View>
       {dialog === 'layers' && (

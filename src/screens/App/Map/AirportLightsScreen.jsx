@@ -13,9 +13,10 @@ import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 /**
  * The frame of the Map and Lights tabs. Once the airport has lights, it renders `Content` with the props
- * `airport`, `lights`, `mapView` and `onOpenLight`; until then it says why there are none.
+ * `airport`, `lights`, `mapView` and `onOpenLight`; until then it says why there are none, or
+ * renders `EmptyContent`, if given, for a complete download without lights.
  */
-export function AirportLightsScreen({ airport, title, Content }) {
+export function AirportLightsScreen({ airport, title, Content, EmptyContent }) {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
   const { status, lights, error } = useLights(airport.id);
@@ -23,6 +24,7 @@ export function AirportLightsScreen({ airport, title, Content }) {
   const syncAction = useSyncAction();
   const isNarrow = useIsNarrowScreen();
   const hasLights = status === 'ready' && lights.length > 0;
+  const VisibleContent = hasLights ? Content : status === 'ready' && EmptyContent;
   const viewTitle = t('subtitle', { view: t(`views.${mapView.view.name}`) });
   const detailTab = mapView.view.name === 'torque' ? 'Torque' : 'Asset';
   const scanAction = {
@@ -42,10 +44,10 @@ export function AirportLightsScreen({ airport, title, Content }) {
       subtitle={joinParts(!isNarrow && airport.icao, hasLights && viewTitle)}
       navigationIcon="menu"
       actions={[scanAction, syncAction]}
-      isScrollable={!hasLights}
+      isScrollable={!VisibleContent}
     >
-      {hasLights ? (
-        <Content airport={airport} lights={lights} mapView={mapView} onOpenLight={openLight} />
+      {VisibleContent ? (
+        <VisibleContent airport={airport} lights={lights} mapView={mapView} onOpenLight={openLight} />
       ) : (
         <LightsPlaceholder airport={airport} status={status} error={error} />
       )}

@@ -185,8 +185,8 @@ describe('interaction', () => {
     expect(adapters.map.getCamera().zoom).toBe(18);
   });
 
-  test('shows the designators of the plan', async () => {
-    const scenario = createScenario();
+  test.each([3, 0])('shows the designators of the plan at an airport with %d lights', async (lights) => {
+    const scenario = createScenario({ lights });
     const label = {
       type: 'Feature',
       properties: { layer: 'runway_label', designator: '09L' },

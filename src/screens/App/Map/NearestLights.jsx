@@ -12,8 +12,8 @@ import { LightChooser } from './LightChooser';
 
 const LISTED_LIGHT_COUNT = 5;
 
-/** A chip with the distance to the nearest of `lights`. It opens a list, from which the engineer picks one. */
-export function NearestLights({ lights, view, onChoose }) {
+/** A chip with the distance to the nearest light that passes `filter`. It opens a list to pick one from. */
+export function NearestLights({ lights, filter, view, onChoose }) {
   const { t } = useTranslation('map');
   const { formatDistance } = useFormat();
   const { status, position } = useOwnPosition();
@@ -21,8 +21,8 @@ export function NearestLights({ lights, view, onChoose }) {
   const [listPosition, setListPosition] = useState(null);
   const origin = listPosition ?? position;
   const entries = useMemo(
-    () => (origin ? findNearestLights(lights, origin, LISTED_LIGHT_COUNT) : []),
-    [lights, origin],
+    () => (origin ? findNearestLights(filter.filterLights(lights), origin, LISTED_LIGHT_COUNT) : []),
+    [lights, filter, origin],
   );
 
   function chooseLight(light) {
