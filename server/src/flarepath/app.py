@@ -15,7 +15,8 @@ from flarepath.api.error_handlers import add_error_handlers
 from flarepath.api.middleware import wrap_in_middleware
 from flarepath.api.schemas import Error
 from flarepath.auth.router import router as auth_router
-from flarepath.changes.listener import ChangeListener
+from flarepath.changes.broadcaster import Broadcaster
+from flarepath.changes.listener import listen_for_changes
 from flarepath.changes.router import router as changes_router
 from flarepath.database import create_database_engine, create_session_factory
 from flarepath.exemptions.router import router as exemptions_router
@@ -86,15 +87,15 @@ async def _open_resources(api: FastAPI) -> AsyncIterator[dict[str, object]]:
     settings: ServerSettings = api.state.settings
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)
-    change_listener = ChangeListener(engine.url)
-    listener_task = asyncio.create_task(change_listener.listen_forever())
+    broadcaster = Broadcaster(session_factory)
+    listener_task = asyncio.create_task(listen_for_changes(engine.url, broadcaster.announce_change))
     scheduler = create_scheduler(session_factory)
     scheduler.start()
     try:
         yield {
             "settings": settings,
             "session_factory": session_factory,
-            "change_listener": change_listener,
+            "broadcaster": broadcaster,
             "mail_probe": MailServerProbe(settings),
             "pack_renderer": PackRenderer(settings.database_url),
         }

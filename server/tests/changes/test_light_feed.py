@@ -5,7 +5,14 @@ from sqlalchemy import update
 
 from flarepath.airports.models import Airport
 from flarepath.lights.schemas import LightPage
-from tests.support.records import fetch_light, fetch_light_page, get_refusal, post_torque
+from tests.support.records import (
+    build_fault,
+    build_round,
+    fetch_light,
+    fetch_light_page,
+    get_refusal,
+    post_torque,
+)
 
 
 def get_codes(page):
@@ -58,6 +65,7 @@ def test_airport_without_lights_has_no_cursor(engineer, airport):
         "cursor": None,
         "hasMore": False,
         "datasetId": str(airport.dataset_id),
+        "latestChanges": {"faults": None, "inspectionRounds": None},
     }
 
 
@@ -119,3 +127,14 @@ def test_refuses_an_invalid_query(engineer, airport, query):
 
 def test_refuses_another_organizations_airport(outsider, airport):
     assert get_refusal(outsider.get(f"/airports/{airport.id}/lights")) == (404, "airport_not_found")
+
+
+def test_page_has_the_latest_change_of_the_airports_other_feeds(
+    engineer, factory, organization, airport, light
+):
+    fault = engineer.post("/faults", json=build_fault(light)).json()
+    engineer.post("/inspection-rounds", json=build_round(factory.create_airport(organization, icao="EGYY")))
+
+    page = fetch_light_page(engineer, airport.id)
+
+    assert page["latestChanges"] == {"faults": fault["updatedAt"], "inspectionRounds": None}

@@ -10,6 +10,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from flarepath.auth.models import AuthSession
+from flarepath.database import match_any_id
 from flarepath.errors import ApiError, ErrorCode
 from flarepath.organizations.models import User
 
@@ -57,6 +58,20 @@ def authenticate_token(session: Session, *, token: str, secret_key: SecretStr) -
     if row is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "the session was revoked or its user was deactivated")
     return AuthenticatedUser(*row)
+
+
+def find_active_sessions(session: Session, *, auth_session_ids: list[UUID]) -> set[UUID]:
+    """Return the ids of the sessions whose tokens `authenticate_token` would still accept."""
+    statement = (
+        select(AuthSession.id)
+        .join(User)
+        .where(
+            match_any_id(AuthSession.id, auth_session_ids),
+            AuthSession.expires_at > datetime.now(UTC),
+            User.deactivated_at.is_(None),
+        )
+    )
+    return set(session.scalars(statement))
 
 
 def require_supervisor(user: AuthenticatedUser) -> None:

@@ -16,7 +16,7 @@ _ALLOCATE_TIMESTAMP = text("""
         date_trunc('milliseconds', clock_timestamp()), last_change_at + interval '1 ms'
     )
     WHERE id = :airport_id
-    RETURNING last_change_at, pg_notify(:channel, json_build_array(id, last_change_at)::text)
+    RETURNING last_change_at, pg_notify(:channel, id::text)
 """)
 
 

@@ -1,11 +1,13 @@
 """Paging through the rows of one table that changed after a cursor."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID
 
+from orjson import Fragment
 from pydantic import BeforeValidator, Field
-from sqlalchemy import ColumnElement, Integer, bindparam, select
+from sqlalchemy import ColumnElement, Integer, Row, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from flarepath.airports.service import get_accessible_airport
@@ -41,6 +43,9 @@ class ChangeFeed:
         item_json: ColumnElement[Any],
         first_page_condition: ColumnElement[bool] | None = None,
     ) -> None:
+        self.latest_change = (
+            select(func.max(updated_at)).where(airport_id == bindparam("airport_id")).scalar_subquery()
+        )
         changes = (
             select(updated_at)
             .where(airport_id == bindparam("airport_id"), updated_at > bindparam("since"))
@@ -54,18 +59,22 @@ class ChangeFeed:
         if first_page_condition is not None:
             self._select_first_page = self._select_page.where(first_page_condition)
 
+    def read_rows(
+        self, session: Session, *, airport_id: UUID, since: datetime | None, limit: int
+    ) -> Sequence[Row[datetime, Fragment]]:
+        statement = self._select_page if since else self._select_first_page
+        parameters = {"airport_id": airport_id, "since": since or EARLIEST_TIMESTAMP, "limit": limit}
+        return session.connection().execute(statement, parameters).all()
+
     def read_page(
         self, session: Session, *, user: AuthenticatedUser, airport_id: UUID, query: FeedQuery
     ) -> dict[str, object]:
         """Return the body of a `ChangePage`."""
         airport = get_accessible_airport(session, user=user, airport_id=airport_id)
-        connection = session.connection()
-        parameters = {"airport_id": airport.id, "since": query.since or EARLIEST_TIMESTAMP}
-        statement = self._select_page if query.since else self._select_first_page
-        rows = connection.execute(statement, {**parameters, "limit": query.limit}).all()
+        rows = self.read_rows(session, airport_id=airport_id, since=query.since, limit=query.limit)
         cursor = rows[-1].updated_at if rows else query.since
         has_more = len(rows) >= query.limit and (
-            connection.scalar(self._select_next_change, {**parameters, "since": cursor}) is not None
+            session.scalar(self._select_next_change, {"airport_id": airport_id, "since": cursor}) is not None
         )
         return {
             "items": [item for _, item in rows],

@@ -1,11 +1,7 @@
-"""The WebSocket that tells devices when to pull an airport's change feeds."""
+"""The WebSocket that pushes an airport's changes to devices."""
 
 import asyncio
-import time
-from collections.abc import Callable
 from contextlib import suppress
-from datetime import datetime
-from functools import partial
 from typing import NoReturn
 from uuid import UUID
 
@@ -18,12 +14,10 @@ from flarepath.api.dependencies import Database, Settings
 from flarepath.api.error_handlers import EXPECTED_EXCEPTIONS, convert_exception
 from flarepath.api.schemas import ApiModel
 from flarepath.auth.sessions import authenticate_token
-from flarepath.changes.listener import ChangeListener, Subscription
+from flarepath.changes.broadcaster import Broadcaster, Subscription
 from flarepath.errors import ApiError, ErrorCode
-from flarepath.timestamps import format_timestamp
 
 TOKEN_TIMEOUT_SECONDS = 10
-REAUTHORIZATION_INTERVAL_SECONDS = 30
 # A refusal's close code is this plus the equivalent HTTP status.
 CLOSE_CODE_OFFSET = 4000
 
@@ -38,22 +32,21 @@ class TokenMessage(ApiModel):
 async def stream_changes(
     websocket: WebSocket, airport_id: UUID, database: Database, settings: Settings
 ) -> None:
-    """Send `{cursor}` once the client's `{token}` is accepted, and again after each change."""
-    listener: ChangeListener = websocket.state.change_listener
+    """Send `{cursor}` once the client's `{token}` is accepted, and then a message for each change."""
+    broadcaster: Broadcaster = websocket.state.broadcaster
 
-    def authorize_token(token: str) -> datetime:
+    def authorize_token(token: str) -> Subscription:
         with database.begin() as session:
             user = authenticate_token(session, token=token, secret_key=settings.secret_key)
-            return get_accessible_airport(session, user=user, airport_id=airport_id).last_change_at
+            airport = get_accessible_airport(session, user=user, airport_id=airport_id)
+        return Subscription(auth_session_id=user.auth_session_id, cursor=airport.last_change_at)
 
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         try:
-            authorize_client = partial(authorize_token, await _receive_token(websocket))
-            # Subscribing before reading the current cursor leaves no gap between the two.
-            with listener.open_subscription(airport_id) as subscription:
-                subscription.advance_cursor(await run_in_threadpool(authorize_client))
-                await _send_until_disconnect(websocket, subscription, authorize_client)
+            subscription = await run_in_threadpool(authorize_token, await _receive_token(websocket))
+            with broadcaster.attach_subscription(airport_id, subscription):
+                await _send_until_disconnect(websocket, subscription)
         except EXPECTED_EXCEPTIONS as exception:
             error = convert_exception(exception)
             await websocket.close(CLOSE_CODE_OFFSET + error.status, error.body["code"])
@@ -75,11 +68,9 @@ async def _receive_text(websocket: WebSocket) -> str:
     return message.get("text") or ""
 
 
-async def _send_until_disconnect(
-    websocket: WebSocket, subscription: Subscription, authorize_client: Callable[[], object]
-) -> None:
+async def _send_until_disconnect(websocket: WebSocket, subscription: Subscription) -> None:
     tasks = [
-        asyncio.create_task(_send_cursors(websocket, subscription, authorize_client)),
+        asyncio.create_task(_send_messages(websocket, subscription)),
         asyncio.create_task(_discard_messages(websocket)),
     ]
     try:
@@ -89,16 +80,9 @@ async def _send_until_disconnect(
             task.cancel()
 
 
-async def _send_cursors(
-    websocket: WebSocket, subscription: Subscription, authorize_client: Callable[[], object]
-) -> NoReturn:
-    authorized_at = time.monotonic()
+async def _send_messages(websocket: WebSocket, subscription: Subscription) -> NoReturn:
     while True:
-        cursor = await subscription.wait_for_cursor()
-        if time.monotonic() - authorized_at >= REAUTHORIZATION_INTERVAL_SECONDS:
-            await run_in_threadpool(authorize_client)
-            authorized_at = time.monotonic()
-        await websocket.send_json({"cursor": format_timestamp(cursor)})
+        await websocket.send_text(await subscription.wait_for_message())
 
 
 async def _discard_messages(websocket: WebSocket) -> NoReturn:

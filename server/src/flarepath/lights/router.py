@@ -7,6 +7,7 @@ from flarepath.api.dependencies import Database
 from flarepath.api.responses import JsonResponse
 from flarepath.auth.dependencies import CurrentUser
 from flarepath.changes.feed import FeedQuery
+from flarepath.changes.feeds import read_latest_changes
 from flarepath.lights.schemas import LightPage
 from flarepath.lights.service import LIGHT_FEED
 
@@ -19,4 +20,6 @@ def list_changed_lights(
 ) -> JsonResponse:
     """List the lights that changed after `since`, oldest change first, decommissioned ones included."""
     with database.begin() as session:
-        return JsonResponse(LIGHT_FEED.read_page(session, user=user, airport_id=airport_id, query=query))
+        page = LIGHT_FEED.read_page(session, user=user, airport_id=airport_id, query=query)
+        latest_changes = read_latest_changes(session, airport_id=airport_id)
+    return JsonResponse({**page, "latestChanges": latest_changes})

@@ -45,5 +45,12 @@ class Light(ApiModel):
     updated_at: Timestamp
 
 
+class LatestChanges(ApiModel):
+    """The newest `updatedAt` in each other feed, so that an idle poll needs only one request."""
+
+    faults: Timestamp | None
+    inspection_rounds: Timestamp | None
+
+
 class LightPage(ChangePage[Light]):
-    pass
+    latest_changes: LatestChanges

@@ -36,11 +36,13 @@ class LightRecordWriter(RecordWriter[RequestT]):
 
     def load_state(self, requests: Sequence[RequestT], airport_ids: set[UUID]) -> None:
         rows = self.session.execute(
-            select(Light.id, Light.airport_id, Light.required_torque_nm, Light.serial, Light.last_replaced_at)
-            .where(match_any_id(Light.id, (request.light_id for request in requests)))
-            .where(match_any_id(Light.airport_id, airport_ids))
+            select(
+                Light.id, Light.airport_id, Light.required_torque_nm, Light.serial, Light.last_replaced_at
+            ).where(match_any_id(Light.id, (request.light_id for request in requests)))
         )
-        self._lights_by_id = {row.id: LightSnapshot(*row[1:]) for row in rows}
+        self._lights_by_id = {
+            row.id: LightSnapshot(*row[1:]) for row in rows if row.airport_id in airport_ids
+        }
 
     def get_light(self, request: RequestT) -> LightSnapshot:
         if request.light_id not in self._lights_by_id:

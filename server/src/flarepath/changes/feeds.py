@@ -1,0 +1,58 @@
+"""Reads across all of an airport's change feeds."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+import orjson
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from flarepath.airports.models import Airport
+from flarepath.faults.service import FAULT_FEED
+from flarepath.lights.service import LIGHT_FEED
+from flarepath.rounds.service import ROUND_FEED
+from flarepath.timestamps import format_timestamp
+
+# WebSocket messages are not compressed, so devices pull anything larger.
+MAX_PUSHED_ROW_COUNT = 100
+
+_FEEDS_BY_NAME = {"lights": LIGHT_FEED, "faults": FAULT_FEED, "inspectionRounds": ROUND_FEED}
+_SELECT_LATEST_CHANGES = select(
+    *(feed.latest_change.label(name) for name, feed in _FEEDS_BY_NAME.items() if feed is not LIGHT_FEED)
+)
+
+
+@dataclass(frozen=True)
+class ChangeSet:
+    """What changed after `since`, up to `cursor`."""
+
+    since: datetime
+    cursor: datetime
+    # The WebSocket message with the changed rows, or None if there are too many.
+    message: str | None
+
+
+def read_latest_changes(session: Session, *, airport_id: UUID) -> dict[str, str | None]:
+    """Return the body of a `LatestChanges`."""
+    row = session.connection().execute(_SELECT_LATEST_CHANGES, {"airport_id": airport_id}).mappings().one()
+    return {name: timestamp and format_timestamp(timestamp) for name, timestamp in row.items()}
+
+
+def read_change_set(session: Session, *, airport_id: UUID, since: datetime) -> ChangeSet:
+    """This must be the first use of `session`."""
+    # One snapshot, so that a fault and its light arrive together and match the cursor.
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    airport = session.get_one(Airport, airport_id)
+    changes = {}
+    for name, feed in _FEEDS_BY_NAME.items():
+        rows = feed.read_rows(session, airport_id=airport_id, since=since, limit=MAX_PUSHED_ROW_COUNT + 1)
+        if len(rows) > MAX_PUSHED_ROW_COUNT:
+            return ChangeSet(since, airport.last_change_at, message=None)
+        changes[name] = [item for _, item in rows]
+    body = {
+        "cursor": format_timestamp(airport.last_change_at),
+        "datasetId": airport.dataset_id,
+        "changes": changes,
+    }
+    return ChangeSet(since, airport.last_change_at, orjson.dumps(body).decode())
