@@ -21,91 +21,91 @@ const SUPERVISOR = demo.users.find((user) => user.isSupervisor);
 const MAINTAINED_LIGHT = { code: 'TDZ-09L-014' };
 const REPAIRED_LIGHT = { code: 'TCL-A-112' };
 
-async function visitStartScreens({ page, server, visit }) {
+async function visitStartScreens({ page, server, visitScreen }) {
   await waitForHeading(page, 'Sign in');
-  await visit('sign-in');
+  await visitScreen('sign-in');
   await requestSignInCode(page, SUPERVISOR.email);
-  await visit('sign-in-code');
+  await visitScreen('sign-in-code');
   await enterSignInCode(page, await server.takeSignInCode(SUPERVISOR.email));
   await waitForHeading(page, 'Airports');
-  await visit('airports-empty');
+  await visitScreen('airports-empty');
   await openScanner(page);
-  await visit('scan-qr');
+  await visitScreen('scan-qr');
   await pressButton(page, `Scan ${AIRPORT.icao}`);
   await getAirportCard(page, AIRPORT).getByText('Synced').waitFor();
-  await visit('airports');
+  await visitScreen('airports');
 }
 
-async function visitMapScreens({ page, visit }) {
+async function visitMapScreens({ page, visitScreen }) {
   await openAirport(page, AIRPORT);
-  await visit('map-faults');
+  await visitScreen('map-faults');
   await selectTab(page, 'Lights');
-  await visit('light-list');
+  await visitScreen('light-list');
   await selectTab(page, 'Map');
   await pressButton(page, 'Map layers');
-  await visit('map-layers');
+  await visitScreen('map-layers');
   await pressButton(page, 'Done');
   await selectMapView(page, 'Inspection Due');
-  await visit('map-inspection');
+  await visitScreen('map-inspection');
   await selectMapView(page, 'Torque Status');
-  await visit('map-torque');
+  await visitScreen('map-torque');
 }
 
-async function visitFaultScreens({ page, visit }) {
+async function visitFaultScreens({ page, visitScreen }) {
   await selectTab(page, 'Faults');
-  await visit('fault-list');
+  await visitScreen('fault-list');
   await openFault(page, REPAIRED_LIGHT, 'Resolved');
-  await visit('fault-detail');
+  await visitScreen('fault-detail');
   await pressButton(page, /^Photo 1 of/);
-  await visit('photo-viewer');
+  await visitScreen('photo-viewer');
   await pressButton(page, 'Close photo');
   await pressButton(page, 'Close fault');
-  await visit('fault-close-form');
+  await visitScreen('fault-close-form');
   await closeScreen(page);
   await closeScreen(page);
 }
 
-async function visitOverviewScreens({ page, visit }) {
+async function visitOverviewScreens({ page, visitScreen }) {
   await selectTab(page, 'Overview');
-  await visit('overview');
+  await visitScreen('overview');
   await pressButton(page, 'Shift handover');
-  await visit('handover');
+  await visitScreen('handover');
   await pressButton(page, 'Done');
   await pressButton(page, 'Airport history');
-  await visit('airport-history');
+  await visitScreen('airport-history');
   await pressButton(page, 'Export audit pack');
-  await visit('audit-pack');
+  await visitScreen('audit-pack');
   await closeScreen(page);
   await closeScreen(page);
 }
 
-async function visitLightDetail({ page, visit }) {
+async function visitLightDetail({ page, visitScreen }) {
   await selectTab(page, 'Map');
   await tapLight(page, MAINTAINED_LIGHT);
   for (const tabName of ['Asset', 'Circuit', 'Photometric', 'History', 'Torque']) {
     await selectTab(page, tabName);
-    await visit(`light-${tabName.toLowerCase()}`);
+    await visitScreen(`light-${tabName.toLowerCase()}`);
   }
   await pressButton(page, 'Mark as never torqued');
-  await visit('exemption-form');
+  await visitScreen('exemption-form');
   await closeScreen(page);
   await selectTab(page, 'History');
   await page.getByRole('button', { name: /^Void/ }).first().click();
   await waitForButton(page, 'Void record');
-  await visit('void-form');
+  await visitScreen('void-form');
   await closeScreen(page);
   await selectTab(page, 'Torque');
 }
 
-async function visitRecordForms({ page, visit }) {
+async function visitRecordForms({ page, visitScreen }) {
   await pressButton(page, 'Action');
   await selectRadio(page, 'Replace');
-  await visit('replace-form');
+  await visitScreen('replace-form');
   await selectRadio(page, 'Torque');
   await page.getByLabel('Torque value').fill('50');
-  await visit('torque-form');
+  await visitScreen('torque-form');
   await closeScreen(page);
-  await visit('discard-dialog');
+  await visitScreen('discard-dialog');
   await pressButton(page, 'Discard');
 
   // Offline from here on, records stay in the queue and leave the server's demo data unchanged.
@@ -113,85 +113,85 @@ async function visitRecordForms({ page, visit }) {
   await pressButton(page, 'Inspect');
   await fillChecklist(page, 'Fixing secure');
   await takePhotos(page, 2);
-  await visit('inspection-form');
+  await visitScreen('inspection-form');
   await pressButton(page, 'Report fault now');
-  await visit('fault-form');
+  await visitScreen('fault-form');
   await pressButton(page, 'Save fault');
   await pressButton(page, 'Save inspection');
   await waitForHeading(page, MAINTAINED_LIGHT.code);
   await closeScreen(page);
 }
 
-async function visitTorqueRun({ page, visit }) {
+async function visitTorqueRun({ page, visitScreen }) {
   await selectMapView(page, 'Torque Status');
   await pressButton(page, 'Start torque run');
   await selectOption(page, 'Runway or taxiway', '09L/27R');
   await selectOption(page, 'Lighting system', 'Runway centre line');
-  await visit('run-setup');
+  await visitScreen('run-setup');
   await pressButton(page, /^Start with/);
   await pressButton(page, 'Confirm 40 N·m');
   await waitForHeading(page, 'RCL-09L-002');
   await waitForButton(page, 'Confirm 40 N·m');
-  await visit('run');
+  await visitScreen('run');
   await pressButton(page, 'Other value');
-  await visit('run-value');
+  await visitScreen('run-value');
   await closeScreen(page);
   await pressButton(page, 'Skip');
   await pressButton(page, 'Lights in this run');
-  await visit('run-lights');
+  await visitScreen('run-lights');
   await closeScreen(page);
   await pressButton(page, 'End the run');
   await waitForButton(page, 'Finish run');
-  await visit('run-summary');
+  await visitScreen('run-summary');
   await pressButton(page, 'Finish run');
 }
 
-async function visitInspectionRound({ page, visit }) {
+async function visitInspectionRound({ page, visitScreen }) {
   await selectMapView(page, 'Faults');
   await pressButton(page, 'Start inspection round');
   await pressButton(page, /^Last round/);
-  await visit('round-detail');
+  await visitScreen('round-detail');
   await closeScreen(page);
   await pressCheckbox(page, '09L');
-  await visit('round-setup');
+  await visitScreen('round-setup');
   await pressButton(page, 'Start round');
   await pressCheckbox(page, /^Threshold/);
   await pressButton(page, 'Lamp out');
-  await visit('round-map');
+  await visitScreen('round-map');
   await tapLightDot(page, { code: 'RCL-09L-040' });
   await waitForButton(page, 'Report lamp out');
-  await visit('round-lamp-out');
+  await visitScreen('round-lamp-out');
   await pressButton(page, 'Report lamp out');
   await closeScreen(page);
-  await visit('round');
+  await visitScreen('round');
   await pressButton(page, 'Finish round');
-  await visit('round-finish');
+  await visitScreen('round-finish');
   await pressButton(page, 'Save round');
 }
 
-async function visitLightFinders({ page, visit }) {
+async function visitLightFinders({ page, visitScreen }) {
   await pressButton(page, 'Scan light tag');
-  await visit('scan-tag');
+  await visitScreen('scan-tag');
   await closeScreen(page);
   await pressButton(page, 'Hide map views');
   await pressButton(page, 'Centre on me');
   await pressButton(page, 'Allow');
   await waitForButton(page, /^Nearest lights/);
-  await visit('map-position');
+  await visitScreen('map-position');
   await pressButton(page, /^Nearest lights/);
-  await visit('nearest-lights');
+  await visitScreen('nearest-lights');
   await pressButton(page, 'Cancel');
 }
 
-async function visitDrawerScreens({ page, visit }) {
+async function visitDrawerScreens({ page, visitScreen }) {
   await getOfflineBanner(page).waitFor();
   await pressButton(page, 'Open menu');
-  await visit('drawer');
+  await visitScreen('drawer');
   await pressButton(page, /^Sync Status/);
-  await visit('sync-status');
+  await visitScreen('sync-status');
   await pressButton(page, 'Open menu');
   await pressButton(page, 'Settings');
-  await visit('settings');
+  await visitScreen('settings');
 }
 
 /** Waits until nothing is loading and two screenshots, taken `intervalMs` apart, are identical. */
@@ -213,7 +213,7 @@ async function waitUntilStable(page, intervalMs = 200) {
  * `page` shows a fresh install, and `server` has the demo seed.
  */
 async function visitEveryScreen({ page, server, onScreen }) {
-  async function visit(name) {
+  async function visitScreen(name) {
     await waitUntilStable(page);
     await onScreen(name);
   }
@@ -229,7 +229,7 @@ async function visitEveryScreen({ page, server, onScreen }) {
     visitLightFinders,
     visitDrawerScreens,
   ];
-  for (const visitSection of sections) await visitSection({ page, server, visit });
+  for (const visitSection of sections) await visitSection({ page, server, visitScreen });
 }
 
 module.exports = { visitEveryScreen };

@@ -1,5 +1,5 @@
-import { requireAirport } from './airports';
-import { authenticateToken } from './auth';
+import { requireAirport } from './routes/airports';
+import { authenticateToken } from './routes/auth';
 import { compareTimestamps } from './database';
 
 /** Allocates the airport's next change timestamp, strictly increasing, and notifies its subscribers. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createBackup } from './createBackup';
-import { createTransport } from './createTransport';
+import { createTransport } from './transport/createTransport';
 import { createDatabase } from './database';
 import { createRecordSeeder } from './recordSeeding';
 import { createSeeder } from './seeding';

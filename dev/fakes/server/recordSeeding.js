@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { createAction } from './actions';
-import { closeFault, reopenFault, reportFault } from './faults';
-import { createInspection } from './inspections';
-import { createInspectionRound } from './rounds';
-import { createTorqueExemption } from './torqueExemptions';
+import { createAction } from './routes/actions';
+import { closeFault, reopenFault, reportFault } from './routes/faults';
+import { createInspection } from './routes/inspections';
+import { createInspectionRound } from './routes/rounds';
+import { createTorqueExemption } from './routes/torqueExemptions';
 
 const WRITERS_BY_KIND = {
   action: createAction,

@@ -1,6 +1,6 @@
-import { createAction, createActionBatch } from './actions';
-import { getAirport, listAirports } from './airports';
-import { getAuditPack } from './auditPack';
+import { createAction, createActionBatch } from './routes/actions';
+import { getAirport, listAirports } from './routes/airports';
+import { getAuditPack } from './routes/auditPack';
 import {
   authenticateToken,
   getCurrentUser,
@@ -8,17 +8,17 @@ import {
   revokeSession,
   startSignIn,
   verifySignIn,
-} from './auth';
+} from './routes/auth';
 import { RequestError, catchRequestError } from './errors';
-import { closeFault, getFaultFeed, reopenFault, reportFault } from './faults';
-import { getAirportHistory, getLightHistory } from './history';
-import { createInspection } from './inspections';
-import { getLightFeed } from './lights';
-import { getMapStyle, getPlan, getTile } from './maps';
-import { downloadPhoto, uploadPhoto } from './photos';
-import { createInspectionRound, getRoundFeed } from './rounds';
-import { createTorqueExemption } from './torqueExemptions';
-import { createRecordVoid } from './voids';
+import { closeFault, getFaultFeed, reopenFault, reportFault } from './routes/faults';
+import { getAirportHistory, getLightHistory } from './routes/history';
+import { createInspection } from './routes/inspections';
+import { getLightFeed } from './routes/lights';
+import { getMapStyle, getPlan, getTile } from './routes/maps';
+import { downloadPhoto, uploadPhoto } from './routes/photos';
+import { createInspectionRound, getRoundFeed } from './routes/rounds';
+import { createTorqueExemption } from './routes/torqueExemptions';
+import { createRecordVoid } from './routes/voids';
 
 /** `handle` receives the request context, then the value of each `{parameter}` in `template`. */
 function defineRoute(template, handle, { isPublic = false } = {}) {
@@ -57,7 +57,7 @@ const ROUTES = [
 ];
 
 /**
- * @param {import('./createHttpAdapter').Request} request
+ * @param {import('./transport/createHttpAdapter').Request} request
  * @returns {{status: number, body?: object}}
  */
 export function handleRequest(database, request) {

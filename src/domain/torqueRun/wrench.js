@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { parseTorque } from '../actionForm';
+import { parseTorque } from '../forms/actionForm';
 import { convertFromNm } from '../units';
 
 export const MAX_WRENCH_ID_LENGTH = 60;

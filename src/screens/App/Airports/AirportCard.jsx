@@ -43,7 +43,7 @@ function AirportHeading({ airport }) {
           {name}
         </Text>
         <Text color="textSecondary">
-          {joinParts(icao, download ? t('download.first') : t('lightCount', { count: lightCount }))}
+          {joinParts(icao, download ? t('download.first') : t('lights:count', { count: lightCount }))}
         </Text>
       </View>
       {download ? (

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@components/molecules/EmptyState';
 import { SectionHeading } from '@components/molecules/SectionHeading';
 import { useFault } from '@hooks/useFault';
 import { useLight } from '@hooks/useLight';
@@ -9,6 +8,7 @@ import { showLightOnMap } from '@navigation/routes';
 import { FailedRecordCard } from '@screens/App/SyncStatus/FailedRecordCard';
 import { DecommissionedNotice } from '@screens/App/LightDetail/DecommissionedNotice';
 import { Screen } from '@screens/Screen';
+import { UnavailableState } from '@screens/UnavailableState';
 
 import { FaultButtons } from './FaultButtons';
 import { FaultSummary } from './FaultSummary';
@@ -32,11 +32,10 @@ export function FaultDetailScreen({ navigation, route }) {
     return (
       <Screen title={t('detail.title')}>
         <RefusedRecords faultId={faultId} />
-        <EmptyState
+        <UnavailableState
           icon="file-question-outline"
           title={t('missing.title')}
           message={t('missing.message')}
-          action={{ label: t('lightDetail:missing.action'), onPress: () => navigation.goBack() }}
         />
       </Screen>
     );

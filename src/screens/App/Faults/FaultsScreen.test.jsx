@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressRadio } from '@dev/testing/formHelpers';
 import { renderFaults } from '@dev/testing/renderFaults';
 
 const FAULTS = [
@@ -9,7 +10,6 @@ const FAULTS = [
 ];
 
 const getListedCodes = () => screen.queryAllByText(/^L-\d$/).map((element) => element.props.children);
-const selectOption = (name) => fireEvent.press(screen.getByRole('radio', { name }));
 const enterSearch = (text) => fireEvent.changeText(screen.getByLabelText('Light ID or category'), text);
 
 test('starts with the open faults, newest first', async () => {
@@ -22,7 +22,7 @@ test('starts with the open faults, newest first', async () => {
 test('lists only the chosen status', async () => {
   await renderFaults(FAULTS);
 
-  await selectOption('Resolved: 1');
+  await pressRadio('Resolved: 1');
 
   expect(getListedCodes()).toEqual(['L-3']);
 });
@@ -30,7 +30,7 @@ test('lists only the chosen status', async () => {
 test('explains a status without faults', async () => {
   await renderFaults(FAULTS);
 
-  await selectOption('In progress: 0');
+  await pressRadio('In progress: 0');
 
   expect(screen.getByText('No faults in progress')).toBeOnTheScreen();
 });

@@ -1,13 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import dayjs from 'dayjs';
 
 import { enterText, pressRadio } from '@dev/testing/formHelpers';
+import { getPastDate } from '@dev/testing/mapHelpers';
 import { pressButton } from '@dev/testing/pressButton';
 import { createScenario, renderMap } from '@dev/testing/renderApp';
 import { selectTab } from '@dev/testing/renderLightDetail';
 import { selectOption } from '@dev/testing/selectOption';
-
-const getPastDate = (dayCount) => dayjs().subtract(dayCount, 'day').toDate();
 
 /** TORQUE-1 was torqued yesterday by a colleague, FAULT-1 reported 2 days ago, and OLD-1 torqued 20 days ago. */
 function createHistoryScenario() {

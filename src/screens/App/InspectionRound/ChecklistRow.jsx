@@ -78,7 +78,7 @@ export function ChecklistRow({
             {joinParts(
               showsHeading && row.kind !== 'taxiway' && heading,
               systems,
-              t('lightCount', { count: row.lightCount }),
+              t('lights:count', { count: row.lightCount }),
               row.checkedAt && formatTime(row.checkedAt),
             )}
           </Text>

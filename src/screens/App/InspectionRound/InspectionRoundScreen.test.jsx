@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressMapAtLight, pressRole } from '@dev/testing/mapHelpers';
+import { pressAfterGuard } from '@dev/testing/pressAfterGuard';
 import { pressButton } from '@dev/testing/pressButton';
 import { createScenario, renderMap, restartApp } from '@dev/testing/renderApp';
 
@@ -11,11 +12,6 @@ const LIGHTS = [
 ];
 const THRESHOLD = 'Threshold · Runway 09';
 const EDGE = 'Runway edge · Runway 09/27';
-
-async function pressAfterGuard(name, role = 'button') {
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-  await pressRole(role, name);
-}
 
 async function openRound() {
   await pressButton('Show map views');

@@ -27,7 +27,7 @@ function describeChoice(t, { systems, coverage }) {
   const lightCount = coverage.reduce((sum, item) => sum + item.lightCount, 0);
   return joinParts(
     t('setup.checkCount', { count: createChecklist(coverage).length }),
-    t('lightCount', { count: lightCount }),
+    t('lights:count', { count: lightCount }),
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@context/AdaptersContext';
 import { useRuntime } from '@context/RuntimeContext';
-import { createFaultBody, getInitialFaultValues } from '@domain/faultForm';
+import { createFaultBody, getInitialFaultValues } from '@domain/forms/faultForm';
 import { isFaultUnresolved } from '@domain/faults';
 import { useCommand } from '@hooks/useCommand';
 import { useFaultFeedback } from '@hooks/useFaultFeedback';

@@ -21,7 +21,7 @@ export function SortControl({ lightCount, order: { field, isDescending }, onChan
     <Row isSpread>
       <View accessible aria-live="polite" style={styles.summary}>
         <Text variant="subtitle" weight="bold">
-          {t('lightCount', { count: lightCount })}
+          {t('lights:count', { count: lightCount })}
         </Text>
         <Text variant="label" color="textSecondary">
           {t(`${isDescending ? 'descending' : 'ascending'}.${field}`)}

@@ -49,7 +49,7 @@ export function FixFirst({ elements }) {
       <SectionHeading
         icon="wrench"
         title={t('fixFirst.title')}
-        caption={t('lightList:lightCount', { count: repairs.length })}
+        caption={t('lights:count', { count: repairs.length })}
       />
       {repairs.slice(0, visibleCount).map((repair) => (
         <RepairCard key={repair.light.id} repair={repair} />

@@ -5,7 +5,7 @@ import {
   createActionBody,
   createActionSchema,
   getInitialActionValues,
-} from '@domain/actionForm';
+} from '@domain/forms/actionForm';
 import { ACTION_TYPES, isActionComplete, isTorqueAction } from '@domain/actions';
 import { useFeedback } from '@hooks/useFeedback';
 

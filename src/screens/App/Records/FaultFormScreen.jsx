@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { createFaultBody, faultSchema, getInitialFaultValues } from '@domain/faultForm';
+import { createFaultBody, faultSchema, getInitialFaultValues } from '@domain/forms/faultForm';
 import { FAULT_SEVERITIES } from '@domain/faults';
 import { useFaultFeedback } from '@hooks/useFaultFeedback';
 

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { createInspectionBody, getInitialInspectionValues, inspectionSchema } from '@domain/inspectionForm';
+import {
+  createInspectionBody,
+  getInitialInspectionValues,
+  inspectionSchema,
+} from '@domain/forms/inspectionForm';
 import { INSPECTION_ITEMS } from '@domain/inspections';
 import { useFeedback } from '@hooks/useFeedback';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@components/molecules/Notice';
-import { createTorqueExemptionSchema } from '@domain/torqueExemptionForm';
+import { createTorqueExemptionSchema } from '@domain/forms/torqueExemptionForm';
 import { useFeedback } from '@hooks/useFeedback';
 
 import { NoteField } from './fields/NoteField';

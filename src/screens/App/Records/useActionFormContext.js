@@ -9,7 +9,7 @@ function isRefusedReport({ kind, syncState, isAcknowledged }) {
 
 /**
  * @param {import('./form/RecordFormLoader').FormSource} source
- * @returns {import('@domain/actionForm').ActionFormContext}
+ * @returns {import('@domain/forms/actionForm').ActionFormContext}
  */
 export function useActionFormContext({ light, editedRecord }) {
   const { torqueUnit } = usePreferences();

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressRadio } from '@dev/testing/formHelpers';
 import { openDrawerScreen } from '@dev/testing/openDrawerScreen';
 import { pressButton } from '@dev/testing/pressButton';
 import { renderSignedIn, restartApp } from '@dev/testing/renderApp';
@@ -11,10 +12,6 @@ async function renderSettings(renderFirstScreen = renderSignedIn) {
   return scenario;
 }
 
-function selectOption(name) {
-  return fireEvent.press(screen.getByRole('radio', { name }));
-}
-
 test('shows the user, the server and the version', async () => {
   await renderSettings();
   expect(screen.getAllByText('engineer@airport.example')[0]).toBeOnTheScreen();
@@ -24,14 +21,14 @@ test('shows the user, the server and the version', async () => {
 
 test('the chosen unit applies to torques on other screens', async () => {
   await renderSettings(renderWithQueuedTorque);
-  await selectOption('lbf·ft');
+  await pressRadio('lbf·ft');
   await openDrawerScreen('Sync Status');
   expect(screen.getByText('Torque · 30.24 lbf·ft · 6 bolts')).toBeOnTheScreen();
 });
 
 test('the dark theme survives a restart', async () => {
   const scenario = await renderSettings();
-  await selectOption('Dark');
+  await pressRadio('Dark');
   await restartApp(scenario);
   expect(await screen.findByText('Scan an airport QR code')).toHaveStyle({ color: '#FFFFFF' });
 });
@@ -39,7 +36,7 @@ test('the dark theme survives a restart', async () => {
 test('a preference that cannot be stored is reported and not applied', async () => {
   const { adapters } = await renderSettings();
   adapters.keyValueStorage.failWrites();
-  await selectOption('lbf·ft');
+  await pressRadio('lbf·ft');
   expect(await screen.findByText(/storage is full or unavailable/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'N·m' })).toBeChecked();
 });

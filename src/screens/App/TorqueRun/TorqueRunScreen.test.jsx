@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, pressRadio } from '@dev/testing/formHelpers';
+import { pressAfterGuard } from '@dev/testing/pressAfterGuard';
 import { pressButton } from '@dev/testing/pressButton';
 import { createScenario, renderMap } from '@dev/testing/renderApp';
 import { selectOption } from '@dev/testing/selectOption';
@@ -10,13 +11,6 @@ afterEach(() => jest.useRealTimers());
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const expectCurrentLight = (code) => expect(screen.getByRole('heading', { name: code })).toBeOnTheScreen();
-
-/** Presses a button once the guard against bounced taps has ended. */
-async function pressAfterGuard(name) {
-  await advanceTime(1000);
-  await pressButton(name);
-  await advanceTime(0);
-}
 
 async function openSetup(lights = 3) {
   const scenario = await renderMap(createScenario({ lights }));

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/atoms/Button';
-import { createTorqueActionSchema } from '@domain/actionForm';
+import { createTorqueActionSchema } from '@domain/forms/actionForm';
 import {
   createWrench,
   createWrenchSetting,
@@ -17,7 +17,7 @@ import { usePreferences } from '@hooks/usePreferences';
 import { useTorqueRun } from '@hooks/useTorqueRun';
 import { MissingLightScreen } from '@screens/App/LightDetail/MissingLightScreen';
 import { NoteField } from '@screens/App/Records/fields/NoteField';
-import { DiscardDialog } from '@screens/App/Records/form/RecordForm';
+import { DiscardDialog } from '@screens/App/Records/form/DiscardDialog';
 import { useDiscardPrompt } from '@screens/App/Records/form/useDiscardPrompt';
 import { useFormScroll } from '@screens/App/Records/form/useFormScroll';
 import { Screen } from '@screens/Screen';

@@ -1,4 +1,4 @@
-import { parseTorque } from '@domain/actionForm';
+import { parseTorque } from '@domain/forms/actionForm';
 import { isTorqueInRange } from '@domain/torque';
 import { usePreferences } from '@hooks/usePreferences';
 import { BoltsField } from '@screens/App/Records/fields/BoltsField';

@@ -12,19 +12,24 @@ export function ReopenOffer({ fault }) {
   const { id: faultId, airportId, lightId, category, severity, status } = fault;
   const getText = (key) =>
     t(`records:record_void.offer.${status}.${key}`, { category: describeFaultCategory(t, category).label });
-  const decline = () => navigation.goBack();
+  const declineOffer = () => navigation.goBack();
 
-  function accept() {
+  function acceptOffer() {
     if (canReopenFault(fault))
       navigation.replace('FaultStatusForm', { airportId, lightId, faultId, kind: 'fault_reopen' });
     else navigation.replace('FaultForm', { airportId, lightId, category, severity });
   }
 
   const actions = [
-    { label: getText('accept'), onPress: accept },
-    { label: getText('decline'), variant: 'outline', onPress: decline },
+    { label: getText('accept'), onPress: acceptOffer },
+    { label: getText('decline'), variant: 'outline', onPress: declineOffer },
   ];
   return (
-    <Dialog title={getText('title')} message={getText('message')} actions={actions} onDismiss={decline} />
+    <Dialog
+      title={getText('title')}
+      message={getText('message')}
+      actions={actions}
+      onDismiss={declineOffer}
+    />
   );
 }

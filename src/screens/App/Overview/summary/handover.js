@@ -43,7 +43,7 @@ function describeUnassessed(t, { directions, elements, unassessedLights, unasses
       'shiftSummary:handover.adjacencyCount',
       elements.filter(({ unorderedCount }) => unorderedCount > 0),
     ),
-    describeCount('round:lightCount', unassessedLights),
+    describeCount('lights:count', unassessedLights),
     describeCount('shiftSummary:handover.unassessedOutCount', unassessedOutLights),
   );
   if (subjects) return t('shiftSummary:handover.notAssessed', { subjects });

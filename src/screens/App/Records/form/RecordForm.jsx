@@ -5,27 +5,13 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@components/atoms/Button';
 import { Notice } from '@components/molecules/Notice';
-import { ConfirmDialog } from '@components/organisms/ConfirmDialog';
 import { useAdapters } from '@context/AdaptersContext';
 import { useErrorMessage } from '@hooks/useErrorMessage';
 import { joinParts } from '@i18n/joinParts';
 import { Screen } from '@screens/Screen';
 
+import { DiscardDialog } from './DiscardDialog';
 import { useFormScroll } from './useFormScroll';
-
-export function DiscardDialog({ onConfirm, onClose }) {
-  const { t } = useTranslation('records', { keyPrefix: 'discard' });
-  return (
-    <ConfirmDialog
-      title={t('title')}
-      message={t('message')}
-      cancelLabel={t('keepEditing')}
-      confirmLabel={t('confirm')}
-      onConfirm={onConfirm}
-      onClose={onClose}
-    />
-  );
-}
 
 function RestoredDraftNotice({ onReset }) {
   const { t } = useTranslation('records', { keyPrefix: 'draft' });

@@ -1,13 +1,13 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@components/molecules/EmptyState';
 import { useRuntime } from '@context/RuntimeContext';
 import { useLight } from '@hooks/useLight';
 import { useQueuedRecord } from '@hooks/useQueuedRecord';
 import { MissingLightScreen } from '@screens/App/LightDetail/MissingLightScreen';
 import { Screen } from '@screens/Screen';
+import { UnavailableState } from '@screens/UnavailableState';
 
 /**
  * @typedef {object} FormSource What a record form starts from.
@@ -29,14 +29,12 @@ function useStoredDraft(draftReference) {
 
 function UploadedRecordScreen() {
   const { t } = useTranslation('records');
-  const navigation = useNavigation();
   return (
     <Screen title={t('uploaded.screenTitle')}>
-      <EmptyState
+      <UnavailableState
         icon="cloud-check-outline"
         title={t('uploaded.title')}
         message={t('uploaded.message')}
-        action={{ label: t('lightDetail:missing.action'), onPress: () => navigation.goBack() }}
       />
     </Screen>
   );

@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@components/molecules/EmptyState';
 import { createLightFilter } from '@domain/map/lightFilter';
 import { getTorqueStatus } from '@domain/torque';
 import { useFormat } from '@hooks/useFormat';
 import { useTorqueSince } from '@hooks/useTorqueSince';
 import { Screen } from '@screens/Screen';
+import { UnavailableState } from '@screens/UnavailableState';
 
 import { SetupForm } from './SetupForm';
 
@@ -20,7 +19,6 @@ function selectLights(airportLights, filter, since) {
 /** Sets up a run on the lights that match the map's `filter` and still need a torque. */
 export function RunSetup({ airportId, lights, filter }) {
   const { t } = useTranslation('torqueRun');
-  const navigation = useNavigation();
   const { formatDate } = useFormat();
   const since = useTorqueSince();
   // A snapshot, so that a colleague's work does not move the first light during setup. The run drops it later.
@@ -29,11 +27,10 @@ export function RunSetup({ airportId, lights, filter }) {
   if (selection.dueLights.length > 0) return <SetupForm airportId={airportId} selection={selection} />;
   return (
     <Screen title={t('title')} navigationIcon="close">
-      <EmptyState
+      <UnavailableState
         icon="check-all"
         title={t('setup.emptyTitle')}
         message={t('setup.emptyMessage', { date: formatDate(since) })}
-        action={{ label: t('lightDetail:missing.action'), onPress: () => navigation.goBack() }}
       />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { Button } from '@components/atoms/Button';
 import { FieldError } from '@components/molecules/FieldError';
 import { Notice } from '@components/molecules/Notice';
 import { useRuntime } from '@context/RuntimeContext';
-import { createTorqueActionSchema } from '@domain/actionForm';
+import { createTorqueActionSchema } from '@domain/forms/actionForm';
 import { TORQUE_RUN_KIND } from '@domain/torqueRun/runState';
 import {
   createWrench,

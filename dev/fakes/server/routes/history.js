@@ -2,9 +2,9 @@ import { isInHistoryCategory } from '@domain/matchesHistoryFilters';
 
 import { requireAirport } from './airports';
 import { requireSupervisor } from './auth';
-import { compareTimestamps } from './database';
+import { compareTimestamps } from '../database';
 import { requireLight } from './lights';
-import { findFaultEventRecord } from './records';
+import { findFaultEventRecord } from '../records';
 
 /** A fault's own records appear as its events. A linked action appears as itself and as its event. */
 function createHistoryItems(database, stored) {

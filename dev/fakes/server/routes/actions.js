@@ -10,10 +10,10 @@ import {
 } from '@domain/actions';
 import { isValidTorque } from '@domain/torque';
 
-import { RequestError, catchRequestError, parseBody } from './errors';
+import { RequestError, catchRequestError, parseBody } from '../errors';
 import { requireFault } from './faults';
 import { requireLight } from './lights';
-import { createRecordSchema, textSchema, writeRecord } from './records';
+import { createRecordSchema, textSchema, writeRecord } from '../records';
 
 const MAX_BATCH_SIZE = 500;
 const MAX_WRENCH_ID_LENGTH = 254;

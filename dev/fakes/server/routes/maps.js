@@ -1,4 +1,4 @@
-import { createJpegBytes } from '../createJpegBytes';
+import { createJpegBytes } from '../../createJpegBytes';
 import { requireAirport } from './airports';
 
 const EMPTY_PLAN = { type: 'FeatureCollection', features: [] };

@@ -1,6 +1,6 @@
 import { create as createAxios } from 'axios';
 
-import { createInMemoryServer } from './createInMemoryServer';
+import { createInMemoryServer } from '../createInMemoryServer';
 
 function createDevice() {
   const server = createInMemoryServer();

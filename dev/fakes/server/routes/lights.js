@@ -1,6 +1,6 @@
 import { canAccessAirport, requireAirport } from './airports';
-import { createFeedPage } from './changes';
-import { RequestError } from './errors';
+import { createFeedPage } from '../changes';
+import { RequestError } from '../errors';
 
 /** Returns the light, or throws 404 when it is unknown or another organisation's. */
 export function requireLight(context, lightId) {

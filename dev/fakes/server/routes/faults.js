@@ -6,11 +6,11 @@ import { FAULT_CATEGORIES, FAULT_SEVERITIES, getNextFaultStatus } from '@domain/
 
 import { canAccessAirport, requireAirport } from './airports';
 import { requireSupervisor } from './auth';
-import { createFeedPage } from './changes';
-import { RequestError } from './errors';
+import { createFeedPage } from '../changes';
+import { RequestError } from '../errors';
 import { requireLight } from './lights';
 import { checkRecordWithPhotos, photoKeysSchema } from './photos';
-import { createRecordSchema, textSchema, writeRecord } from './records';
+import { createRecordSchema, textSchema, writeRecord } from '../records';
 
 const faultSchema = createRecordSchema({
   lightId: string().required(),

@@ -1,5 +1,5 @@
-import { subscribeToChanges } from './changes';
-import { RequestError } from './errors';
+import { subscribeToChanges } from '../changes';
+import { RequestError } from '../errors';
 
 const READY_STATE = { connecting: 0, open: 1, closed: 3 };
 const NORMAL_CLOSE_CODE = 1000;

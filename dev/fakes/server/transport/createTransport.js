@@ -1,6 +1,6 @@
 import { createFakeWebSocket } from './createFakeWebSocket';
 import { createHttpAdapter } from './createHttpAdapter';
-import { handleRequest } from './router';
+import { handleRequest } from '../router';
 
 const CAPTIVE_PORTAL_RESPONSE = { status: 200, body: '<html><body>Sign in to airport Wi-Fi</body></html>' };
 

@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 
-import { noteSchema } from './notes';
+import { noteSchema } from '../notes';
 
 /** Messages are keys of `records:validation`. */
 export const faultSchema = object({

@@ -1,4 +1,4 @@
-import { RequestError } from './errors';
+import { RequestError } from '../errors';
 
 export function canAccessAirport({ database, user }, airportId) {
   return database.orgIdsByTenantId.get(database.airports.get(airportId)?.tenantId) === user.orgId;

@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 
-import { INSPECTION_ITEMS } from './inspections';
-import { noteSchema } from './notes';
+import { INSPECTION_ITEMS } from '../inspections';
+import { noteSchema } from '../notes';
 
 function fillChecklist(value) {
   return Object.fromEntries(INSPECTION_ITEMS.map((item) => [item, value]));

@@ -1,8 +1,8 @@
 import { array, number, object, string } from 'yup';
 
 import { requireAirport } from './airports';
-import { createFeedPage, publishChange } from './changes';
-import { createRecordSchema, textSchema, writeRecord } from './records';
+import { createFeedPage, publishChange } from '../changes';
+import { createRecordSchema, textSchema, writeRecord } from '../records';
 
 const MAX_ITEM_COUNT = 2000;
 const MAX_AGE_IN_FIRST_DOWNLOAD_MS = 30 * 24 * 3_600_000;

@@ -5,7 +5,7 @@ import { array, string } from 'yup';
 import { PHOTO_SIZE_LIMIT_BYTES, MAX_PHOTO_COUNT } from '@domain/photos';
 
 import { canAccessAirport } from './airports';
-import { RequestError } from './errors';
+import { RequestError } from '../errors';
 import { requireLight } from './lights';
 
 export const photoKeysSchema = array(string().required()).max(MAX_PHOTO_COUNT).default([]);

@@ -4,8 +4,8 @@ import { applyRecords } from '@domain/applyRecords';
 import { VOIDABLE_KINDS } from '@domain/voids';
 
 import { requireSupervisor } from './auth';
-import { RequestError } from './errors';
-import { convertToAppliedRecord, createRecordSchema, textSchema, writeRecord } from './records';
+import { RequestError } from '../errors';
+import { convertToAppliedRecord, createRecordSchema, textSchema, writeRecord } from '../records';
 
 const DERIVED_FIELDS = [
   'serial',

@@ -1,15 +1,15 @@
 import { lazy, number, object, string } from 'yup';
 
-import { MAX_SERIAL_LENGTH, isSameSerial, isTorqueAction } from './actions';
-import { noteSchema } from './notes';
-import { isValidTorque } from './torque';
-import { convertToNm, formatTorqueInput, parseDecimal } from './units';
+import { MAX_SERIAL_LENGTH, isSameSerial, isTorqueAction } from '../actions';
+import { noteSchema } from '../notes';
+import { isValidTorque } from '../torque';
+import { convertToNm, formatTorqueInput, parseDecimal } from '../units';
 
 /**
  * @typedef {object} ActionFormContext
  * @property {import('@services/api/types').Light} light With the queue applied, `editedBody` included.
  * @property {import('@services/api/types').Fault[]} faults The light's faults.
- * @property {import('./units').TorqueUnit} torqueUnit
+ * @property {import('../units').TorqueUnit} torqueUnit
  * @property {object} [editedBody] The request of the queued record that the form edits.
  * @property {object[]} [laterBodies] The light's requests that were queued after `editedBody`.
  */

@@ -4,7 +4,7 @@ import { AUDIT_PACK_MIME_TYPES } from '@services/api/reports';
 
 import { requireAirport } from './airports';
 import { requireSupervisor } from './auth';
-import { RequestError } from './errors';
+import { RequestError } from '../errors';
 
 const FILE_SIGNATURES = { pdf: '%PDF-1.4', xlsx: 'PK\x03\x04' };
 

@@ -2,7 +2,7 @@ import { boolean, string } from 'yup';
 
 import { requireSupervisor } from './auth';
 import { requireLight } from './lights';
-import { createRecordSchema, textSchema, writeRecord } from './records';
+import { createRecordSchema, textSchema, writeRecord } from '../records';
 
 const schema = createRecordSchema({
   lightId: string().required(),

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { object, string } from 'yup';
 
-import { RequestError, parseBody } from './errors';
+import { RequestError, parseBody } from '../errors';
 
 const CODE_LIFETIME_MS = 10 * 60_000;
 const MAX_WRONG_ATTEMPTS = 5;

@@ -1,9 +1,9 @@
 import { string } from 'yup';
 
-import { inspectionSchema } from '@domain/inspectionForm';
+import { inspectionSchema } from '@domain/forms/inspectionForm';
 
 import { checkRecordWithPhotos, photoKeysSchema } from './photos';
-import { createRecordSchema, textSchema, writeRecord } from './records';
+import { createRecordSchema, textSchema, writeRecord } from '../records';
 
 const schema = createRecordSchema({
   lightId: string().required(),
