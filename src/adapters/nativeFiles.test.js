@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { nativeFiles } from './nativeFiles';
 
@@ -66,4 +66,16 @@ test('an upload body refers to the file by URI', async () => {
     name: 'a.jpg',
     type: 'image/jpeg',
   });
+});
+
+test('uploads a photo from the new documents directory after iOS has moved it', async () => {
+  const append = jest.spyOn(FormData.prototype, 'append');
+  await nativeFiles.writeBytes('queued.jpg', Uint8Array.of(1));
+  const movedDirectory = new Directory(Paths.document, 'new-container');
+  movedDirectory.create();
+  new File(Paths.document, 'queued.jpg').moveSync(new File(movedDirectory, 'queued.jpg'));
+  jest.spyOn(Paths, 'document', 'get').mockReturnValue(movedDirectory);
+
+  await nativeFiles.createUploadBody('queued.jpg');
+  expect(append.mock.lastCall[1].uri).toMatch(/\/new-container\/queued\.jpg$/);
 });

@@ -23,7 +23,7 @@ export function parseSystemUrl(text) {
   try {
     const url = new URL(text);
     if (url.protocol !== 'https:' || url.username || url.password) return null;
-    return url.origin + url.pathname.replace(/\/$/, '');
+    return url.origin + url.pathname.replace(/\/+$/, '');
   } catch {
     return null;
   }

@@ -25,5 +25,6 @@ export function formatTorqueInput(torqueNm, unit) {
 /** Parses a number with a decimal point or comma. Returns null for any other `text`. */
 export function parseDecimal(text) {
   const trimmedText = text.trim();
-  return DECIMAL_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
+  const value = Number(trimmedText.replace(',', '.'));
+  return DECIMAL_PATTERN.test(trimmedText) && Number.isFinite(value) ? value : null;
 }
