@@ -2,6 +2,7 @@ import { createRepositories } from '@repositories/createRepositories';
 import { createStores } from '@stores/createStores';
 import { createAirportCommands } from '@sync/createAirportCommands';
 import { createAirportRegistry } from '@sync/createAirportRegistry';
+import { createArchive } from '@sync/createArchive';
 import { createAuthCommands } from '@sync/createAuthCommands';
 import { createCache } from '@sync/createCache';
 import { createConnections } from '@sync/createConnections';
@@ -41,9 +42,10 @@ function createModules({ adapters, config }) {
   modules.cache = createCache(modules);
   modules.queue = createQueue(modules);
   modules.photos = createPhotos(modules);
-  // The two uploaders start each other.
-  const uploadRecords = (serverUrl) => modules.uploader.uploadRecords(serverUrl);
-  modules.photoUploader = createPhotoUploader({ ...modules, uploadRecords });
+  // The uploader depends on these two modules, and they also start it.
+  modules.uploadRecords = (serverUrl) => modules.uploader.uploadRecords(serverUrl);
+  modules.archive = createArchive(modules);
+  modules.photoUploader = createPhotoUploader(modules);
   modules.uploader = createUploader(modules);
   modules.undoHolds = createUndoHolds(modules);
   modules.progress = createProgress(modules);

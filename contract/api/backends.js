@@ -4,6 +4,7 @@ import path from 'node:path';
 import WebSocket from 'ws';
 
 import { createInMemoryServer } from '@dev/fakes/server/createInMemoryServer';
+import { deleteAllPhotoFiles } from '@dev/fakes/server/photoFiles';
 import { createOrganization } from '@dev/stack/createOrganization';
 import { startTestServer } from '@dev/stack/startTestServer';
 
@@ -15,6 +16,7 @@ import { startTestServer } from '@dev/stack/startTestServer';
  * @property {(location: object, light: object, readings: object[]) => unknown} importReadings
  * @property {(location: object, light: object) => unknown} decommissionLight `location` is `{tenantId, icao}`.
  * @property {(email: string) => string | Promise<string>} takeSignInCode
+ * @property {() => () => void} [createBackup] Returns the function that restores it.
  * @property {() => Promise<void>} [stop]
  */
 
@@ -35,6 +37,8 @@ export function startInMemoryBackend() {
       readings.forEach((reading) => server.addReading(light.id, reading)),
     decommissionLight: (_location, light) => server.decommissionLight(light.id),
     takeSignInCode: server.getSignInCode,
+    createBackup: server.createBackup,
+    stop: deleteAllPhotoFiles,
   };
 }
 

@@ -28,6 +28,10 @@ export function advanceTime(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);
 }
 
+export function getStoredTorques(server) {
+  return server.getRecords('action').map(({ torqueNm }) => torqueNm);
+}
+
 function createDeviceCommands(device, { server, airport, lights }) {
   async function restart() {
     device.runtime?.stop();

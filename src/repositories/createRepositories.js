@@ -1,3 +1,4 @@
+import { createArchiveRepository } from './createArchiveRepository';
 import { createEntityRepository } from './createEntityRepository';
 import { createFeedRepository } from './createFeedRepository';
 import { createHistoryRepository } from './createHistoryRepository';
@@ -24,6 +25,7 @@ export function createRepositories({ keyValueStorage, secureStorage, files }) {
     clock: createValueRepository({ storage, key: 'clock' }),
     airports: createEntityRepository({ storage, keyPrefix: 'airports/' }),
     queue: createEntityRepository({ storage, keyPrefix: 'queue/' }),
+    archive: createArchiveRepository({ files }),
     conflicts: createEntityRepository({ storage, keyPrefix: 'conflicts/' }),
     drafts: createEntityRepository({ storage, keyPrefix: 'drafts/' }),
     interruptedDraft: createValueRepository({ storage, key: 'interruptedDraft' }),

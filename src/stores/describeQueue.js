@@ -1,4 +1,4 @@
-import { getPhotoKeys, isOwnRecord, isShareable } from './queueStore';
+import { getPhotoKeys, isFinal, isOwnRecord, isShareable } from './queueStore';
 import { findBlocker } from './recordDependencies';
 
 /**
@@ -24,7 +24,7 @@ function describeOwnRecords({ records, uploadingRecords }, sessions) {
     .map((record) => ({
       ...record,
       isUploading: uploadingIds.has(record.id),
-      isEditable: !record.isAcknowledged && !uploadingIds.has(record.id),
+      isEditable: !isFinal(record) && !uploadingIds.has(record.id),
       blocker: findBlocker(record, records),
       photoCount: getPhotoKeys(record).length,
       uploadedPhotoCount: record.uploadedPhotoKeys.length,

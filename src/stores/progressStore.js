@@ -19,7 +19,7 @@ export function createProgressStore() {
 
 /** @returns {Progress | null} */
 export function selectProgress({ progressById }, { kind, airportId, userId }) {
-  const matches = (progress) =>
+  const matchesOwner = (progress) =>
     progress.kind === kind && progress.airportId === airportId && progress.userId === userId;
-  return Object.values(progressById).find(matches) ?? null;
+  return Object.values(progressById).find(matchesOwner) ?? null;
 }

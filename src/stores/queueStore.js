@@ -20,6 +20,8 @@ import { createStore } from 'zustand/vanilla';
  * @property {'pending' | 'failed' | 'synced'} syncState
  * @property {{code: string, message: string} | null} error The server's rejection.
  * @property {boolean} isAcknowledged Whether the server has stored the record, so that only photos remain.
+ * @property {string | null} [datasetId] The dataset that acknowledged the record.
+ * @property {boolean} [isReplayed] Whether the record had synced before a server restore.
  * @property {string[]} uploadedPhotoKeys
  * @property {string[]} previousPhotoKeys The photos of versions before an edit. After a lost reply the server
  *   may hold such a version, which then needs them.
@@ -45,9 +47,13 @@ export function isPending(record) {
   return record.syncState === 'pending';
 }
 
-/** Only these records are applied on top of the cache. */
 export function isAwaitingUpload(record) {
   return isPending(record) && !record.isAcknowledged;
+}
+
+/** The server may still have a replayed record, so it is final unless the server refuses it. */
+export function isFinal(record) {
+  return record.isAcknowledged || (Boolean(record.isReplayed) && isPending(record));
 }
 
 export function getPhotoKeys({ body }) {

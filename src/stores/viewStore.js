@@ -11,7 +11,10 @@ export function createViewStore({ airportStore, cacheStore, queueStore }) {
   function updateViews() {
     const previousViews = viewStore.getState().viewsByAirportId;
     const { airportsById } = airportStore.getState();
-    const pendingRecords = queueStore.getState().records.filter(isAwaitingUpload);
+    // A replayed record may since have been voided or superseded, which only the server knows.
+    const pendingRecords = queueStore
+      .getState()
+      .records.filter((record) => isAwaitingUpload(record) && !record.isReplayed);
     const entries = Object.entries(cacheStore.getState().feedsByAirportId).map(([airportId, feeds]) => {
       const records = pendingRecords.filter((record) => belongsToAirport(record, airportsById[airportId]));
       return [airportId, deriveAirportView({ feeds, records }, previousViews[airportId])];

@@ -15,6 +15,10 @@ export function createCache({ stores, repositories, airportRegistry }) {
     return stores.cache.getState().feedsByAirportId[airportId] ?? null;
   }
 
+  function getDatasetId(airportId) {
+    return getFeeds(airportId)?.lights.datasetId ?? null;
+  }
+
   function setFeeds(airportId, feeds) {
     setStoreEntry(stores.cache, 'feedsByAirportId', airportId, feeds);
   }
@@ -64,15 +68,27 @@ export function createCache({ stores, repositories, airportRegistry }) {
     });
   }
 
-  /** Stores the items that came with upload replies. No cursor moves: other changes may precede them. */
-  function storeReplies(airportId, replies) {
+  /** Stores items that arrived outside their feeds. No cursor moves: other changes may precede them. */
+  function storeItems(airportId, itemsByFeedName) {
+    const datasetId = getDatasetId(airportId);
     return runWithAirport(airportId, async () => {
+      // The feeds were replaced while this waited, and the items may be from the old dataset.
+      if (datasetId !== null && datasetId !== getDatasetId(airportId)) return;
       for (const feedType of FEED_TYPES) {
-        // Replies of one batch can share an `updatedAt`; the last of them is the most recent.
-        const items = replies.flatMap((reply) => feedType.getReplyItem(reply) ?? []).reverse();
-        await commitFeed(airportId, feedType, upsertFeedItems(getFeeds(airportId)[feedType.name], items));
+        const items = itemsByFeedName[feedType.name];
+        if (items.length > 0)
+          await commitFeed(airportId, feedType, upsertFeedItems(getFeeds(airportId)[feedType.name], items));
       }
     });
+  }
+
+  function storeReplies(airportId, replies) {
+    // Replies of one batch can share an `updatedAt`; the last of them is the most recent.
+    const getItems = ({ getReplyItem }) => replies.flatMap((reply) => getReplyItem(reply) ?? []).reverse();
+    return storeItems(
+      airportId,
+      Object.fromEntries(FEED_TYPES.map((feedType) => [feedType.name, getItems(feedType)])),
+    );
   }
 
   function storePlan(airportId, plan) {
@@ -109,9 +125,11 @@ export function createCache({ stores, repositories, airportRegistry }) {
 
   return {
     getFeeds,
+    getDatasetId,
     getPlan,
     loadAirport: (airportId) => runWithAirport(airportId),
     storePage,
+    storeItems,
     storeReplies,
     storePlan,
     replaceFeeds,

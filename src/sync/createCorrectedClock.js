@@ -26,6 +26,7 @@ export function createCorrectedClock({ deviceClock, repositories }) {
     getTime,
     getTimestamp: () => new Date(getTime()).toISOString(),
     getOffsetMs: () => state.offsetMs,
+    getLastServerTime: () => state.lastServerTime,
     observeServerTime,
     loadState,
     saveState: () => repositories.clock.writeValue(state),

@@ -1,4 +1,5 @@
 import { fetchAirport, fetchFeedPage, fetchPlan } from '@services/api/airports';
+import { AppError } from '@services/AppError';
 import { advanceFeed, createFeed, upsertFeedItems } from '@stores/feed';
 import { getDownloadTaskKey } from '@stores/syncStore';
 
@@ -6,6 +7,14 @@ import { FEED_TYPES } from './feedTypes';
 
 function isSameDataset(feed, page) {
   return feed.datasetId === null || feed.datasetId === page.datasetId;
+}
+
+/** Whether a page of lights shows that the feed `feedName` has nothing new, which spares its request. */
+function isFeedCurrent(feeds, feedName, lightPage) {
+  const feed = feeds?.[feedName];
+  if (!feed?.isComplete || feed.datasetId !== lightPage?.datasetId) return false;
+  const latestChange = lightPage.latestChanges[feedName];
+  return latestChange === null || (feed.cursor !== null && feed.cursor >= latestChange);
 }
 
 /**
@@ -38,20 +47,20 @@ export function createDownloader({ connections, clock, scheduler, airportRegistr
     await cache.storePlan(airportId, { updatedAt, geoJson: await fetchPlan(client, airportId) });
   }
 
-  /** @returns {Promise<boolean>} False when the server's dataset is no longer the cached one. */
+  /** @returns {Promise<object | null>} The last page, or null when its dataset is not the cached one. */
   async function downloadFeed(client, airportId, feedType) {
     const fetchPage = (options) => fetchFeedPage(client, { airportId, feedPath: feedType.path, ...options });
     let page = null;
     do {
       const feed = cache.getFeeds(airportId)?.[feedType.name];
-      if (!feed) break;
+      if (!feed) throw new AppError('airport_removed', `Airport ${airportId} was removed while downloading.`);
       const since = feed.cursor;
       page = await fetchPage({ since, isBulkDownload: !feed.isComplete || page !== null });
-      if (!isSameDataset(feed, page)) return false;
+      if (!isSameDataset(feed, page)) return null;
       if (feed.isComplete) page = await appendRemainingPages(page, fetchPage);
       await cache.storePage(airportId, feedType, { page, since });
     } while (page.hasMore);
-    return true;
+    return page;
   }
 
   async function fetchWholeFeed(client, airportId, feedType) {
@@ -81,9 +90,12 @@ export function createDownloader({ connections, clock, scheduler, airportRegistr
   }
 
   async function downloadFeeds(client, airportId) {
+    let lightPage = null;
     for (const feedType of FEED_TYPES) {
-      const isCacheValid = await downloadFeed(client, airportId, feedType);
-      if (!isCacheValid) await replaceDataset(client, airportId);
+      if (isFeedCurrent(cache.getFeeds(airportId), feedType.name, lightPage)) continue;
+      const page = await downloadFeed(client, airportId, feedType);
+      if (page === null) await replaceDataset(client, airportId);
+      if (feedType.name === 'lights') lightPage = page;
     }
     await airportRegistry.updateAirport(airportId, { lastSyncAt: clock.getTimestamp() });
   }
@@ -112,9 +124,16 @@ export function createDownloader({ connections, clock, scheduler, airportRegistr
     return downloadChanges(airportId);
   }
 
+  /** Stores the rows that a WebSocket message carries. Without usable rows it pulls, which reports failures. */
+  async function receiveChanges(airportId, message) {
+    const pullChanges = () => downloadChanges(airportId);
+    if (!message?.changes || message.datasetId !== cache.getDatasetId(airportId)) await pullChanges();
+    else await cache.storeItems(airportId, message.changes).catch(pullChanges);
+  }
+
   function cancelDownload(airportId) {
     scheduler.cancelTask(getDownloadTaskKey(airportId));
   }
 
-  return { downloadChanges, refreshAirport, cancelDownload };
+  return { downloadChanges, refreshAirport, receiveChanges, cancelDownload };
 }

@@ -7,6 +7,7 @@ export function createLifecycle({
   sessions,
   airportRegistry,
   queue,
+  archive,
   photos,
   progress,
   undoHolds,
@@ -41,6 +42,7 @@ export function createLifecycle({
     await runLoader(['progress', () => progress.loadProgress(queue.getRecords())]);
     await sessions.loadSessions();
     photos.removeUnusedPhotos();
+    archive.removeExpiredRecords();
     synchronizer.syncNow();
   }
 

@@ -1,4 +1,4 @@
-import { advanceTime, createSyncedFixture } from '@dev/testing/createSyncFixture';
+import { advanceTime, createSyncedFixture, getStoredTorques } from '@dev/testing/createSyncFixture';
 
 let server, device, firstRecordKey;
 
@@ -10,14 +10,12 @@ beforeEach(async () => {
   device.transport.setOffline(false);
 });
 
-const getStoredTorques = () => server.getRecords('action').map(({ torqueNm }) => torqueNm);
-
 test.each(['preferences', 'clock', 'formatVersion', '/metadata', '/chunk/'])(
   'an unreadable %s key blocks neither the queue nor the lights',
   async (keyPart) => {
     device.storage.failReads((key) => key.includes(keyPart));
     await device.restart();
-    expect(getStoredTorques()).toEqual([39, 41]);
+    expect(getStoredTorques(server)).toEqual([39, 41]);
     expect(device.getQueuedRecords()).toEqual([]);
     expect(device.getView().lights).toHaveLength(3);
   },
@@ -36,10 +34,10 @@ test('a start during which every read fails destroys nothing', async () => {
 test('an unreadable record holds back no other, and uploads once it can be read', async () => {
   device.storage.failReads((key) => key === firstRecordKey);
   await device.restart();
-  expect(getStoredTorques()).toEqual([41]);
+  expect(getStoredTorques(server)).toEqual([41]);
   device.storage.clearFailures();
   await advanceTime(5_000);
-  expect(getStoredTorques()).toEqual([41, 39]);
+  expect(getStoredTorques(server)).toEqual([41, 39]);
   expect(device.getSyncStatus()).toMatchObject({ failedCount: 0, lastError: null });
 });
 
@@ -54,5 +52,5 @@ test('an unreadable airport is reported, and its records still upload', async ()
   device.storage.failReads((key) => key.startsWith('airports/'));
   await device.restart();
   expect(device.getSyncStatus().lastError.code).toBe('airport_unreadable');
-  expect(getStoredTorques()).toEqual([39, 41]);
+  expect(getStoredTorques(server)).toEqual([39, 41]);
 });

@@ -1,3 +1,4 @@
+import { parseJson } from '@domain/parseJson';
 import { openChangeSocket } from '@services/api/airports';
 
 import { subscribeToSyncHints } from './subscribeToSyncHints';
@@ -6,7 +7,7 @@ const POLL_INTERVAL_MS = 10_000;
 // Settings, plan and imagery are in no feed, and rarely change.
 const POLLS_PER_SETTINGS_REFRESH = 6;
 
-/** Keeps an open airport current. The WebSocket only says when to pull, so the poll alone is sufficient. */
+/** Keeps an open airport current. The WebSocket moves no cursor, so the poll alone is sufficient. */
 export function createLiveUpdates({ adapters, sessions, connections, airportRegistry, downloader }) {
   function createChangeListener(airportId) {
     let socket = null;
@@ -16,7 +17,7 @@ export function createLiveUpdates({ adapters, sessions, connections, airportRegi
       const session = airport && sessions.getSession(airport.systemUrl);
       if (socket !== null || !session?.token) return;
       socket = openChangeSocket(connections.createClient(session), airportId);
-      socket.onmessage = () => downloader.downloadChanges(airportId);
+      socket.onmessage = ({ data }) => downloader.receiveChanges(airportId, parseJson(data));
       socket.onclose = () => {
         socket = null;
       };

@@ -84,3 +84,31 @@ test("a moved light also moves in the airport's picture", async () => {
   await advanceTime();
   expect(device.getView().samplePoints[0]).toEqual([8.5, 50]);
 });
+
+test('a pushed fault and its light need no request', async () => {
+  device.transport.requests.length = 0;
+  await otherDevice.saveRecord('fault');
+  expect([device.getLight().faultState, device.getView().openFaultCount]).toEqual(['open', 1]);
+  expect(device.transport.requests).toEqual([]);
+});
+
+test('a change too large to push is pulled at once', async () => {
+  server.addLights(airport.id, 101);
+  await advanceTime();
+  expect(device.getView().lights).toHaveLength(104);
+});
+
+test('an idle poll is one request', async () => {
+  await otherDevice.saveRecord('fault');
+  await advanceTime(10_000);
+  device.transport.requests.length = 0;
+  await advanceTime(10_000);
+  expect(device.transport.requests).toHaveLength(1);
+});
+
+test('the poll delivers a fault when the WebSocket is blocked', async () => {
+  device.transport.setWebSocketBlocked(true);
+  await otherDevice.saveRecord('fault');
+  await advanceTime(10_000);
+  expect(device.getView().openFaultCount).toBe(1);
+});

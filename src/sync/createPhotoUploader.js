@@ -20,6 +20,7 @@ export function createPhotoUploader({
   scheduler,
   queue,
   photos,
+  archive,
   uploadRecords,
 }) {
   const resentIds = new Set();
@@ -33,6 +34,8 @@ export function createPhotoUploader({
 
   async function sendPhoto(session, record, key) {
     const uploadBody = await repositories.photos.createUploadBody(key);
+    // The photo was uploaded once, and the device keeps only the most recent of those.
+    if (uploadBody === null && record.isReplayed) return;
     if (uploadBody === null) throw new AppError('photo_missing', `No file for photo key=${key}.`);
     await uploadPhoto(connections.createClient(session), { key, formData: uploadBody.formData });
     await photos.cachePhoto(record.airportId, key);
@@ -62,7 +65,7 @@ export function createPhotoUploader({
     const isRecordLost = errors.some(({ code }) => code === 'photo_not_found');
     if (isRecordLost && !resentIds.has(record.id)) await resendRecord(record);
     else if (errors.length > 0) await queue.markRecordFailed(record.id, errors[0]);
-    else await queue.markRecordsSynced([record.id]);
+    else await archive.archiveRecords([record.id], record.datasetId);
     return null;
   }
 

@@ -40,15 +40,15 @@ describe("a colleague's photo", () => {
 describe('clean-up', () => {
   test('deletes at start a photo that nothing names', async () => {
     await device.restart();
-    expect(device.adapters.files.listPaths()).toEqual([]);
+    expect(await device.adapters.files.listDirectory('photos')).toEqual([]);
   });
 
   test('keeps a synced photo until its airport is removed', async () => {
     await reportFault();
     await device.restart();
-    expect(device.adapters.files.listPaths()).toEqual([`photos/${key}.jpg`]);
+    expect(await device.adapters.files.listDirectory('photos')).toEqual([`${key}.jpg`]);
     await device.runtime.airports.removeAirport(airport.id);
-    expect(device.adapters.files.listPaths()).toEqual([]);
+    expect(await device.adapters.files.listDirectory('photos')).toEqual([]);
   });
 
   test('deletes nothing while a record is unreadable', async () => {
@@ -56,6 +56,6 @@ describe('clean-up', () => {
     await reportFault();
     device.storage.failReads((storageKey) => storageKey.startsWith('queue/'));
     await device.restart();
-    expect(device.adapters.files.listPaths()).toHaveLength(1);
+    expect(await device.adapters.files.listDirectory('photos')).toHaveLength(1);
   });
 });

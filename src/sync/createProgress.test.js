@@ -77,7 +77,7 @@ test('ending a run deletes its data and keeps its queued records', async () => {
   await device.runtime.progress.endProgress(progressId);
   await device.restart();
   expect((await device.storage.getAllKeys()).filter((key) => key.startsWith('progress'))).toEqual([]);
-  expect(device.adapters.files.listPaths()).toEqual([]);
+  expect(await device.adapters.files.listDirectory('progress')).toEqual([]);
   expect(device.getQueuedRecords()).toHaveLength(1);
 });
 

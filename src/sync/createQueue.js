@@ -68,6 +68,20 @@ export function createQueue({ stores, repositories }) {
     });
   }
 
+  /** Returns synced records to the queue, at their original positions. */
+  function requeueRecords(archivedRecords) {
+    return runExclusive(async () => {
+      const recordsById = new Map(getRecords().map((record) => [record.id, record]));
+      for (const { step, ...fields } of archivedRecords) {
+        // A crash can leave a record in both places.
+        if (recordsById.has(fields.id) && !recordsById.get(fields.id).isAcknowledged) continue;
+        recordsById.set(fields.id, { ...fields, ...INITIAL_UPLOAD_STATE, isReplayed: true });
+        await repositories.queue.writeEntity(recordsById.get(fields.id));
+      }
+      if (archivedRecords.length > 0) setState({ records: sortBySequence([...recordsById.values()]) });
+    });
+  }
+
   async function replaceRecord(record) {
     await repositories.queue.writeEntity(record);
     setState({ records: getRecords().map((other) => (other.id === record.id ? record : other)) });
@@ -158,6 +172,7 @@ export function createQueue({ stores, repositories }) {
     getRecords,
     loadRecords,
     addRecord,
+    requeueRecords,
     updateRecord,
     removeRecord,
     claimRecords,

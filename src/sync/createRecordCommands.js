@@ -1,5 +1,5 @@
 import { AppError } from '@services/AppError';
-import { getPhotoKeys, isOwnRecord, isPending } from '@stores/queueStore';
+import { getPhotoKeys, isFinal, isOwnRecord, isPending } from '@stores/queueStore';
 import { selectLight, selectView } from '@stores/viewStore';
 
 export function createRecordCommands({
@@ -67,8 +67,9 @@ export function createRecordCommands({
     }
   }
 
-  function assertEditable({ id, isAcknowledged }) {
-    if (isAcknowledged) throw new AppError('record_already_synced', `Record ${id} is acknowledged.`);
+  function assertEditable(editedRecord) {
+    const { id } = editedRecord;
+    if (isFinal(editedRecord)) throw new AppError('record_already_synced', `Record ${id} is acknowledged.`);
     if (stores.queue.getState().uploadingRecords.some((record) => record.id === id)) {
       throw new AppError('record_uploading', `Record ${id} is in a request.`);
     }

@@ -1,4 +1,4 @@
-import { advanceTime, createSyncedFixture } from '@dev/testing/createSyncFixture';
+import { advanceTime, createSyncedFixture, getStoredTorques } from '@dev/testing/createSyncFixture';
 
 let server, device, record;
 
@@ -8,7 +8,6 @@ beforeEach(async () => {
 });
 
 const saveHeldTorque = (torqueNm) => device.saveRecord('action', { torqueNm }, { holdMs: 5_000 });
-const getStoredTorques = () => server.getRecords('action').map(({ torqueNm }) => torqueNm);
 const undoRecord = () => device.runtime.records.undoRecord(record.id);
 
 test('a held record shows at once, and even Sync now sends it only when its own hold ends', async () => {
@@ -16,16 +15,16 @@ test('a held record shows at once, and even Sync now sends it only when its own 
   await advanceTime(4_999);
   await saveHeldTorque(42);
   await device.syncNow();
-  expect(getStoredTorques()).toEqual([]);
+  expect(getStoredTorques(server)).toEqual([]);
   await advanceTime(1);
-  expect(getStoredTorques()).toEqual([41]);
+  expect(getStoredTorques(server)).toEqual([41]);
 });
 
 test('an undone record leaves the light, and is never sent', async () => {
   await undoRecord();
   expect(device.getLight().lastTorqueNm).toBeNull();
   await device.restart();
-  expect(getStoredTorques()).toEqual([]);
+  expect(getStoredTorques(server)).toEqual([]);
 });
 
 test('an undo on slow storage wins although the hold ends meanwhile', async () => {
@@ -35,7 +34,7 @@ test('an undo on slow storage wins although the hold ends meanwhile', async () =
   resumeWrites();
   await undo;
   await advanceTime();
-  expect(getStoredTorques()).toEqual([]);
+  expect(getStoredTorques(server)).toEqual([]);
 });
 
 test('undo is refused after the hold, although the record is still pending', async () => {
@@ -60,13 +59,13 @@ test('a restart ends the hold and sends the record once', async () => {
 test('setting the clock back does not extend the hold', async () => {
   device.adapters.clock.setTime('1980-01-06T00:00:00Z');
   await advanceTime(5_000);
-  expect(getStoredTorques()).toEqual([41]);
+  expect(getStoredTorques(server)).toEqual([41]);
 });
 
 test('a later record waits behind the held one, and goes at once when that is undone', async () => {
   await device.saveTorque({ torqueNm: 39 });
-  expect(getStoredTorques()).toEqual([]);
+  expect(getStoredTorques(server)).toEqual([]);
   await undoRecord();
   await advanceTime();
-  expect(getStoredTorques()).toEqual([39]);
+  expect(getStoredTorques(server)).toEqual([39]);
 });

@@ -31,6 +31,7 @@ export function createUploader({
   airportRegistry,
   queue,
   cache,
+  archive,
   photoUploader,
 }) {
   /** A request that is rejected as a whole is bisected, so that only the records at fault fail. */
@@ -50,7 +51,7 @@ export function createUploader({
   }
 
   /** @returns {Promise<boolean>} Whether the record is finished, and can leave the queue. */
-  async function storeResult(record, result) {
+  async function storeResult(record, result, datasetId) {
     const reply = getReply(result);
     if (reply === null) {
       if (isRejectionStatus(result.status)) await queue.markRecordFailed(record.id, result.error);
@@ -60,28 +61,32 @@ export function createUploader({
     const body = result.error ? getStoredBody(record.body, reply) : record.body;
     const hasPhotos = getPhotoKeys({ body }).length > 0;
     if (hasPhotos || result.error)
-      await queue.updateRecord(record.id, () => ({ body, isAcknowledged: true }));
+      await queue.updateRecord(record.id, () => ({ body, isAcknowledged: true, datasetId }));
     return !hasPhotos;
   }
 
   /** Replies are cached before their records are acknowledged, so a light never reverts in between. */
-  async function storeResults(batch, results) {
+  async function storeResults(batch, results, datasetId) {
     const replies = results.flatMap((result) => getReply(result) ?? []);
     const airport = airportRegistry.getAirport(batch[0].airportId);
     if (belongsToAirport(batch[0], airport)) await cache.storeReplies(airport.id, replies);
 
     const syncedIds = [];
     for (const [index, record] of batch.entries()) {
-      if (await storeResult(record, results[index])) syncedIds.push(record.id);
+      if (await storeResult(record, results[index], datasetId)) syncedIds.push(record.id);
     }
-    await queue.markRecordsSynced(syncedIds);
+    await archive.archiveRecords(syncedIds, datasetId);
   }
 
   /** @returns {Promise<Error | null>} A storage failure, which must not keep later records from the server. */
   async function uploadBatch(session, batch) {
     try {
+      await cache.loadAirport(batch[0].airportId);
+      const datasetId = cache.getDatasetId(batch[0].airportId);
       const results = await sendBatch(connections.createClient(session), batch);
-      const [{ reason: storageError = null }] = await Promise.allSettled([storeResults(batch, results)]);
+      const [{ reason: storageError = null }] = await Promise.allSettled([
+        storeResults(batch, results, datasetId),
+      ]);
       if (queue.getRecords().some(({ isAcknowledged }) => isAcknowledged))
         photoUploader.uploadPhotos(session.serverUrl);
       throwTransientFailure(results);

@@ -1,4 +1,4 @@
-import { advanceTime, createSyncedFixture } from '@dev/testing/createSyncFixture';
+import { advanceTime, createSyncedFixture, getStoredTorques } from '@dev/testing/createSyncFixture';
 
 const BATCH_PATH = '/actions/batch';
 
@@ -14,13 +14,12 @@ async function saveTorquesOffline(torqueValues) {
   device.transport.requests.length = 0;
 }
 
-const getStoredTorques = () => server.getRecords('action').map(({ torqueNm }) => torqueNm);
 const getSyncStates = () => device.getQueuedRecords().map(({ syncState }) => syncState);
 
 describe('a successful upload', () => {
   test('follows a save at once', async () => {
     await device.saveTorque({ torqueNm: 41 });
-    expect(getStoredTorques()).toEqual([41]);
+    expect(getStoredTorques(server)).toEqual([41]);
     expect(device.getQueuedRecords()).toEqual([]);
   });
 
@@ -29,7 +28,7 @@ describe('a successful upload', () => {
     await device.restart();
     await device.saveTorque({ torqueNm: 41 });
     await device.reconnect();
-    expect(getStoredTorques()).toEqual([38, 39, 40, 41]);
+    expect(getStoredTorques(server)).toEqual([38, 39, 40, 41]);
   });
 
   test('carries at most 500 records in a request', async () => {
@@ -59,14 +58,14 @@ describe('a successful upload', () => {
     await device.saveTorque({ torqueNm: 41 });
     resumeReplies();
     await advanceTime();
-    expect(getStoredTorques()).toEqual([39, 41]);
+    expect(getStoredTorques(server)).toEqual([39, 41]);
   });
 
   test('stores one record when the first reply was lost', async () => {
     device.transport.loseReplies({ path: BATCH_PATH, count: 1 });
     await device.saveTorque({ torqueNm: 41 });
     await advanceTime(5_000);
-    expect(getStoredTorques()).toEqual([41]);
+    expect(getStoredTorques(server)).toEqual([41]);
     expect(device.getQueuedRecords()).toEqual([]);
   });
 
@@ -74,7 +73,7 @@ describe('a successful upload', () => {
     await saveTorquesOffline([41]);
     await device.runtime.airports.removeAirport(airport.id);
     await device.reconnect();
-    expect(getStoredTorques()).toEqual([41]);
+    expect(getStoredTorques(server)).toEqual([41]);
     expect(device.getView()).toBeNull();
   });
 });
@@ -83,7 +82,7 @@ describe('a rejection', () => {
   test('fails only the rejected record', async () => {
     await saveTorquesOffline([38, 900, 39, 40, 41]);
     await device.reconnect();
-    expect(getStoredTorques()).toEqual([38, 39, 40, 41]);
+    expect(getStoredTorques(server)).toEqual([38, 39, 40, 41]);
     expect(device.getSyncStatus()).toMatchObject({ pendingCount: 0, failedCount: 1 });
   });
 
@@ -108,7 +107,7 @@ describe('a rejection', () => {
     device.transport.failRequests({ path: BATCH_PATH, status: 413, count: 1 });
     await device.syncNow();
     expect(device.getRequests(BATCH_PATH).map(({ body }) => body.items.length)).toEqual([3, 2, 1]);
-    expect(getStoredTorques()).toEqual([38, 39, 40]);
+    expect(getStoredTorques(server)).toEqual([38, 39, 40]);
   });
 });
 
@@ -142,7 +141,7 @@ describe('an upload is retried', () => {
     await device.saveTorque({ torqueNm: 41 });
     device.transport.setOffline(false);
     await advanceTime(5_000);
-    expect(getStoredTorques()).toEqual([41]);
+    expect(getStoredTorques(server)).toEqual([41]);
   });
 
   test('on return to the foreground', async () => {
@@ -150,7 +149,7 @@ describe('an upload is retried', () => {
     device.transport.setOffline(false);
     device.adapters.foreground.emit();
     await advanceTime();
-    expect(getStoredTorques()).toEqual([41]);
+    expect(getStoredTorques(server)).toEqual([41]);
   });
 
   test('as soon as a poll succeeds, however long the backoff has grown', async () => {
@@ -159,7 +158,7 @@ describe('an upload is retried', () => {
     await advanceTime(90_000);
     device.transport.setOffline(false);
     await advanceTime(10_000);
-    expect(getStoredTorques()).toEqual([41]);
+    expect(getStoredTorques(server)).toEqual([41]);
   });
 
   test('no sooner than Retry-After', async () => {
@@ -167,8 +166,8 @@ describe('an upload is retried', () => {
     await device.saveTorque({ torqueNm: 41 });
     await advanceTime(29_999);
     await device.syncNow();
-    expect(getStoredTorques()).toEqual([]);
+    expect(getStoredTorques(server)).toEqual([]);
     await advanceTime(1);
-    expect(getStoredTorques()).toEqual([41]);
+    expect(getStoredTorques(server)).toEqual([41]);
   });
 });

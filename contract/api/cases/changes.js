@@ -1,6 +1,6 @@
 import { waitUntil } from '@dev/stack/waitUntil';
 
-import { createTorque } from '../requests';
+import { createTorque, storeFault } from '../requests';
 
 const EVENT_TIMEOUT_MS = 10_000;
 
@@ -37,9 +37,21 @@ export function describeChanges(api) {
     });
 
     it('is empty and keeps its cursor when nothing changed', async () => {
-      const { cursor, datasetId } = await getFeedPage();
+      const { cursor, datasetId, latestChanges } = await getFeedPage();
 
-      expect(await getFeedPage(cursor)).toEqual({ items: [], cursor, hasMore: false, datasetId });
+      expect(await getFeedPage(cursor)).toEqual({
+        items: [],
+        cursor,
+        hasMore: false,
+        datasetId,
+        latestChanges,
+      });
+    });
+
+    it("names the fault feed's latest change", async () => {
+      const fault = await storeFault(api, 'open');
+
+      expect((await getFeedPage()).latestChanges.faults).toBe(fault.updatedAt);
     });
 
     it('returns only the lights that changed after the cursor', async () => {
@@ -54,13 +66,13 @@ export function describeChanges(api) {
   describe('the change WebSocket', () => {
     let socket;
 
-    /** Returns an object that collects the cursors received and the close code. */
+    /** Returns an object that collects the messages received and the close code. */
     function connectSocket(token) {
-      const events = { cursors: [], closeCode: null };
+      const events = { messages: [], closeCode: null };
       const url = `${api.backend.url.replace('http', 'ws')}${api.airportPath}/changes`;
       socket = api.backend.transport.createWebSocket(url);
       socket.onopen = () => socket.send(JSON.stringify({ token }));
-      socket.onmessage = ({ data }) => events.cursors.push(JSON.parse(data).cursor);
+      socket.onmessage = ({ data }) => events.messages.push(JSON.parse(data));
       socket.onclose = ({ code }) => {
         events.closeCode = code;
       };
@@ -73,14 +85,18 @@ export function describeChanges(api) {
 
     afterEach(() => socket.close());
 
-    it('sends a cursor once subscribed, and the new cursor on each change', async () => {
-      const { cursors } = connectSocket(api.tokens.engineer);
-      await waitForEvent(() => cursors[0]);
+    it('sends a cursor once subscribed, and then the rows of each change', async () => {
+      const { messages } = connectSocket(api.tokens.engineer);
+      await waitForEvent(() => messages[0]?.cursor);
 
       const light = await changeLight();
 
-      await waitForEvent(() => cursors.at(-1) >= light.updatedAt);
-      expect(cursors.at(-1)).toBe(light.updatedAt);
+      await waitForEvent(() => messages.at(-1).cursor >= light.updatedAt);
+      expect(messages.at(-1)).toEqual({
+        cursor: light.updatedAt,
+        datasetId: (await getFeedPage()).datasetId,
+        changes: { lights: [light], faults: [], inspectionRounds: [] },
+      });
     });
 
     it.each([
@@ -91,7 +107,7 @@ export function describeChanges(api) {
 
       await waitForEvent(() => events.closeCode);
 
-      expect(events).toEqual({ cursors: [], closeCode });
+      expect(events).toEqual({ messages: [], closeCode });
     });
   });
 }

@@ -2,13 +2,37 @@ import { requireAirport } from './routes/airports';
 import { authenticateToken } from './routes/auth';
 import { compareTimestamps } from './database';
 
+const MAX_PUSHED_ROW_COUNT = 100;
+
+/** Returns every row of the airport, by feed name. */
+export function listFeedRows({ lights, faults, records }, airportId) {
+  const selectRows = (rows) => [...rows].filter((row) => row.airportId === airportId);
+  const rounds = [...records.values()].filter(({ kind }) => kind === 'inspection_round');
+  return {
+    lights: selectRows(lights.values()),
+    faults: selectRows(faults.values()),
+    inspectionRounds: selectRows(rounds.map(({ record }) => record)),
+  };
+}
+
+function createChangeMessage(database, airportId, cursor) {
+  const entries = Object.entries(listFeedRows(database, airportId)).map(([name, rows]) => [
+    name,
+    rows.filter(({ updatedAt }) => updatedAt === cursor),
+  ]);
+  if (entries.flatMap(([, rows]) => rows).length > MAX_PUSHED_ROW_COUNT) return { cursor };
+  return { cursor, datasetId: database.datasetId, changes: Object.fromEntries(entries) };
+}
+
 /** Allocates the airport's next change timestamp, strictly increasing, and notifies its subscribers. */
 export function publishChange(database, airportId) {
   const changeTime = Math.max(Date.now(), (database.changeTimesByAirportId.get(airportId) ?? 0) + 1);
   database.changeTimesByAirportId.set(airportId, changeTime);
   const cursor = new Date(changeTime).toISOString();
   for (const subscription of database.subscriptions) {
-    if (subscription.airportId === airportId) subscription.notify({ cursor });
+    if (subscription.airportId !== airportId) continue;
+    // Deferred until the caller has stamped its rows.
+    Promise.resolve().then(() => subscription.notify(createChangeMessage(database, airportId, cursor)));
   }
   return cursor;
 }

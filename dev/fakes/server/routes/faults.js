@@ -6,7 +6,7 @@ import { FAULT_CATEGORIES, FAULT_SEVERITIES, getNextFaultStatus } from '@domain/
 
 import { canAccessAirport, requireAirport } from './airports';
 import { requireSupervisor } from './auth';
-import { createFeedPage } from '../changes';
+import { createFeedPage, listFeedRows } from '../changes';
 import { RequestError } from '../errors';
 import { requireLight } from './lights';
 import { checkRecordWithPhotos, photoKeysSchema } from './photos';
@@ -33,10 +33,7 @@ export function requireFault(context, faultId) {
 
 export function getFaultFeed(context, airportId) {
   requireAirport(context, airportId);
-  const { faults, lights } = context.database;
-  const airportFaults = [...faults.values()].filter(
-    (fault) => lights.get(fault.lightId).airportId === airportId,
-  );
+  const airportFaults = listFeedRows(context.database, airportId).faults;
   return { status: 200, body: createFeedPage(context, airportFaults) };
 }
 

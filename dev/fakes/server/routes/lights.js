@@ -1,5 +1,5 @@
 import { canAccessAirport, requireAirport } from './airports';
-import { createFeedPage } from '../changes';
+import { createFeedPage, listFeedRows } from '../changes';
 import { RequestError } from '../errors';
 
 /** Returns the light, or throws 404 when it is unknown or another organisation's. */
@@ -13,6 +13,15 @@ export function requireLight(context, lightId) {
 
 export function getLightFeed(context, airportId) {
   requireAirport(context, airportId);
-  const lights = [...context.database.lights.values()].filter((light) => light.airportId === airportId);
-  return { status: 200, body: createFeedPage(context, lights) };
+  const { lights, faults, inspectionRounds } = listFeedRows(context.database, airportId);
+  const getLatestChange = (rows) =>
+    rows
+      .map(({ updatedAt }) => updatedAt)
+      .sort()
+      .at(-1) ?? null;
+  const latestChanges = {
+    faults: getLatestChange(faults),
+    inspectionRounds: getLatestChange(inspectionRounds),
+  };
+  return { status: 200, body: { ...createFeedPage(context, lights), latestChanges } };
 }

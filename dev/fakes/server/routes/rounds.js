@@ -1,7 +1,7 @@
 import { array, number, object, string } from 'yup';
 
 import { requireAirport } from './airports';
-import { createFeedPage, publishChange } from '../changes';
+import { createFeedPage, listFeedRows, publishChange } from '../changes';
 import { createRecordSchema, textSchema, writeRecord } from '../records';
 
 const MAX_ITEM_COUNT = 2000;
@@ -34,9 +34,8 @@ export function createInspectionRound(context) {
 export function getRoundFeed(context, airportId) {
   requireAirport(context, airportId);
   const minimumTime = context.query.since ? -Infinity : Date.now() - MAX_AGE_IN_FIRST_DOWNLOAD_MS;
-  const rounds = [...context.database.records.values()]
-    .filter(({ kind, record }) => kind === 'inspection_round' && record.airportId === airportId)
-    .map(({ record }) => record)
-    .filter((round) => Date.parse(round.occurredAt) > minimumTime);
+  const rounds = listFeedRows(context.database, airportId).inspectionRounds.filter(
+    (round) => Date.parse(round.occurredAt) > minimumTime,
+  );
   return { status: 200, body: createFeedPage(context, rounds) };
 }

@@ -1,0 +1,42 @@
+import * as fc from 'fast-check';
+
+import { startInMemoryBackend, startRealBackend } from '../api/backends';
+import { createSiteProvider } from './createSiteProvider';
+import { runSchedule } from './runSchedule';
+import { scheduleArbitrary } from './scheduleArbitrary';
+
+const { SCHEDULE_COUNT, SCHEDULE_SEED = 1 } = process.env;
+const TIMEOUT_PER_SCHEDULE_MS = 30_000;
+
+describe.each([
+  ['the in-memory server', startInMemoryBackend, 50],
+  ['the real server', startRealBackend, 10],
+])('with %s', (_name, startBackend, defaultCount) => {
+  const numRuns = Number(SCHEDULE_COUNT ?? defaultCount);
+  let backend;
+
+  beforeAll(async () => {
+    backend = await startBackend();
+  });
+
+  afterAll(() => backend?.stop?.());
+
+  it(
+    'three failing devices lose, duplicate and misattribute no record, and converge',
+    async () => {
+      const takeSite = createSiteProvider(backend);
+      const property = fc.asyncProperty(scheduleArbitrary, async (steps) =>
+        runSchedule(await takeSite(), steps),
+      );
+      await fc.assert(property, {
+        numRuns,
+        seed: Number(SCHEDULE_SEED),
+        unbiased: true,
+        includeErrorInReport: true,
+        // Shrinking a failure is too slow on the real server.
+        endOnFailure: startBackend === startRealBackend,
+      });
+    },
+    numRuns * TIMEOUT_PER_SCHEDULE_MS,
+  );
+});
