@@ -6,6 +6,8 @@ module.exports = defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
+  // The default is one worker on two cores, but the longest tests mostly wait for the app's timers.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // Headless Chromium draws the map in software, which is slow on a small machine.

@@ -47,9 +47,14 @@ function runServerCommand(args, environment) {
   return runExecutable(FLAREPATH_EXECUTABLE, args, environment);
 }
 
+/** Runs `python -m ...args` with the server's packages, from the repository root. */
+function runPythonModule(args, environment) {
+  return runExecutable(PYTHON_EXECUTABLE, ['-m', ...args], environment);
+}
+
 /** Creates the organisation, users and airports of `dev/demo/demo.json`, unless they exist. */
 function seedDemo(environment) {
-  return runExecutable(PYTHON_EXECUTABLE, ['-m', 'dev.demo.seed'], environment);
+  return runPythonModule(['dev.demo.seed'], environment);
 }
 
 module.exports = {
@@ -57,6 +62,7 @@ module.exports = {
   assertServerInstalled,
   createServerEnvironment,
   generateSecretKey,
+  runPythonModule,
   runServerCommand,
   seedDemo,
 };

@@ -19,13 +19,14 @@ const { waitUntil } = require('./waitUntil');
 
 const STARTUP_TIMEOUT_MS = 60_000;
 
-/** Runs `flarepath serve` on a free port and returns its URL once it accepts connections. */
-async function startServerProcess({ environment, logPath, addCleanup }) {
+/** Runs `flarepath serve` on a free port and returns its URL and process id once it accepts connections. */
+async function startServerProcess({ environment, workerCount, logPath, addCleanup }) {
   const port = await findFreePort();
   const logFile = await open(logPath, 'w');
   addCleanup(() => logFile.close());
 
-  const child = spawn(FLAREPATH_EXECUTABLE, ['serve', '--host', LOOPBACK_HOST, '--port', String(port)], {
+  const args = ['serve', `--host=${LOOPBACK_HOST}`, `--port=${port}`, `--workers=${workerCount}`];
+  const child = spawn(FLAREPATH_EXECUTABLE, args, {
     env: environment,
     stdio: ['ignore', logFile.fd, logFile.fd],
   });
@@ -44,10 +45,10 @@ async function startServerProcess({ environment, logPath, addCleanup }) {
       `flarepath serve exited with code ${child.exitCode}:\n${await readFile(logPath, 'utf8')}`,
     );
   }
-  return `http://${LOOPBACK_HOST}:${port}`;
+  return { url: `http://${LOOPBACK_HOST}:${port}`, pid: child.pid };
 }
 
-async function startServices({ corsOrigins, addCleanup }) {
+async function startServices({ corsOrigins = [], workerCount = 1, addCleanup }) {
   const database = await createTemporaryDatabase();
   addCleanup(database.drop);
   const directory = await mkdtemp(path.join(tmpdir(), 'flarepath-server-'));
@@ -66,7 +67,8 @@ async function startServices({ corsOrigins, addCleanup }) {
   const logPath = path.join(directory, 'server.log');
 
   return {
-    url: await startServerProcess({ environment, logPath, addCleanup }),
+    ...(await startServerProcess({ environment, workerCount, logPath, addCleanup })),
+    databaseUrl: database.url,
     directory,
     runCommand: (...args) => runServerCommand(args, environment),
     seedDemo: () => seedDemo(environment),
@@ -78,6 +80,8 @@ async function startServices({ corsOrigins, addCleanup }) {
 /**
  * @typedef {object} TestServer
  * @property {string} url Base URL of the API.
+ * @property {number} pid Process id of `flarepath serve`.
+ * @property {string} databaseUrl
  * @property {string} directory Temporary directory for input files; `stop` deletes it.
  * @property {(...args: string[]) => Promise<string>} runCommand Runs `flarepath ...args`; returns stdout.
  * @property {() => Promise<unknown>} seedDemo Adds the demo organisation, unless it exists.
@@ -90,16 +94,17 @@ async function startServices({ corsOrigins, addCleanup }) {
  * Starts the real server and a mail catcher on free loopback ports, with a migrated, empty, temporary
  * database.
  *
+ * @param {{corsOrigins?: string[], workerCount?: number}} [options]
  * @returns {Promise<TestServer>}
  */
-async function startTestServer({ corsOrigins = [] } = {}) {
+async function startTestServer(options) {
   assertServerInstalled();
   const cleanups = [];
   async function stop() {
     while (cleanups.length > 0) await cleanups.pop()();
   }
   try {
-    const services = await startServices({ corsOrigins, addCleanup: (cleanup) => cleanups.push(cleanup) });
+    const services = await startServices({ ...options, addCleanup: (cleanup) => cleanups.push(cleanup) });
     return { ...services, stop };
   } catch (error) {
     await stop();
