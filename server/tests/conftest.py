@@ -1,3 +1,5 @@
+from hypothesis import HealthCheck, settings
+
 pytest_plugins = [
     "tests.support.api",
     "tests.support.command",
@@ -5,3 +7,10 @@ pytest_plugins = [
     "tests.support.live_server",
     "tests.support.smtp",
 ]
+
+# The examples of one test share its fixtures. `--hypothesis-profile thorough` tries more, at random.
+settings.register_profile(
+    "quick", max_examples=20, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
+)
+settings.register_profile("thorough", settings.get_profile("quick"), max_examples=300, derandomize=False)
+settings.load_profile("quick")

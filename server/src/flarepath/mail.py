@@ -42,8 +42,10 @@ class MailServerProbe:
             raise ApiError(ErrorCode.MAIL_UNAVAILABLE, f"SMTP error {type(self._error).__name__}")
 
 
-async def send_mail(settings: ServerSettings, *, recipient: str, subject: str, body: str) -> None:
-    """Send a plain-text message from a background task. A failure is logged."""
+async def send_mail(
+    settings: ServerSettings, *, recipient: str, subject: str, body: str, secret: str
+) -> None:
+    """Send a plain-text message from a background task. A failure is logged, without `secret`."""
     sender = Address(settings.mail_from.name, addr_spec=settings.mail_from.email)
     message = EmailMessage()
     message["From"] = sender
@@ -56,7 +58,8 @@ async def send_mail(settings: ServerSettings, *, recipient: str, subject: str, b
     try:
         await asyncio.to_thread(_send_message, settings, message)
     except OSError as error:
-        logger.error("Sending mail to %s failed: %r", recipient, error)
+        # A mail server's refusal may quote the message.
+        logger.error("Sending mail to %s failed: %s", recipient, repr(error).replace(secret, "[redacted]"))
 
 
 def _find_smtp_error(settings: ServerSettings) -> OSError | None:
@@ -65,6 +68,10 @@ def _find_smtp_error(settings: ServerSettings) -> OSError | None:
             status, reply = connection.mail(settings.mail_from.email)
             if status != 250:
                 raise smtplib.SMTPSenderRefused(status, reply, settings.mail_from.email)
+            # The sender may have no mailbox, so only a temporary refusal, such as a full queue, counts.
+            status, reply = connection.rcpt(settings.mail_from.email)
+            if 400 <= status < 500:
+                raise smtplib.SMTPResponseException(status, reply)
     except OSError as error:
         logger.error("The SMTP server at FLAREPATH_SMTP_URL is unavailable: %r", error)
         return error

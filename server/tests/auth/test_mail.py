@@ -80,3 +80,20 @@ def test_requests_for_unknown_addresses_share_one_smtp_connection(client, smtp_s
     run_simultaneously(lambda body: client.post("/auth/start", json=body), bodies)
 
     assert [command.lower() for command in smtp_server.commands].count("quit") == 1
+
+
+def test_reports_a_mail_server_that_defers_recipients(start_app, smtp_server):
+    smtp_server.replies_by_verb["RCPT"] = "452 queue full"
+
+    response = start_app().post("/auth/start", json=CODE_REQUEST)
+
+    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+
+
+def test_redacts_a_code_that_the_mail_server_quotes(client, smtp_server, caplog, monkeypatch):
+    monkeypatch.setattr("secrets.randbelow", lambda _limit: 123456)
+    smtp_server.replies_by_verb["DATA"] = "554 subject 123456 looks like spam"
+
+    client.post("/auth/start", json=CODE_REQUEST)
+
+    assert "subject [redacted] looks like spam" in caplog.text

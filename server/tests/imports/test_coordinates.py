@@ -59,6 +59,7 @@ def test_grid_coordinates_are_converted_and_preferred_with_crs(parse_register):
         ("lat,lon\n51.5,-0.5\n", "EPSG:27700", "the coordinates are degrees"),
         ("X,Y\n5705429,500000\n", "EPSG:32630", "outside the area of --crs EPSG:32630"),
         ("lat,lon\n33.4,-112\n", None, "check --icao and that time zone"),
+        ("lat,lon\n51.5,-0.5\n", "IAU_2015:49900", "cannot be converted to WGS 84"),
         ("lat,lon\n0,0\n", None, "row 2: 0, 0 is not a position"),
         ("X,Y\n500000,5705429\n", "EPSG:32660", "check --crs EPSG:32660"),
         ("X,Y\n90000000,1\n", "EPSG:32630", "row 2: the position is outside --crs EPSG:32630"),

@@ -1,5 +1,6 @@
 from datetime import date
 from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
 from openpyxl import Workbook
@@ -156,3 +157,13 @@ def test_workbook_past_a_limit_is_refused(sheet, parse_values, monkeypatch, name
 
     with pytest.raises(CommandError, match=expected_cause):
         parse_values()
+
+
+def test_workbook_with_an_unknown_compression_method_is_refused(parse_register):
+    output = BytesIO()
+    with ZipFile(output, "w") as archive:
+        archive.writestr("[Content_Types].xml", "")
+        archive.infolist()[0].compress_type = 99
+
+    with pytest.raises(CommandError, match="is damaged"):
+        parse_register(output.getvalue(), ".xlsx")

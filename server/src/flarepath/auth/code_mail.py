@@ -23,7 +23,7 @@ async def mail_code(database: SessionFactory, settings: ServerSettings, *, email
     """Send `code` if `email` belongs to an active user."""
     if await run_in_threadpool(_has_active_user, database, email):
         body = _BODY.format(code=code, minute_count=CODE_LIFETIME // timedelta(minutes=1))
-        await send_mail(settings, recipient=email, subject=_SUBJECT.format(code=code), body=body)
+        await send_mail(settings, recipient=email, subject=_SUBJECT.format(code=code), body=body, secret=code)
 
 
 def _has_active_user(database: SessionFactory, email: str) -> bool:

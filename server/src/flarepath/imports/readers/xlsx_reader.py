@@ -26,6 +26,8 @@ _DAMAGED_WORKBOOK_ERRORS = (
     BadZipFile,
     zlib.error,
     OSError,
+    EOFError,
+    RuntimeError,
     SyntaxError,
     LookupError,
     AttributeError,
