@@ -8,6 +8,7 @@ deadlocks once all threads are waiting for connections.
 import enum
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
+from functools import cache
 from typing import Annotated, Any
 from uuid import UUID
 
@@ -22,6 +23,7 @@ from sqlalchemy import (
     Double,
     Engine,
     Enum,
+    Insert,
     MetaData,
     SQLColumnExpression,
     Text,
@@ -34,7 +36,6 @@ from sqlalchemy import (
     event,
     func,
     insert,
-    literal,
     literal_column,
     make_url,
     select,
@@ -130,10 +131,13 @@ def insert_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str,
 
     One JSON parameter is several times faster than a parameter for each value.
     """
-    if not rows:
-        return
-    column_names = list(rows[0])
+    if rows:
+        session.connection().execute(_build_insert(model, *rows[0]), {"rows": orjson.dumps(rows).decode()})
+
+
+@cache
+def _build_insert(model: type[Base], *column_names: str) -> Insert:
     source = func.json_populate_recordset(
-        literal_column(f"NULL::{model.__tablename__}"), cast(literal(orjson.dumps(rows).decode(), Text), JSON)
+        literal_column(f"NULL::{model.__tablename__}"), cast(bindparam("rows", type_=Text), JSON)
     ).table_valued(*column_names)
-    session.connection().execute(insert(model).from_select(column_names, select(source)))
+    return insert(model).from_select(column_names, select(source))

@@ -19,5 +19,8 @@ def create_action(body: RecordBody[ActionRequest], upload: CurrentUpload, databa
 def create_actions(request: ActionBatchRequest, upload: CurrentUpload, database: Database) -> JsonResponse:
     """Store actions in order, and return a result for each, in the same order."""
     with database.begin() as session:
-        results = ActionWriter(session, upload).store_records(request.items)
+        writer = ActionWriter(session, upload)
+        results = writer.store_records(request.items)
+        writer.attach_replies((result for result in results if not result.error), writer.receipt_statement)
+        writer.attach_replies((result for result in results if result.error), writer.reply_statement)
     return JsonResponse({"items": [result.build_batch_item() for result in results]})

@@ -53,10 +53,17 @@ class ActionBatchRequest(ApiModel):
     items: list[SkipValidation[ActionRequest]] = Field(max_length=MAX_BATCH_SIZE)
 
 
+class ActionReceipt(CurrentState):
+    """An ActionReply without the fields that the device already has or does not need."""
+
+    id: UUID
+    complete: bool
+
+
 class ActionResult(ApiModel):
     id: UUID | None = Field(description="Null if the item has no valid id.")
     status: int = Field(description="The status that `POST /actions` would return for the item.")
-    record: ActionReply | None
+    record: ActionReceipt | None
     error: RecordError | None
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from flarepath.actions.models import Action, ActionType
 from flarepath.actions.rules import check_action
-from flarepath.actions.schemas import ActionReply, ActionRequest
+from flarepath.actions.schemas import ActionReceipt, ActionReply, ActionRequest
 from flarepath.actions.torque import is_torque_in_range
 from flarepath.errors import ApiError, ErrorCode
 from flarepath.faults.serialization import select_fault_json
@@ -19,6 +19,7 @@ class ActionWriter(LightRecordWriter[ActionRequest]):
     model = Action
     request_schema = ActionRequest
     reply_statement = select_replies(ActionReply, Action, fault=select_fault_json(Action.fault_id))
+    receipt_statement = select_replies(ActionReceipt, Action, fault=select_fault_json(Action.fault_id))
 
     def load_state(self, requests: Sequence[ActionRequest], airport_ids: set[UUID]) -> None:
         super().load_state(requests, airport_ids)

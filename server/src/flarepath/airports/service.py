@@ -1,7 +1,8 @@
 from collections.abc import Iterable
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from flarepath.airports import schemas
@@ -17,6 +18,7 @@ from flarepath.records.models import Record
 _SELECT_ACCESSIBLE_AIRPORT = select(Airport).filter_by(
     id=bindparam("airport_id"), organization_id=bindparam("organization_id")
 )
+_SELECT_DATASET_ID = _SELECT_ACCESSIBLE_AIRPORT.with_only_columns(Airport.dataset_id)
 
 
 class AirportNotFoundError(ApiError):
@@ -35,17 +37,34 @@ def get_accessible_airport(session: Session, *, user: AuthenticatedUser, airport
     return airport
 
 
+def get_dataset_id(session: Session, *, user: AuthenticatedUser, airport_id: UUID) -> UUID:
+    """Check access as `get_accessible_airport` does, without its cost of loading an ORM object."""
+    parameters = {"airport_id": airport_id, "organization_id": user.organization_id}
+    dataset_id = session.connection().scalar(_SELECT_DATASET_ID, parameters)
+    if dataset_id is None:
+        raise AirportNotFoundError(airport_id)
+    return dataset_id
+
+
 def find_owning_airports(
     session: Session, *, user: AuthenticatedUser, model: type[Light | Record], ids: Iterable[UUID]
 ) -> set[UUID]:
     """Return the ids of the airports in the user's organisation that have a `model` row among `ids`."""
-    statement = (
+    parameters = {"ids": list(ids), "organization_id": user.organization_id}
+    return set(session.connection().scalars(_select_owning_airports(model), parameters))
+
+
+@cache
+def _select_owning_airports(model: type[Light | Record]) -> Select[UUID]:
+    return (
         select(model.airport_id)
         .distinct()
         .join(Airport)
-        .where(match_any_id(model.id, ids), Airport.organization_id == user.organization_id)
+        .where(
+            match_any_id(model.id, parameter_name="ids"),
+            Airport.organization_id == bindparam("organization_id"),
+        )
     )
-    return set(session.scalars(statement))
 
 
 def find_airports(

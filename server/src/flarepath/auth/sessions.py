@@ -33,6 +33,15 @@ _SELECT_SESSION_USER = (
     .join_from(AuthSession, User)
     .where(AuthSession.id == bindparam("auth_session_id"), User.deactivated_at.is_(None))
 )
+_SELECT_ACTIVE_SESSIONS = (
+    select(AuthSession.id)
+    .join(User)
+    .where(
+        match_any_id(AuthSession.id, parameter_name="ids"),
+        AuthSession.expires_at > bindparam("now"),
+        User.deactivated_at.is_(None),
+    )
+)
 
 
 def find_active_user(session: Session, *, email: str) -> User | None:
@@ -62,16 +71,8 @@ def authenticate_token(session: Session, *, token: str, secret_key: SecretStr) -
 
 def find_active_sessions(session: Session, *, auth_session_ids: list[UUID]) -> set[UUID]:
     """Return the ids of the sessions whose tokens `authenticate_token` would still accept."""
-    statement = (
-        select(AuthSession.id)
-        .join(User)
-        .where(
-            match_any_id(AuthSession.id, auth_session_ids),
-            AuthSession.expires_at > datetime.now(UTC),
-            User.deactivated_at.is_(None),
-        )
-    )
-    return set(session.scalars(statement))
+    parameters = {"ids": auth_session_ids, "now": datetime.now(UTC)}
+    return set(session.connection().scalars(_SELECT_ACTIVE_SESSIONS, parameters))
 
 
 def require_supervisor(user: AuthenticatedUser) -> None:

@@ -10,7 +10,7 @@ from pydantic import BeforeValidator, Field
 from sqlalchemy import ColumnElement, Integer, Row, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from flarepath.airports.service import get_accessible_airport
+from flarepath.airports.service import get_dataset_id
 from flarepath.api.schemas import ApiModel, Timestamp
 from flarepath.api.sql_json import cast_to_fragment
 from flarepath.auth.sessions import AuthenticatedUser
@@ -70,7 +70,7 @@ class ChangeFeed:
         self, session: Session, *, user: AuthenticatedUser, airport_id: UUID, query: FeedQuery
     ) -> dict[str, object]:
         """Return the body of a `ChangePage`."""
-        airport = get_accessible_airport(session, user=user, airport_id=airport_id)
+        dataset_id = get_dataset_id(session, user=user, airport_id=airport_id)
         rows = self.read_rows(session, airport_id=airport_id, since=query.since, limit=query.limit)
         cursor = rows[-1].updated_at if rows else query.since
         has_more = len(rows) >= query.limit and (
@@ -80,5 +80,5 @@ class ChangeFeed:
             "items": [item for _, item in rows],
             "cursor": cursor and format_timestamp(cursor),
             "hasMore": has_more,
-            "datasetId": airport.dataset_id,
+            "datasetId": dataset_id,
         }

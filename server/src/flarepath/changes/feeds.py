@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 import orjson
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from flarepath.airports.models import Airport
@@ -21,6 +21,9 @@ _FEEDS_BY_NAME = {"lights": LIGHT_FEED, "faults": FAULT_FEED, "inspectionRounds"
 _SELECT_LATEST_CHANGES = select(
     *(feed.latest_change.label(name) for name, feed in _FEEDS_BY_NAME.items() if feed is not LIGHT_FEED)
 )
+_SELECT_AIRPORT_STATE = select(
+    Airport.last_change_at, Airport.dataset_id, *(feed.latest_change for feed in _FEEDS_BY_NAME.values())
+).where(Airport.id == bindparam("airport_id"))
 
 
 @dataclass(frozen=True)
@@ -42,17 +45,17 @@ def read_latest_changes(session: Session, *, airport_id: UUID) -> dict[str, str 
 def read_change_set(session: Session, *, airport_id: UUID, since: datetime) -> ChangeSet:
     """This must be the first use of `session`."""
     # One snapshot, so that a fault and its light arrive together and match the cursor.
-    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    airport = session.get_one(Airport, airport_id)
-    changes = {}
-    for name, feed in _FEEDS_BY_NAME.items():
+    connection = session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    cursor, dataset_id, *latest_changes = connection.execute(
+        _SELECT_AIRPORT_STATE, {"airport_id": airport_id}
+    ).one()
+    changes: dict[str, list[orjson.Fragment]] = {name: [] for name in _FEEDS_BY_NAME}
+    for (name, feed), latest_change in zip(_FEEDS_BY_NAME.items(), latest_changes, strict=True):
+        if latest_change is None or latest_change <= since:
+            continue
         rows = feed.read_rows(session, airport_id=airport_id, since=since, limit=MAX_PUSHED_ROW_COUNT + 1)
         if len(rows) > MAX_PUSHED_ROW_COUNT:
-            return ChangeSet(since, airport.last_change_at, message=None)
+            return ChangeSet(since, cursor, message=None)
         changes[name] = [item for _, item in rows]
-    body = {
-        "cursor": format_timestamp(airport.last_change_at),
-        "datasetId": airport.dataset_id,
-        "changes": changes,
-    }
-    return ChangeSet(since, airport.last_change_at, orjson.dumps(body).decode())
+    body = {"cursor": format_timestamp(cursor), "datasetId": dataset_id, "changes": changes}
+    return ChangeSet(since, cursor, orjson.dumps(body).decode())

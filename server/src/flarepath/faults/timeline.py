@@ -26,8 +26,10 @@ _COLUMNS_FROM_CAUSE = (
 
 
 def load_state_machines(
-    session: Session, *, fault_ids: Iterable[UUID], airport_ids: Iterable[UUID]
+    session: Session, *, fault_ids: list[UUID], airport_ids: Iterable[UUID]
 ) -> dict[UUID, FaultStateMachine]:
+    if not fault_ids:
+        return {}
     rows = session.execute(
         select(FaultProgress.__table__).where(
             match_any_id(FaultProgress.fault_id, fault_ids),

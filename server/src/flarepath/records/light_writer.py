@@ -16,6 +16,10 @@ from flarepath.records.writer import RecordRow, RecordWriter
 
 RequestT = TypeVar("RequestT", bound=LightRecordRequest)
 
+_SELECT_LIGHTS = select(
+    Light.id, Light.airport_id, Light.required_torque_nm, Light.serial, Light.last_replaced_at
+).where(match_any_id(Light.id, parameter_name="ids"))
+
 
 @dataclass
 class LightSnapshot:
@@ -35,19 +39,19 @@ class LightRecordWriter(RecordWriter[RequestT]):
         return find_owning_airports(self.session, user=self.upload.user, model=Light, ids=light_ids)
 
     def load_state(self, requests: Sequence[RequestT], airport_ids: set[UUID]) -> None:
-        rows = self.session.execute(
-            select(
-                Light.id, Light.airport_id, Light.required_torque_nm, Light.serial, Light.last_replaced_at
-            ).where(match_any_id(Light.id, (request.light_id for request in requests)))
-        )
+        light_ids = [request.light_id for request in requests]
+        rows = self.session.connection().execute(_SELECT_LIGHTS, {"ids": light_ids}).all()
         self._lights_by_id = {
-            row.id: LightSnapshot(*row[1:]) for row in rows if row.airport_id in airport_ids
+            light_id: LightSnapshot(airport_id, required_torque_nm, serial, last_replaced_at)
+            for light_id, airport_id, required_torque_nm, serial, last_replaced_at in rows
+            if airport_id in airport_ids
         }
 
     def get_light(self, request: RequestT) -> LightSnapshot:
-        if request.light_id not in self._lights_by_id:
+        light = self._lights_by_id.get(request.light_id)
+        if light is None:
             raise LightNotFoundError(request.light_id)
-        return self._lights_by_id[request.light_id]
+        return light
 
     def derive_state(self, rows: Sequence[RecordRow], changed_at: datetime) -> None:
         derive_light_states(self.session, light_ids={row["light_id"] for row in rows}, changed_at=changed_at)

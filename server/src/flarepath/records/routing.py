@@ -40,5 +40,7 @@ def store_record(
     """Store `body` with `route_fields` added, commit, and build the response."""
     item = {**(body or {}), **route_fields} if isinstance(body, dict | None) else body
     with database.begin() as session:
-        [result] = writer_class(session, upload).store_records([item])
+        writer = writer_class(session, upload)
+        [result] = writer.store_records([item])
+        writer.attach_replies([result], writer.reply_statement)
     return result.build_response()

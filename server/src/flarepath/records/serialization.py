@@ -6,13 +6,14 @@ from uuid import UUID
 from orjson import Fragment
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, null, select
 
+from flarepath.api.schemas import ApiModel
 from flarepath.api.sql_json import build_json_object, cast_to_fragment, select_related
 from flarepath.database import match_any_id
 from flarepath.lights.models import Light
 from flarepath.lights.service import LIGHT_JSON
 from flarepath.organizations.models import User
 from flarepath.records.models import LightRecord, Record
-from flarepath.records.schemas import StoredRecord, VoidableRecord, VoidSummary
+from flarepath.records.schemas import VoidableRecord, VoidSummary
 from flarepath.voids.models import RecordVoid
 from flarepath.voids.queries import match_void
 
@@ -27,7 +28,7 @@ def select_void_summary(model: type[Record]) -> ColumnElement[Any]:
 
 
 def build_record_json(
-    schema: type[StoredRecord], model: type[Record], /, **expressions: SQLColumnExpression[Any]
+    schema: type[ApiModel], model: type[Record], /, **expressions: SQLColumnExpression[Any]
 ) -> ColumnElement[Any]:
     if issubclass(schema, VoidableRecord):
         expressions["void"] = select_void_summary(model)
@@ -35,7 +36,7 @@ def build_record_json(
 
 
 def select_replies(
-    schema: type[StoredRecord], model: type[Record], /, **expressions: SQLColumnExpression[Any]
+    schema: type[ApiModel], model: type[Record], /, **expressions: SQLColumnExpression[Any]
 ) -> Select[UUID, Fragment]:
     """Build a writer's `reply_statement`. `fault` is null unless `expressions` has it."""
     light = select_related(LIGHT_JSON, Light.id, model.light_id) if issubclass(model, LightRecord) else null()

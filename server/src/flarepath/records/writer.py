@@ -8,7 +8,7 @@ from uuid import UUID
 
 from orjson import Fragment
 from pydantic import ValidationError
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from flarepath.api.validation import convert_validation_problems
@@ -25,6 +25,8 @@ LOCK_TIMEOUT = "5s"
 
 RequestT = TypeVar("RequestT", bound=RecordRequest)
 RecordRow = Mapping[str, Any]
+# Selects the id and the reply body of each record in the parameter `record_ids`.
+ReplyStatement = Select[UUID, Fragment]
 
 
 class RecordWriter(ABC, Generic[RequestT]):
@@ -32,8 +34,7 @@ class RecordWriter(ABC, Generic[RequestT]):
 
     model: type[Record]
     request_schema: type[RequestT]
-    # Selects the id and the reply body of each record in the parameter `record_ids`.
-    reply_statement: Select[UUID, Fragment]
+    reply_statement: ReplyStatement
 
     def __init__(self, session: Session, upload: Upload) -> None:
         self.session = session
@@ -71,8 +72,18 @@ class RecordWriter(ABC, Generic[RequestT]):
         insert_rows(self.session, self.model, self._new_rows)
         for airport_id, changed_at in self.change_timestamps.items():
             self.derive_state([row for row in self._new_rows if row["airport_id"] == airport_id], changed_at)
-        self._attach_replies([result for result in results if result.is_reply_allowed])
         return results
+
+    def attach_replies(self, results: Iterable[RecordResult], statement: ReplyStatement) -> None:
+        """Set `reply` on each of `results` whose stored record the caller may see."""
+        visible_results = [result for result in results if result.is_reply_allowed]
+        if not visible_results:
+            return
+        parameters = {"record_ids": [result.id for result in visible_results]}
+        rows = self.session.connection().execute(statement, parameters).all()
+        replies_by_id: dict[UUID | None, Fragment] = dict(rows)
+        for result in visible_results:
+            result.reply = replies_by_id[result.id]
 
     def _parse_item(self, item: object) -> tuple[UUID | None, RequestT | ApiError]:
         try:
@@ -82,7 +93,7 @@ class RecordWriter(ABC, Generic[RequestT]):
         return request.id, request
 
     def _lock_airports(self, airport_ids: set[UUID]) -> dict[UUID, datetime]:
-        self.session.execute(select(func.set_config("lock_timeout", LOCK_TIMEOUT, True)))
+        self.session.connection().exec_driver_sql(f"SET LOCAL lock_timeout = '{LOCK_TIMEOUT}'")
         # A fixed order prevents deadlocks between batches that span airports.
         return {
             airport_id: allocate_change_timestamp(self.session, airport_id=airport_id)
@@ -122,13 +133,6 @@ class RecordWriter(ABC, Generic[RequestT]):
             "occurred_at": self.upload.correct_timestamp(request.created_at),
             "is_future_dated": self.upload.is_future_dated(request.created_at),
         }
-
-    def _attach_replies(self, results: Sequence[RecordResult]) -> None:
-        record_ids = [result.id for result in results if result.id]
-        rows = self.session.connection().execute(self.reply_statement, {"record_ids": record_ids})
-        replies_by_id: dict[UUID | None, Fragment] = dict(rows.all())
-        for result in results:
-            result.reply = replies_by_id[result.id]
 
 
 def _has_same_content(stored_row: RecordRow, request: RecordRequest) -> bool:
