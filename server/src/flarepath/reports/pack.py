@@ -1,38 +1,14 @@
 """The findings that both formats present."""
 
 from collections import Counter
-from enum import StrEnum
-from typing import NamedTuple
 
 from flarepath.actions.models import ActionType
-from flarepath.reports.coverage import Evidence, assess_days, assess_lights, list_unchecked
+from flarepath.reports.coverage import Evidence, assess_days, assess_lights
 from flarepath.reports.faults import assess_faults
 from flarepath.reports.records import PackRecords
 from flarepath.reports.torques import find_out_of_range_torques, find_unfinished_work, summarize_wrenches
 from flarepath.reports.wording import format_date_range
 from flarepath.spreadsheets.sheet import Value
-
-
-class Section(StrEnum):
-    COVERAGE = "Coverage"
-    MISSING_TORQUES = "Lights with no complete torque"
-    FOLLOW_UP = "Torque follow-up"
-    WRENCHES = "Wrenches"
-    EXEMPTIONS = "Exemptions"
-    FAULTS = "Faults"
-    ROUNDS = "Inspection rounds"
-    CORRECTIONS = "Corrections"
-    METHOD = "How this pack is made"
-
-    @property
-    def numbered_title(self) -> str:
-        return f"{list(Section).index(self) + 1}. {self}"
-
-
-class Gap(NamedTuple):
-    description: str
-    item_count: int
-    section: Section
 
 
 class AuditPack:
@@ -88,57 +64,3 @@ class AuditPack:
             "Exemption changes": len(records.select_in_period(records.exemptions)),
             "Voids": len(records.select_in_period(self.voids)),
         }
-
-    def list_gaps(self) -> list[Gap]:
-        records = self.records
-        counts_by_section = {
-            Section.COVERAGE: {
-                "Lights with no inspection": self.inspection_counts[Evidence.MISSING],
-                "Lights inspected only according to the register": self.inspection_counts[
-                    Evidence.REGISTER_ONLY
-                ],
-            },
-            Section.MISSING_TORQUES: {
-                "Lights with no complete torque": self.torque_counts[Evidence.MISSING],
-                "Lights torqued only according to the register": self.torque_counts[Evidence.REGISTER_ONLY],
-            },
-            Section.FOLLOW_UP: {
-                "Out-of-range torques not followed up in the period": sum(
-                    issue.is_outstanding for issue in self.out_of_range_torques
-                ),
-                "New units not torqued, and torques that left out bolts": len(self.unfinished_work),
-            },
-            Section.WRENCHES: {
-                "Torques made after the wrench's calibration was due": sum(
-                    use.overdue_count for use in self.wrenches
-                ),
-                "Torques with no calibration date recorded": sum(
-                    len(use.torques) for use in self.wrenches if use.calibration_due_date is None
-                ),
-            },
-            Section.EXEMPTIONS: {
-                "Exempt lights with no author or reason": sum(
-                    item.torque is Evidence.EXEMPT and item.exemption is None for item in self.lights
-                ),
-            },
-            Section.FAULTS: {
-                "Faults unresolved at the end of the period": sum(
-                    item.resolution is None for item in self.faults
-                ),
-                "Faults resolved by an action that is now void": sum(
-                    item.is_resolution_voided for item in self.faults
-                ),
-            },
-            Section.ROUNDS: {
-                "Days with no inspection round": list(self.has_round_by_day.values()).count(False),
-                "Rounds that left systems unchecked": sum(
-                    bool(list_unchecked(item)) for item in records.rounds
-                ),
-            },
-        }
-        if records.request.is_scoped:
-            description = "Lights left out for lack of a runway, taxiway or circuit"
-            counts_by_section[Section.COVERAGE][description] = records.unassigned_light_count
-        return [
-            Gap(*item, section) for section, counts in counts_by_section.items() for item in counts.items()
-        ]

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from operator import attrgetter
 
+from flarepath.reports.gaps import list_gaps
 from flarepath.reports.pack import AuditPack
 from flarepath.reports.record_sheets import Columns, create_sheet, list_record_sheets
 from flarepath.reports.records import PackRecords
@@ -25,7 +26,7 @@ def render_workbook(pack: AuditPack) -> bytes:
 def _create_summary_sheet(pack: AuditPack) -> Sheet:
     rows = [
         *(("Audit pack", name, value) for name, value in pack.list_facts().items()),
-        *(("Gaps", gap.description, gap.item_count) for gap in pack.list_gaps()),
+        *(("Gaps", gap.description, gap.item_count) for gap in list_gaps(pack)),
         *(("Records", name, count) for name, count in pack.count_records().items()),
     ]
     return Sheet("Summary", ["Part", "Item", "Value"], rows)

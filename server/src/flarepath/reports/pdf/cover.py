@@ -16,6 +16,7 @@ from flarepath.pdf import (
 )
 from flarepath.reports.coverage import Evidence
 from flarepath.reports.faults import get_median_repair_time
+from flarepath.reports.gaps import list_gaps
 from flarepath.reports.pack import AuditPack
 from flarepath.reports.pdf.layout import (
     CONTENT_WIDTH,
@@ -56,7 +57,7 @@ def create_cover(pack: AuditPack) -> Iterator[Flowable]:
         Column("Section", 6.4),
     ]
     rows = [
-        (gap.description, Flagged(gap.item_count), "", gap.section.numbered_title) for gap in pack.list_gaps()
+        (gap.description, Flagged(gap.item_count), "", gap.section.numbered_title) for gap in list_gaps(pack)
     ]
     yield from create_table(columns, rows, time_zone)
 

@@ -26,7 +26,8 @@ from flarepath.pdf import (
     create_paragraph,
     create_text_style,
 )
-from flarepath.reports.pack import AuditPack, Section
+from flarepath.reports.gaps import Section
+from flarepath.reports.pack import AuditPack
 from flarepath.reports.pdf.cover import create_cover
 from flarepath.reports.pdf.fault_section import create_faults
 from flarepath.reports.pdf.layout import CONTENT_WIDTH, MARGIN, Column, create_table, get_printable_text
