@@ -7,6 +7,8 @@ export function createI18n(languageTag) {
   const i18n = createInstance();
   i18n.init({
     lng: languageTag,
+    // Otherwise numbers inside English texts would follow the phone's language, and other numbers would not.
+    supportedLngs: ['en'],
     fallbackLng: 'en',
     resources: { en },
     defaultNS: 'common',

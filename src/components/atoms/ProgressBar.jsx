@@ -20,7 +20,8 @@ export function ProgressBar({ value, max, label, style }) {
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={max}
-      aria-valuenow={value}
+      // The native side takes an integer, and throws on a fraction.
+      aria-valuenow={Math.floor(value)}
       style={[styles.track, style]}
     >
       <View style={[styles.fill, { width: `${percentage}%` }]} />

@@ -13,6 +13,7 @@ import { useStyles } from '@hooks/useStyles';
 
 function createStyles({ colors, radius, spacing }) {
   return {
+    texts: { flexShrink: 1 },
     button: {
       flexGrow: 1,
       flexDirection: 'row',
@@ -60,7 +61,7 @@ export function DayButton({ label, value, minimumTime, maximumTime, onChange }) 
     <>
       <Touchable aria-label={`${label} ${date}`} onPress={openPicker} style={styles.button}>
         <Icon name="calendar" color="primary" />
-        <View>
+        <View style={styles.texts}>
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>

@@ -1,5 +1,5 @@
 import { Modal, ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
@@ -30,6 +30,8 @@ function createStyles({ colors, radius, spacing }) {
  */
 export function Dialog({ title, message, actions, onDismiss, children }) {
   const styles = useStyles(createStyles);
+  // A SafeAreaView would find no provider: natively, a modal is outside the app's view hierarchy.
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -38,8 +40,8 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <SafeAreaView style={styles.scrim}>
-        <View style={styles.surface}>
+      <View style={styles.scrim}>
+        <View style={[styles.surface, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
             <Text role="heading" variant="title" weight="bold">
               {title}
@@ -53,7 +55,7 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
             ))}
           </View>
         </View>
-      </SafeAreaView>
+      </View>
     </Modal>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,6 +37,8 @@ export function Viewfinder({ caption, codeType = 'qr', onScan }) {
   const { t } = useTranslation('camera');
   const { CodeScanner } = useAdapters().camera;
   const [isTorchOn, setIsTorchOn] = useState(false);
+  // A covered screen stays mounted, and its camera would keep scanning.
+  const isFocused = useIsFocused();
   const lastTextRef = useRef(null);
 
   function handleScan(text) {
@@ -47,12 +50,14 @@ export function Viewfinder({ caption, codeType = 'qr', onScan }) {
   return (
     <View style={styles.frame}>
       <View style={styles.picture}>
-        <CodeScanner
-          codeType={codeType}
-          isTorchOn={isTorchOn}
-          onScan={handleScan}
-          style={StyleSheet.absoluteFill}
-        />
+        {isFocused && (
+          <CodeScanner
+            codeType={codeType}
+            isTorchOn={isTorchOn}
+            onScan={handleScan}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         <View aria-hidden style={styles.target}>
           <Svg width={TARGET_SIZE} height={TARGET_SIZE} viewBox="0 0 100 100">
             <Path

@@ -17,6 +17,7 @@ function createStyles({ colors, spacing }) {
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.xxs },
     divided: { borderTopWidth: 1, borderTopColor: colors.divider },
     summary: { flex: 1, flexWrap: 'wrap' },
+    time: { maxWidth: '35%' },
     code: { flexShrink: 1 },
   };
 }
@@ -44,7 +45,7 @@ export function FoundFaults({ faults, startedAt, finishedAt }) {
           </Text>
           <Text color="textSecondary">{label}</Text>
         </Row>
-        <Text variant="label" color="textSecondary">
+        <Text variant="label" color="textSecondary" align="right" style={styles.time}>
           {reportedAt < startedAt ? t('knownFault') : formatTime(reportedAt)}
         </Text>
       </Touchable>

@@ -11,6 +11,7 @@ import { useOwnPosition } from '@hooks/useOwnPosition';
 import { LightChooser } from './LightChooser';
 
 const LISTED_LIGHT_COUNT = 5;
+const DIALOG_DISMISS_DELAY_MS = 150;
 
 /** A chip with the distance to the nearest light that passes `filter`. It opens a list to pick one from. */
 export function NearestLights({ lights, filter, view, onChoose }) {
@@ -27,7 +28,8 @@ export function NearestLights({ lights, filter, view, onChoose }) {
 
   function chooseLight(light) {
     setListPosition(null);
-    onChoose(light);
+    // `onChoose` may open a dialog, and iOS cannot present one while it dismisses another.
+    setTimeout(() => onChoose(light), DIALOG_DISMISS_DELAY_MS);
   }
 
   if (entries.length === 0) {
