@@ -2,8 +2,8 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import { createLightFilter } from '@domain/map/lightFilter';
 
-/** Holds a search text, and returns the `matches` among `lights` for it and the filter of `useMapView`. */
-export function useLightSearch(lights, { circuitIds, lightSet }) {
+/** Holds a search text, and returns the `matches` among `lights` for it and any filter of `useMapView`. */
+export function useLightSearch(lights, { circuitIds, lightSet } = {}) {
   const [searchText, setSearchText] = useState('');
   const [previousLightSet, setPreviousLightSet] = useState(lightSet);
   if (lightSet !== previousLightSet) {

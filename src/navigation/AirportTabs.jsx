@@ -22,14 +22,14 @@ function AirportTabNavigator({ airportId }) {
         <Tab.Screen
           name="Lights"
           component={LightsScreen}
-          options={{ title: t('lightList:title'), iconName: 'lightbulb-on-outline' }}
+          options={{ title: t('lightList:title'), iconName: 'lightbulb-on-outline', freezeOnBlur: true }}
         />
         <Tab.Screen
           name="Faults"
           component={FaultsScreen}
           options={{ title: t('faults:title'), iconName: 'alert-outline' }}
         />
-        {/* Frozen, so that the airport is not assessed again for each torque while another tab is open. */}
+        {/* Frozen, so that its lights are not counted again for each torque while another tab is open. */}
         <Tab.Screen
           name="Overview"
           component={OverviewScreen}

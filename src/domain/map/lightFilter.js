@@ -20,11 +20,11 @@ export const getSearchKey = memoizeByObject((light) =>
 );
 
 /**
- * @param {{searchText: string, circuitIds: string[], codes?: string[]}} criteria Empty `circuitIds` select every
+ * @param {{searchText: string, circuitIds?: string[], codes?: string[]}} criteria Empty `circuitIds` select every
  *   circuit. `codes` must be distinct, and at least one.
  * @returns {LightFilter}
  */
-export function createLightFilter({ searchText, circuitIds, codes }) {
+export function createLightFilter({ searchText, circuitIds = [], codes }) {
   const query = normalizeSearchText(searchText.trim());
   const hasSearch = query !== '';
   const hasCircuits = circuitIds.length > 0;
@@ -44,4 +44,4 @@ export function createLightFilter({ searchText, circuitIds, codes }) {
   return { hasSearch, hasCodes: Boolean(codes), filterLights, expression };
 }
 
-export const NO_FILTER = createLightFilter({ searchText: '', circuitIds: [] });
+export const NO_FILTER = createLightFilter({ searchText: '' });

@@ -24,11 +24,11 @@ const AIRPORT = { id: 'a1', imagery: { version: 'v1', minZoom: 12, maxZoom: 17, 
 function getDotPaint(view, lightFields, state) {
   const [feature] = JSON.parse(createLightSource([createLight(lightFields)]).data).features;
   const [, dotLayer, highlightLayer] = buildLightLayers({ view, filter: FILTER }, mapColors);
-  const evaluate = (layer, name) => evaluatePaint(layer, name, { feature, state });
-  const hasRing = evaluate(highlightLayer, 'circle-stroke-width') > 0;
+  const evaluateProperty = (layer, name) => evaluatePaint(layer, name, { feature, state });
+  const hasRing = evaluateProperty(highlightLayer, 'circle-stroke-width') > 0;
   return {
-    color: evaluate(dotLayer, 'circle-color'),
-    ring: hasRing ? evaluate(highlightLayer, 'circle-stroke-color') : null,
+    color: evaluateProperty(dotLayer, 'circle-color'),
+    ring: hasRing ? evaluateProperty(highlightLayer, 'circle-stroke-color') : null,
   };
 }
 

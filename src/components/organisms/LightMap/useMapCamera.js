@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { createStore } from 'zustand';
+import { useEffect, useEffectEvent } from 'react';
 
 import { excludeOutliers, fitCamera, focusCamera, MIN_FOCUS_ZOOM } from '@domain/map/camera';
 import { listPlanPositions } from '@domain/map/planStyle';
 
+import { useCameraState } from './useCameraState';
 import { useFollowMode } from './useFollowMode';
 
 // Leaves room for the runway designators, the buttons on the right and the scale bar at the bottom.
@@ -11,21 +11,10 @@ const FIT_PADDING = { top: 48, right: 96, bottom: 40, left: 48 };
 const FILTER_CHIP_PADDING = 72;
 
 /**
- * Tracks the size and camera of a map view. It opens on the selected light, or else on the lights that
+ * Directs the camera of a LightMap. It opens on the selected light, or else on the lights that
  * pass `filter`, and moves to the light of each new `selection` and to the lights of a filter by codes.
- *
- * `store` changes on every frame of a movement, and only its subscribers render then;
- * `idleCamera` changes when a movement ends. It and `size` are null until the first layout.
  */
 export function useMapCamera({ lights, plan, filter, selection, selectedLight, bottomInset }) {
-  const mapRef = useRef(null);
-  // The destination of the movement in progress. A further change builds on it, not on a frame on the way.
-  const targetRef = useRef(null);
-  const [size, setSize] = useState(null);
-  const [initialCamera, setInitialCamera] = useState(null);
-  const [idleCamera, setIdleCamera] = useState(null);
-  const [store] = useState(() => createStore(() => null));
-
   function getViewport({ width, height }) {
     const top = filter.hasCodes ? FILTER_CHIP_PADDING : FIT_PADDING.top;
     return { width, height, padding: { ...FIT_PADDING, top, bottom: FIT_PADDING.bottom + bottomInset } };
@@ -38,36 +27,11 @@ export function useMapCamera({ lights, plan, filter, selection, selectedLight, b
     return fitCamera(matches.length > 0 ? matches : airfieldLights, viewport, airfieldLights);
   }
 
-  function handleCameraIdle(camera) {
-    targetRef.current = null;
-    store.setState(camera);
-    setIdleCamera(camera);
-  }
-
-  function handleLayout({ nativeEvent: { layout } }) {
-    // A hidden screen reports an empty layout.
-    if (layout.height === 0) return;
-    setSize(layout);
-    if (initialCamera) return;
-    const viewport = getViewport(layout);
-    const fittedCamera = getFittedCamera(viewport);
-    const camera = selectedLight
-      ? focusCamera({ ...fittedCamera, zoom: MIN_FOCUS_ZOOM }, selectedLight, viewport)
-      : fittedCamera;
-    setInitialCamera(camera);
-    handleCameraIdle(camera);
-  }
-
-  function getTarget() {
-    return targetRef.current ?? store.getState();
-  }
-
-  /** @param {Partial<import('@domain/map/camera').Camera>} changes */
-  function moveCamera(changes) {
-    const camera = { ...getTarget(), ...changes };
-    mapRef.current.moveCamera(camera);
-    targetRef.current = camera;
-  }
+  const { size, idleCamera, store, getTarget, moveCamera, mapViewProps } = useCameraState((initialSize) => {
+    const viewport = getViewport(initialSize);
+    const camera = getFittedCamera(viewport);
+    return selectedLight ? focusCamera({ ...camera, zoom: MIN_FOCUS_ZOOM }, selectedLight, viewport) : camera;
+  });
 
   function showPosition(position, { shouldZoomIn }) {
     const camera = getTarget();
@@ -102,13 +66,6 @@ export function useMapCamera({ lights, plan, filter, selection, selectedLight, b
     fitLights,
     zoomBy: (step) => moveCamera({ zoom: getTarget().zoom + step }),
     ...followMode,
-    mapViewProps: {
-      ref: mapRef,
-      initialCamera,
-      onLayout: handleLayout,
-      onCameraChange: store.setState,
-      onCameraIdle: handleCameraIdle,
-      onGestureStart: followMode.stopFollowing,
-    },
+    mapViewProps: { ...mapViewProps, onGestureStart: followMode.stopFollowing },
   };
 }

@@ -118,8 +118,6 @@ export function AirportMap({ airport, lights, mapView, onOpenLight }) {
       </SideBarLayout>
       {candidates && (
         <LightChooser
-          title={t('chooser.title')}
-          message={t('chooser.message')}
           lights={candidates}
           view={view}
           onChoose={(light) => handlePick([light])}

@@ -7,12 +7,11 @@ import { useFormat } from '@hooks/useFormat';
 import { useLightFaults } from '@hooks/useLightFaults';
 import { describeFaultCategory, describeFaultSeverity } from '@i18n/describeFault';
 import { describeLight, getFaultStatePill } from '@i18n/describeLight';
+import { TORQUE_STATUS_APPEARANCES } from '@i18n/describeTorque';
 import { joinParts } from '@i18n/joinParts';
 
 const PILL_APPEARANCES = {
-  due: { tone: 'info', icon: 'wrench' },
-  torqued: { tone: 'success', icon: 'check' },
-  never: { tone: 'neutral', icon: 'minus-circle-outline' },
+  ...TORQUE_STATUS_APPEARANCES,
   overdue: { tone: 'danger', icon: 'alert' },
   due_soon: { tone: 'warning', icon: 'clock-outline' },
   current: { tone: 'success', icon: 'check' },
@@ -41,13 +40,13 @@ function FaultLines({ light }) {
   });
 }
 
-function TorqueLines({ light: { lastTorqueAt, torqueWarning } }) {
+function TorqueLines({ light: { lastTorqueAt, torqueWarning, torqueNever } }) {
   const { t } = useTranslation('map');
   const { formatDate } = useFormat();
   return (
     <>
       {lastTorqueAt && <CardLine>{t('card.lastTorqued', { date: formatDate(lastTorqueAt) })}</CardLine>}
-      {torqueWarning && (
+      {torqueWarning && !torqueNever && (
         <ProblemLine icon="alert-circle-outline">
           {t(`lightDetail:torque.warning.${torqueWarning}`)}
         </ProblemLine>

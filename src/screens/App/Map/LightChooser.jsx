@@ -9,8 +9,8 @@ export function LightChooser({ title, message, lights, view, renderDetail, onCho
   const { t } = useTranslation();
   return (
     <Dialog
-      title={title}
-      message={message}
+      title={title ?? t('map:chooser.title')}
+      message={message ?? t('map:chooser.message')}
       actions={[{ label: t('cancel'), variant: 'outline', onPress: onDismiss }]}
       onDismiss={onDismiss}
     >

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@components/atoms/Icon';
-import { ProgressBar } from '@components/atoms/ProgressBar';
 import { Text } from '@components/atoms/Text';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { ErrorState } from '@components/molecules/ErrorState';
 import { LoadingState } from '@components/molecules/LoadingState';
 import { useRuntime } from '@context/RuntimeContext';
+import { DownloadProgress } from '@screens/App/Airports/DownloadProgress';
 import { spacing } from '@themes/tokens';
 
 const styles = StyleSheet.create({
@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
   icon: { alignSelf: 'center' },
 });
 
-function DownloadProgress({ loadedCount, totalCount }) {
+function FirstDownload({ download }) {
   const { t } = useTranslation('map');
   return (
     <View style={styles.download}>
@@ -23,10 +23,7 @@ function DownloadProgress({ loadedCount, totalCount }) {
       <Text role="heading" variant="title" weight="bold" align="center">
         {t('download.title')}
       </Text>
-      <ProgressBar value={loadedCount} max={totalCount} label={t('download.title')} />
-      <Text weight="medium" align="center">
-        {t('download.progress', { loadedCount, totalCount })}
-      </Text>
+      <DownloadProgress {...download} />
       <Text color="textSecondary" align="center">
         {t('download.hint')}
       </Text>
@@ -44,7 +41,7 @@ export function LightsPlaceholder({ airport, status, error }) {
     return <ErrorState title={t('errorTitle')} error={error} onRetry={refreshAirport} />;
   if (status === 'loading') {
     return airport.download ? (
-      <DownloadProgress {...airport.download} />
+      <FirstDownload download={airport.download} />
     ) : (
       <LoadingState message={t('loading')} />
     );

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,12 +9,7 @@ import { useBottomInset } from '@hooks/useBottomInset';
 import { useStyles } from '@hooks/useStyles';
 import { radius, spacing } from '@themes/tokens';
 
-const HANDLE_HEIGHT = 20;
-// One row and a part of the next, which shows that there is more.
-const MIN_OPTIONS_HEIGHT = 88;
-const MAX_OPTIONS_HEIGHT = 260;
-// Replaced by measurements on the first layout.
-const ESTIMATED_HEIGHTS = { container: 700, summary: 126, options: 122, footer: 68 };
+import { HANDLE_HEIGHT, useSheetHeights } from './useSheetHeights';
 
 function createStyles({ colors }) {
   return {
@@ -65,14 +60,7 @@ export function SideBarLayout({
   const styles = useStyles(createStyles);
   const sectionStyle = [styles.section, { paddingBottom: Math.max(spacing.sm, useBottomInset()) }];
   const sheetRef = useRef(null);
-  const [heights, setHeights] = useState(ESTIMATED_HEIGHTS);
-
-  const closedHeight = HANDLE_HEIGHT + heights.summary;
-  const availableHeight = Math.max(
-    heights.container - closedHeight - heights.footer - minMapHeight,
-    MIN_OPTIONS_HEIGHT,
-  );
-  const revealedHeight = Math.min(heights.options, MAX_OPTIONS_HEIGHT, availableHeight) + heights.footer;
+  const { closedHeight, revealedHeight, createLayoutHandler } = useSheetHeights(minMapHeight);
   const snapPoints = useMemo(
     () => [closedHeight, closedHeight + revealedHeight],
     [closedHeight, revealedHeight],
@@ -81,13 +69,6 @@ export function SideBarLayout({
   useEffect(() => {
     sheetRef.current.snapToIndex(isOpen ? 1 : 0);
   }, [isOpen]);
-
-  function createLayoutHandler(name) {
-    return ({ nativeEvent: { layout } }) => {
-      // A hidden screen reports an empty layout.
-      if (layout.height > 0) setHeights((previous) => ({ ...previous, [name]: layout.height }));
-    };
-  }
 
   return (
     <View onLayout={createLayoutHandler('container')} style={styles.fill}>

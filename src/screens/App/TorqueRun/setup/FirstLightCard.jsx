@@ -17,7 +17,6 @@ import { useOwnPosition } from '@hooks/useOwnPosition';
 import { joinParts } from '@i18n/joinParts';
 
 const SUGGESTION_COUNT = 3;
-const ALL_CIRCUITS = [];
 
 const styles = StyleSheet.create({ button: { flex: 1 } });
 
@@ -61,7 +60,7 @@ function NearestSuggestions({ lights, onChoose }) {
 
 function SearchSuggestions({ lights, onChoose }) {
   const { t } = useTranslation('map', { keyPrefix: 'search' });
-  const { searchText, setSearchText, matches } = useLightSearch(lights, ALL_CIRCUITS);
+  const { searchText, setSearchText, matches } = useLightSearch(lights);
   return (
     <>
       <SearchField autoFocus label={t('label')} value={searchText} onChangeText={setSearchText} />
