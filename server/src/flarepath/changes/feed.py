@@ -10,10 +10,8 @@ from pydantic import BeforeValidator, Field
 from sqlalchemy import ColumnElement, Integer, Row, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from flarepath.airports.service import get_dataset_id
 from flarepath.api.schemas import ApiModel, Timestamp
 from flarepath.api.sql_json import cast_to_fragment
-from flarepath.auth.sessions import AuthenticatedUser
 from flarepath.timestamps import EARLIEST_TIMESTAMP, format_timestamp
 
 DEFAULT_PAGE_SIZE = 2000
@@ -66,11 +64,8 @@ class ChangeFeed:
         parameters = {"airport_id": airport_id, "since": since or EARLIEST_TIMESTAMP, "limit": limit}
         return session.connection().execute(statement, parameters).all()
 
-    def read_page(
-        self, session: Session, *, user: AuthenticatedUser, airport_id: UUID, query: FeedQuery
-    ) -> dict[str, object]:
-        """Return the body of a `ChangePage`."""
-        dataset_id = get_dataset_id(session, user=user, airport_id=airport_id)
+    def read_page(self, session: Session, *, airport_id: UUID, query: FeedQuery) -> dict[str, object]:
+        """Return the body of a `Page`."""
         rows = self.read_rows(session, airport_id=airport_id, since=query.since, limit=query.limit)
         cursor = rows[-1].updated_at if rows else query.since
         has_more = len(rows) >= query.limit and (
@@ -80,5 +75,4 @@ class ChangeFeed:
             "items": [item for _, item in rows],
             "cursor": cursor and format_timestamp(cursor),
             "hasMore": has_more,
-            "datasetId": dataset_id,
         }

@@ -1,12 +1,10 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from flarepath.api.dependencies import Database
 from flarepath.api.responses import JsonResponse
-from flarepath.auth.dependencies import CurrentUser
-from flarepath.changes.feed import FeedQuery
+from flarepath.changes.routing import CurrentFeedRequest
 from flarepath.faults.models import FaultEventType
 from flarepath.faults.schemas import (
     FaultPage,
@@ -23,12 +21,10 @@ router = APIRouter(tags=["faults"])
 
 
 @router.get("/airports/{airport_id}/faults", response_model=FaultPage)
-def list_changed_faults(
-    airport_id: UUID, query: Annotated[FeedQuery, Query()], user: CurrentUser, database: Database
-) -> JsonResponse:
+def list_changed_faults(request: CurrentFeedRequest) -> JsonResponse:
     """List the faults that changed after `since`. Without it, omit those closed over 12 months ago."""
-    with database.begin() as session:
-        return JsonResponse(FAULT_FEED.read_page(session, user=user, airport_id=airport_id, query=query))
+    with request.open_session() as session:
+        return JsonResponse(request.read_page(session, FAULT_FEED))
 
 
 @router.post("/faults", **describe_record_route(FaultReply))
