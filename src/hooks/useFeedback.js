@@ -3,12 +3,13 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { useAdapters } from '@context/AdaptersContext';
+import { joinParts } from '@i18n/joinParts';
 
 function createNotifier(tone, playHaptic) {
   return (title, message, toastOptions) => {
     playHaptic();
     Toast.show({ type: 'status', text1: title, text2: message, props: { tone }, ...toastOptions });
-    AccessibilityInfo.announceForAccessibility(title);
+    AccessibilityInfo.announceForAccessibility(joinParts(title, message));
   };
 }
 

@@ -24,12 +24,9 @@ export function TextField({
   suffix,
   trailingButton,
   error,
-  onFocus,
-  onBlur,
   style,
   boxStyle,
   inputStyle,
-  InputComponent = TextInput,
   ...inputProps
 }) {
   const styles = useStyles(createStyles);
@@ -39,19 +36,13 @@ export function TextField({
     <View style={[styles.field, style]}>
       <Row style={[styles.box, boxStyle, isFocused && styles.focused, error && styles.invalid]}>
         {icon && <Icon name={icon} color={isFocused ? 'primary' : 'textSecondary'} />}
-        <InputComponent
+        <TextInput
           aria-label={label}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
           {...inputProps}
         />

@@ -269,6 +269,14 @@ describe('faults', () => {
     expect(faultIds.map(scenario.server.getFault)).toMatchObject([{ category: 'damaged' }]);
   });
 
+  test('asks which light has the other fault when a tap is ambiguous', async () => {
+    const lights = LIGHTS.map((light) => ({ ...light, lon: -2 }));
+    const scenario = await renderRunwayRound(createScenario({ lights }));
+    await pressButton('Other fault');
+    await pressMapAtLight(scenario, 'L-001');
+    expect(screen.getByRole('heading', { name: 'Which light?' })).toBeOnTheScreen();
+  });
+
   test("leaves out the inspector's earlier faults and a colleague's new ones", async () => {
     const scenario = await renderRunwayRound();
     const { server, user, lights, adapters } = scenario;

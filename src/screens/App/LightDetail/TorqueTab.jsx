@@ -7,17 +7,12 @@ import { isTorqueAction } from '@domain/actions';
 import { getTorqueStatus, TORQUE_TOLERANCE_PERCENT } from '@domain/torque';
 import { useFormat } from '@hooks/useFormat';
 import { useTorqueSince } from '@hooks/useTorqueSince';
+import { TORQUE_STATUS_APPEARANCES } from '@i18n/describeTorque';
 
 import { LastTorqueCard } from './LastTorqueCard';
 import { TorqueExemptionButton } from './TorqueExemptionButton';
 
 const MAX_OTHER_TORQUE_COUNT = 5;
-
-const STATUS_APPEARANCES = {
-  torqued: { tone: 'success', icon: 'check' },
-  due: { tone: 'info', icon: 'wrench' },
-  never: { tone: 'neutral', icon: 'minus-circle-outline' },
-};
 
 function TorqueSection({ light, lastTorqueEntry }) {
   const { t } = useTranslation('lightDetail');
@@ -43,7 +38,7 @@ function TorqueSection({ light, lastTorqueEntry }) {
       icon: 'list-status',
       label: t('torque.state'),
       pill: {
-        ...STATUS_APPEARANCES[status],
+        ...TORQUE_STATUS_APPEARANCES[status],
         label: t(`torque.status.${status}`, { date: formatDate(torqueSince) }),
       },
     },

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { Notice } from '@components/molecules/Notice';
 import { useAdapters } from '@context/AdaptersContext';
-import { TORQUE_TOLERANCE_PERCENT } from '@domain/torque';
 import { getStepMetres } from '@domain/torqueRun/stops';
 import { useFormat } from '@hooks/useFormat';
 import { getLightKind } from '@i18n/describeLight';
+import { describeRequiredTorque } from '@i18n/describeTorque';
 import { joinParts } from '@i18n/joinParts';
 
 const NEXT_LIGHT = { tone: 'info', icon: 'arrow-right', labelKey: 'stop.next', command: 'goToNextLight' };
@@ -24,14 +24,12 @@ const STOPS = {
 
 function describeRequirement({ t, format }, light) {
   const { requiredTorqueNm, boltCount } = light;
-  const torque =
-    requiredTorqueNm === null
-      ? joinParts(getLightKind(t, light), t('lightDetail:torque.noRequiredTorque'))
-      : t('records:torque.required', {
-          torque: format.formatTorque(requiredTorqueNm),
-          tolerance: TORQUE_TOLERANCE_PERCENT,
-        });
-  return joinParts(torque, boltCount && t('history:bolts', { count: boltCount }));
+  const kind = requiredTorqueNm === null && getLightKind(t, light);
+  return joinParts(
+    kind,
+    describeRequiredTorque({ t, format }, requiredTorqueNm),
+    boltCount && t('history:bolts', { count: boltCount }),
+  );
 }
 
 function describeStop({ t, format }, reason, { route, steps, currentIndex }) {

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { FormCard } from '@components/molecules/FormCard';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
-import { MAX_TORQUE_NM, TORQUE_TOLERANCE_PERCENT, getTorqueRange } from '@domain/torque';
+import { MAX_TORQUE_NM, getTorqueRange } from '@domain/torque';
 import { useFormat } from '@hooks/useFormat';
+import { describeRequiredTorque } from '@i18n/describeTorque';
 import { fontWeights, sizes, typography } from '@themes/tokens';
 
 import { useFormField } from './useFormField';
@@ -38,16 +39,10 @@ function OutOfRangeNotice({ light, torqueNm, isEdit }) {
 /** The torque in the user's unit. `outOfRangeTorqueNm` is the entered value while it is out of range. */
 export function TorqueField({ light, outOfRangeTorqueNm, isEdit, label, autoFocus }) {
   const { t } = useTranslation('records');
-  const { formatTorque, torqueUnitLabel } = useFormat();
-  const { value, setValue, error } = useFormField('torque', { max: formatTorque(MAX_TORQUE_NM) });
+  const format = useFormat();
+  const { value, setValue, error } = useFormField('torque', { max: format.formatTorque(MAX_TORQUE_NM) });
   const title = label ?? t('torque.value');
-  const hint =
-    light.requiredTorqueNm === null
-      ? t('lightDetail:torque.noRequiredTorque')
-      : t('torque.required', {
-          torque: formatTorque(light.requiredTorqueNm),
-          tolerance: TORQUE_TOLERANCE_PERCENT,
-        });
+  const hint = describeRequiredTorque({ t, format }, light.requiredTorqueNm);
   return (
     <FormCard title={title} hint={hint}>
       <TextField
@@ -56,7 +51,7 @@ export function TorqueField({ light, outOfRangeTorqueNm, isEdit, label, autoFocu
         accessibilityHint={hint}
         inputMode="decimal"
         returnKeyType="done"
-        suffix={torqueUnitLabel}
+        suffix={format.torqueUnitLabel}
         value={value}
         error={error}
         onChangeText={setValue}
