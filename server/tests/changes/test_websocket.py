@@ -8,7 +8,7 @@ import pytest
 from websockets.sync.client import connect
 
 from flarepath.changes.broadcaster import Subscription
-from flarepath.changes.feeds import ChangeSet
+from flarepath.changes.combined_feeds import ChangeSet
 from tests.support.records import build_fault, build_round, fetch_light_page, post_torque
 
 UNAUTHENTICATED_CLOSE = {"type": "websocket.close", "code": 4401, "reason": "unauthenticated"}

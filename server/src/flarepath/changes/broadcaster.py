@@ -13,7 +13,7 @@ from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.exc import SQLAlchemyError
 
 from flarepath.auth.sessions import find_active_sessions
-from flarepath.changes.feeds import ChangeSet, read_change_set
+from flarepath.changes.combined_feeds import ChangeSet, read_change_set
 from flarepath.database import SessionFactory
 from flarepath.errors import ApiError, ErrorCode
 from flarepath.timestamps import format_timestamp

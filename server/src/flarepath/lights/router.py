@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from flarepath.api.responses import JsonResponse
-from flarepath.changes.feeds import read_latest_changes
+from flarepath.changes.combined_feeds import read_latest_changes
 from flarepath.changes.routing import CurrentFeedRequest
 from flarepath.lights.schemas import LightPage
 from flarepath.lights.service import LIGHT_FEED

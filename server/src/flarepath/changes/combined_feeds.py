@@ -43,7 +43,7 @@ def read_latest_changes(session: Session, *, airport_id: UUID) -> dict[str, str 
 
 
 def read_change_set(session: Session, *, airport_id: UUID, since: datetime) -> ChangeSet:
-    """This must be the first use of `session`."""
+    """Read every feed's changes after `since`. This must be the first use of `session`."""
     # One snapshot, so that a fault and its light arrive together and match the cursor.
     connection = session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     cursor, dataset_id, *latest_changes = connection.execute(
