@@ -5,14 +5,14 @@ import { createSiteProvider } from './createSiteProvider';
 import { runSchedule } from './runSchedule';
 import { scheduleArbitrary } from './scheduleArbitrary';
 
-const { SCHEDULE_COUNT, SCHEDULE_SEED = 1 } = process.env;
+const SEED = Number(process.env.SCHEDULE_SEED ?? 1);
 const TIMEOUT_PER_SCHEDULE_MS = 30_000;
 
 describe.each([
   ['the in-memory server', startInMemoryBackend, 50],
   ['the real server', startRealBackend, 10],
 ])('with %s', (_name, startBackend, defaultCount) => {
-  const numRuns = Number(SCHEDULE_COUNT ?? defaultCount);
+  const numRuns = Number(process.env.SCHEDULE_COUNT ?? defaultCount);
   let backend;
 
   beforeAll(async () => {
@@ -30,7 +30,7 @@ describe.each([
       );
       await fc.assert(property, {
         numRuns,
-        seed: Number(SCHEDULE_SEED),
+        seed: SEED,
         unbiased: true,
         includeErrorInReport: true,
         // Shrinking a failure is too slow on the real server.

@@ -73,8 +73,9 @@ export function createAction(context) {
 export function createActionBatch(context) {
   const items = parseBody(batchSchema, context.body).items.map((item) => {
     const { status, body } = catchRequestError(() => createAction({ ...context, body: item }));
-    const isAccepted = status < 400;
-    return { id: item.id, status, record: isAccepted ? body : null, error: isAccepted ? null : body };
+    if (status >= 400) return { id: item.id, status, record: null, error: body };
+    const { id, complete, light, fault } = body;
+    return { id, status, record: { id, complete, light, fault }, error: null };
   });
   return { status: 200, body: { items } };
 }
