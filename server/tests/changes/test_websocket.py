@@ -2,13 +2,14 @@ import asyncio
 import json
 from contextlib import contextmanager
 from datetime import UTC, datetime
+from unittest.mock import DEFAULT, Mock
 from uuid import uuid4
 
 import pytest
 from websockets.sync.client import connect
 
 from flarepath.changes.broadcaster import Subscription
-from flarepath.changes.combined_feeds import ChangeSet
+from flarepath.changes.combined_feeds import ChangeSet, read_change_set
 from tests.support.records import build_fault, build_round, fetch_light_page, post_torque
 
 UNAUTHENTICATED_CLOSE = {"type": "websocket.close", "code": 4401, "reason": "unauthenticated"}
@@ -150,3 +151,14 @@ def test_client_that_would_miss_rows_is_told_to_pull(day_ranges):
         subscription.deliver_changes(ChangeSet(days[start], days[end], message="rows"))
 
     assert asyncio.run(subscription.wait_for_message()) == '{"cursor":"2024-03-03T00:00:00.000Z"}'
+
+
+def test_broadcast_is_retried_after_an_unexpected_error(engineer, airport, light, monkeypatch):
+    reader = Mock(wraps=read_change_set, side_effect=[RuntimeError, DEFAULT, DEFAULT, DEFAULT])
+    monkeypatch.setattr("flarepath.changes.broadcaster.read_change_set", reader)
+    with open_change_socket(engineer, airport) as websocket:
+        websocket.receive_json()
+
+        reply = post_torque(engineer, light).json()
+
+        assert websocket.receive_json()["changes"]["lights"] == [reply["light"]]

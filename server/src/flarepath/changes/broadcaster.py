@@ -10,7 +10,6 @@ from uuid import UUID
 
 import orjson
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy.exc import SQLAlchemyError
 
 from flarepath.auth.sessions import find_active_sessions
 from flarepath.changes.combined_feeds import ChangeSet, read_change_set
@@ -74,8 +73,9 @@ class _Channel:
             self.is_stale.clear()
             try:
                 await self._broadcast_changes(list(self.subscriptions))
-            except SQLAlchemyError as error:
-                logger.warning("Reading changes failed, retrying in %s s: %r", RETRY_DELAY_SECONDS, error)
+            except Exception:
+                # Ending the task would silence the airport's sockets without closing them.
+                logger.exception("Broadcast failed, retrying in %s s", RETRY_DELAY_SECONDS)
                 self.is_stale.set()
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
             await asyncio.sleep(len(self.subscriptions) / MAX_MESSAGES_PER_SECOND)

@@ -20,4 +20,4 @@ def rotate_dataset_id() -> None:
     """Make phones download every airport afresh. Run this after restoring a backup."""
     with open_transaction() as session:
         rotate_dataset_ids(session)
-    typer.echo("Phones will download their airports afresh, and keep their unsent records.")
+    typer.echo("Phones will download their airports afresh, and upload their recent records again.")
