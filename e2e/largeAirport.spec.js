@@ -6,7 +6,7 @@ const { reportLampOut, resolveFault } = require('./support/records');
 const { generateRegister } = require('./support/register');
 const { postTorque } = require('./support/serverState');
 
-const POLL_INTERVAL_MS = 10_000;
+const LIGHT_POLL_URL = /\/lights\?since=/;
 
 let airport;
 let light;
@@ -22,7 +22,7 @@ async function watchLightUntilPoll() {
   await addAndOpenAirport(page, airport);
   await selectMapView(page, 'Torque Status');
   await expect.poll(() => getLightColor(page, light)).toBe('cyan');
-  await page.waitForResponse(/\/lights\?since=/);
+  await page.waitForResponse(LIGHT_POLL_URL);
 }
 
 test('all 10,225 lights are drawn', async () => {
@@ -31,12 +31,13 @@ test('all 10,225 lights are drawn', async () => {
   await expect.poll(() => getDrawnLightCount(page)).toBe(10_225);
 });
 
-test("the WebSocket delivers a colleague's torque before the next poll", async ({ api }) => {
+test("with polls unanswered, the WebSocket delivers a colleague's torque", async ({ api }) => {
   await watchLightUntilPoll();
+  await page.route(LIGHT_POLL_URL, () => {});
 
   await postTorque(api, light, 41);
 
-  await expect.poll(() => getLightColor(page, light), { timeout: POLL_INTERVAL_MS - 1000 }).toBe('yellow');
+  await expect.poll(() => getLightColor(page, light)).toBe('yellow');
 });
 
 test("with the WebSocket blocked, the poll delivers a colleague's torque within 15 s", async ({ api }) => {
