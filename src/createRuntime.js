@@ -27,6 +27,7 @@ import { createSessions } from '@sync/createSessions';
 import { createSynchronizer } from '@sync/createSynchronizer';
 import { createUndoHolds } from '@sync/createUndoHolds';
 import { createUploader } from '@sync/createUploader';
+import { retryOutdatedRefusals } from '@sync/outdatedRefusals';
 
 /** Builds the data layer's modules in dependency order. Each factory destructures the ones it needs. */
 function createModules({ adapters, config }) {
@@ -60,6 +61,7 @@ function createModules({ adapters, config }) {
  */
 export function createRuntime({ adapters, config }) {
   const modules = createModules({ adapters, config });
+  retryOutdatedRefusals(modules);
   const { stores, clock, preferences, synchronizer } = modules;
   const { addPhoto, ...drafts } = createDrafts(modules);
   return {

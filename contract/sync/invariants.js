@@ -1,7 +1,9 @@
 import { createDataUri } from '@dev/fakes/createFakeFiles';
 import { findBlocker } from '@stores/recordDependencies';
 
-import { getTextField } from './recordTemplates';
+import { getContent } from './recordTemplates';
+
+const TIME_TOLERANCE_MS = 1_000;
 
 async function fetchAllItems(client, { path, cursorName }) {
   const items = [];
@@ -13,12 +15,16 @@ async function fetchAllItems(client, { path, cursorName }) {
   return items;
 }
 
-async function expectStoredRecord({ client, photoUrisByKey }, item, { kind, device, userId, texts }) {
+async function expectStoredRecord({ client, photoUrisByKey }, item, expectation) {
+  const { kind, device, userId, contents, previousContents, saveTime } = expectation;
   expect(item.userId).toBe(userId);
+  expect(Date.parse(item.occurredAt)).toBeLessThanOrEqual(Date.now());
+  if (saveTime) expect(Math.abs(Date.parse(item.occurredAt) - saveTime)).toBeLessThan(TIME_TOLERANCE_MS);
+
+  const content = getContent(kind, item.record);
   const isEditReportedLate = device.getState('queue').conflicts.some(({ id }) => id === item.id);
-  if (!isEditReportedLate) expect(texts).toContain(item.record[getTextField(kind)]);
-  if (kind !== 'fault' && kind !== 'inspection') return;
-  for (const key of item.record.photoKeys) {
+  expect(isEditReportedLate ? [...previousContents, ...contents] : contents).toContainEqual(content);
+  for (const key of content.photoKeys) {
     const { data } = await client.get(`/photos/${key}`, { responseType: 'arraybuffer' });
     expect(createDataUri(data)).toBe(photoUrisByKey.get(key));
   }
@@ -45,10 +51,24 @@ export async function expectNoRecordLost(context) {
   }
 }
 
-/** A record stays queued only with the server's reason, or behind a record that has one. */
-export function expectReasonForQueuedRecords(device) {
+function isRefusalJustified({ kind, body, userId, error }, { users, faults }) {
+  const fault = faults.find(({ id }) => id === body.faultId);
+  const needsSupervisor = kind === 'fault_close' || kind === 'torque_exemption';
+  const isJustifiedByCode = {
+    invalid_torque: body.torqueNm === 900,
+    supervisor_required: needsSupervisor && !users.find(({ id }) => id === userId).isSupervisor,
+    fault_not_found: body.faultId && !fault,
+    invalid_transition: kind === 'fault_close' || kind === 'fault_reopen',
+  };
+  return isJustifiedByCode[error?.code];
+}
+
+/** A record stays queued only with a refusal that it has earned, or behind a record that has one. */
+export function expectReasonForQueuedRecords(device, users) {
   const { records } = device.getState('queue');
-  expect(records.filter((record) => !record.error?.message && !findBlocker(record, records))).toEqual([]);
+  const faults = device.getView().feeds.faults.items;
+  const hasReason = (record) => isRefusalJustified(record, { users, faults }) || findBlocker(record, records);
+  expect(records.filter((record) => !hasReason(record))).toEqual([]);
   expect(Object.values(device.getState('sync').tasksByKey).filter(({ error }) => error)).toEqual([]);
 }
 

@@ -24,3 +24,9 @@ export const RECORD_TEMPLATES = {
 export function getTextField(kind) {
   return kind === 'fault' ? 'description' : 'note';
 }
+
+/** The editable values of a request body or of a stored record. */
+export function getContent(kind, record) {
+  const photoKeys = kind === 'fault' || kind === 'inspection' ? record.photoKeys : [];
+  return { text: record[getTextField(kind)], torqueNm: record.torqueNm ?? null, photoKeys };
+}

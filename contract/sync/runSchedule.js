@@ -1,6 +1,3 @@
-import { isPending } from '@stores/queueStore';
-import { findBlocker } from '@stores/recordDependencies';
-
 import { createSimulatedDevice } from './createSimulatedDevice';
 import { expectConvergence, expectNoRecordLost, expectReasonForQueuedRecords } from './invariants';
 import { DEVICE_COUNT } from './scheduleArbitrary';
@@ -19,50 +16,53 @@ async function openApp(device, [defaultUser]) {
   if (!device.getSession()?.token) await device.signIn(device.getSession()?.user ?? defaultUser);
 }
 
-function findUploadableRecord(device) {
-  const { records } = device.getState('queue');
-  return records.find((record) => isPending(record) && !findBlocker(record, records));
-}
+/** Ends every failure, and signs each user in on each device until nothing changes any more. */
+async function drainQueues(devices, users) {
+  const serializeState = () =>
+    JSON.stringify(
+      devices.map((device) => [device.getState('queue').records, device.getView()?.feeds.lights.cursor]),
+    );
+  async function signInEachUser(device) {
+    for (const user of users) {
+      await device.signIn(user);
+      await device.waitUntilIdle();
+    }
+  }
 
-/** Ends every failure, and lets each author sign in until nothing more can upload. */
-async function drainQueue(device, users) {
-  device.clearFailures();
-  await device.restart();
-  await openApp(device, users);
-  await device.waitUntilIdle();
-  for (let record = findUploadableRecord(device); record; record = findUploadableRecord(device)) {
-    await device.signIn(users.find(({ id }) => id === record.userId));
-    await device.waitUntilIdle();
-    expect(findUploadableRecord(device)).not.toEqual(record);
+  devices.forEach((device) => device.clearFailures());
+  await Promise.all(devices.map((device) => device.restart()));
+  let previousState = null;
+  let state = '';
+  while (state !== previousState) {
+    await Promise.all(devices.map(signInEachUser));
+    [previousState, state] = [state, serializeState()];
   }
 }
 
-/** Runs `steps` on fresh devices at `site`, and then checks the invariants. */
-export async function runSchedule(site, steps) {
-  const { backend, users } = site;
-  const devices = Array.from({ length: DEVICE_COUNT }, () => createSimulatedDevice(site));
+/** Runs `steps` on fresh devices at the airport of `fixture`, and then checks the invariants. */
+export async function runSchedule(fixture, steps) {
+  const { backend, users } = fixture;
+  const devices = Array.from({ length: DEVICE_COUNT }, () => createSimulatedDevice(fixture));
   const context = {
-    ...site,
+    ...fixture,
     devices,
     expectationsById: new Map(),
     photoUrisByKey: new Map(),
+    skewedDevices: new Set(),
     restoreBackup: backend.createBackup?.(),
   };
-  const runOnEachDevice = (operation) => Promise.all(devices.map(operation));
 
   try {
-    await runOnEachDevice((device, index) => setUpDevice(device, users[index % users.length]));
+    await Promise.all(devices.map((device, index) => setUpDevice(device, users[index % users.length])));
     for (const step of steps) {
       const device = devices[step.deviceIndex];
       await openApp(device, users);
       await STEP_HANDLERS[step.type]({ ...context, device }, step);
       if (step.waitsUntilIdle) await device.waitUntilIdle();
     }
-    await runOnEachDevice((device) => drainQueue(device, users));
-    await runOnEachDevice((device) => device.runCommand(({ sync }) => sync.syncNow()));
-    await runOnEachDevice((device) => device.waitUntilIdle());
+    await drainQueues(devices, users);
 
-    devices.forEach(expectReasonForQueuedRecords);
+    devices.forEach((device) => expectReasonForQueuedRecords(device, users));
     await expectNoRecordLost(context);
     await expectConvergence(context);
   } finally {

@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { describeQueue } from '@stores/describeQueue';
 
-import { getTextField, RECORD_TEMPLATES } from './recordTemplates';
+import { getContent, getTextField, RECORD_TEMPLATES } from './recordTemplates';
 
 /**
  * What the user was told about a record. A command that a crash interrupted may or may not have taken effect.
  * @typedef {object} Expectation
  * @property {'saved' | 'absent' | 'unknown'} existence
- * @property {string[]} texts The texts that the record may have.
+ * @property {object[]} contents What the record may hold.
+ * @property {object[]} previousContents What it held before an edit.
+ * @property {number | null} saveTime Null when the device's clock has ever been wrong.
  */
 const EXISTENCE_AFTER_SAVE = { succeeded: 'saved', refused: 'absent', interrupted: 'unknown' };
 const EXISTENCE_AFTER_DELETE = { succeeded: 'absent', interrupted: 'unknown' };
@@ -48,6 +50,7 @@ async function saveRecord(context, { templateName, lightIndex, photoCount }) {
     if (!body.faultId) return;
   }
   const userId = device.getSession()?.user.id;
+  const saveTime = context.skewedDevices.has(device) ? null : Date.now();
   const outcome = await device.runCommand(({ records }) =>
     records.saveRecord({ kind, airportId: airport.id, body, holdMs }),
   );
@@ -56,7 +59,9 @@ async function saveRecord(context, { templateName, lightIndex, photoCount }) {
     device,
     userId,
     existence: EXISTENCE_AFTER_SAVE[outcome],
-    texts: ['Original'],
+    contents: [getContent(kind, body)],
+    previousContents: [],
+    saveTime,
   });
 }
 
@@ -72,8 +77,8 @@ async function editRecord(context, { photoCount }) {
 
   const outcome = await device.runCommand(({ records }) => records.updateRecord({ id: record.id, body }));
   const expectation = expectationsById.get(record.id);
-  if (outcome === 'succeeded') expectation.texts = [text];
-  if (outcome === 'interrupted') expectation.texts.push(text);
+  if (outcome === 'succeeded') expectation.previousContents.push(...expectation.contents.splice(0));
+  if (outcome !== 'refused') expectation.contents.push(getContent(record.kind, body));
 }
 
 /** Undoes a held record, or else discards a failed one. */
@@ -98,6 +103,11 @@ async function switchUser({ device, users }) {
   await device.signIn(nextUser);
 }
 
+function setClock({ device, skewedDevices }, { skewMs }) {
+  skewedDevices.add(device);
+  device.adapters.clock.setTime(new Date(Date.now() + skewMs).toISOString());
+}
+
 /** Each receives the schedule's context with the step's `device`, and the step. */
 export const STEP_HANDLERS = {
   saveRecord,
@@ -111,7 +121,6 @@ export const STEP_HANDLERS = {
   fillStorage: ({ device }, step) => device.fillStorage(step),
   scheduleCrash: ({ device }, step) => device.scheduleCrash(step),
   restart: ({ device }) => device.restart(),
-  setClock: ({ device }, { skewMs }) =>
-    device.adapters.clock.setTime(new Date(Date.now() + skewMs).toISOString()),
+  setClock,
   restoreServer: ({ restoreBackup }) => restoreBackup?.(),
 };

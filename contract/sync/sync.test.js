@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { startInMemoryBackend, startRealBackend } from '../api/backends';
-import { createSiteProvider } from './createSiteProvider';
+import { createFixtureProvider } from './createFixtureProvider';
 import { runSchedule } from './runSchedule';
 import { scheduleArbitrary } from './scheduleArbitrary';
 
@@ -24,9 +24,9 @@ describe.each([
   it(
     'three failing devices lose, duplicate and misattribute no record, and converge',
     async () => {
-      const takeSite = createSiteProvider(backend);
+      const takeFixture = createFixtureProvider(backend);
       const property = fc.asyncProperty(scheduleArbitrary, async (steps) =>
-        runSchedule(await takeSite(), steps),
+        runSchedule(await takeFixture(), steps),
       );
       await fc.assert(property, {
         numRuns,

@@ -21,6 +21,8 @@ import { createStore } from 'zustand/vanilla';
  * @property {{code: string, message: string} | null} error The server's rejection.
  * @property {boolean} isAcknowledged Whether the server has stored the record, so that only photos remain.
  * @property {string | null} [datasetId] The dataset that acknowledged the record.
+ * @property {string} [receivedAt] When the server acknowledged the record.
+ * @property {string | null} [subjectVersion] The state of the record's light and fault when it was refused.
  * @property {boolean} [isReplayed] Whether the record had synced before a server restore.
  * @property {string[]} uploadedPhotoKeys
  * @property {string[]} previousPhotoKeys The photos of versions before an edit. After a lost reply the server

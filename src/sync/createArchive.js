@@ -1,18 +1,12 @@
-import { findEventOfRecord } from '@domain/faults';
-import { getFeedItem } from '@stores/feed';
-import { isPending } from '@stores/queueStore';
+import { isOwnRecord } from '@stores/queueStore';
 
 const RETENTION_MS = 14 * 24 * 3_600_000;
+const CLOCK_TOLERANCE_MS = 60_000;
 
-/** Matches by ICAO code and not by id, because a restore can lose the airport too. */
-function isFromAirport({ serverUrl, orgIds }, airport) {
-  return serverUrl === airport.systemUrl && orgIds.includes(airport.orgId);
-}
-
-/** Queuing such a record again would only hold back colleagues' work on its fault. */
-function isInFaultFeed({ id, body }, faultFeed) {
-  const fault = getFeedItem(faultFeed, body.faultId ?? id);
-  return Boolean(fault && findEventOfRecord(fault, id));
+/** The server corrects only a stamp that is in its future, which by the time of a replay it may not be. */
+function clampCreationTime(record, syncTime) {
+  if (Date.parse(record.body.createdAt) <= syncTime + CLOCK_TOLERANCE_MS) return record;
+  return { ...record, body: { ...record.body, createdAt: new Date(syncTime).toISOString() } };
 }
 
 /** Keeps synced records, and queues them again when the dataset that acknowledged them has been replaced. */
@@ -21,69 +15,57 @@ export function createArchive({
   repositories,
   clock,
   scheduler,
+  sessions,
   airportRegistry,
   cache,
   queue,
   uploadRecords,
 }) {
-  const checkedDatasetIds = new Map();
+  const replayKeysByAirportId = new Map();
 
   /**
-   * Moves records of one airport from the queue to the archive.
+   * Moves records of one airport and author from the queue to the archive.
    * @param {string | null} datasetId The cached dataset id from before the request that was acknowledged.
    */
   async function archiveRecords(ids, datasetId) {
     const idSet = new Set(ids);
-    const records = queue.getRecords().filter(({ id }) => idSet.has(id));
+    const syncTime = clock.getLastServerTime();
+    const records = queue
+      .getRecords()
+      .filter(({ id }) => idSet.has(id))
+      .map((record) => clampCreationTime(record, Date.parse(record.receivedAt) || syncTime));
     if (records.length === 0) return;
-    await repositories.archive.writeGroup(records, { syncTime: clock.getLastServerTime(), datasetId });
+    await repositories.archive.writeGroup(records, { syncTime, datasetId });
     await queue.markRecordsSynced(ids);
   }
 
-  async function requeueLostRecords(airport, { lights, faults }) {
-    const lostGroups = [];
+  /** Selects by ICAO code, because a restore can lose the airport too. Other users' records stay archived. */
+  async function replayRecords({ icao, systemUrl }, datasetId) {
+    const isReplayable = (record) =>
+      record.serverUrl === systemUrl && isOwnRecord(record, sessions.getSessions());
+    const groups = [];
     for (const group of await repositories.archive.listGroups()) {
-      if (group.icao !== airport.icao || group.datasetId === lights.datasetId) continue;
+      if (group.icao !== icao || group.datasetId === datasetId) continue;
       const records = await repositories.archive.readGroup(group);
-      if (records.some((record) => isFromAirport(record, airport))) lostGroups.push({ ...group, records });
+      if (records.some(isReplayable)) groups.push({ ...group, records });
     }
-    await queue.requeueRecords(
-      lostGroups.flatMap(({ records }) => records).filter((record) => !isInFaultFeed(record, faults)),
-    );
-    for (const group of lostGroups) {
-      // A second restore, of an older backup, can still lose these.
-      const survivingRecords = group.records.filter((record) => isInFaultFeed(record, faults));
-      if (survivingRecords.length > 0) {
-        await repositories.archive.writeGroup(survivingRecords, { ...group, datasetId: lights.datasetId });
-      }
-      await repositories.archive.removeGroup(group);
-    }
+    if (groups.length === 0) return;
+    await queue.requeueRecords(groups.flatMap(({ records }) => records));
+    for (const group of groups) await repositories.archive.removeGroup(group);
+    uploadRecords(systemUrl);
   }
 
-  async function replayRecords(airportId) {
-    const airport = airportRegistry.getAirport(airportId);
-    const feeds = cache.getFeeds(airportId);
-    if (!airport || !feeds || feeds.faults.datasetId !== feeds.lights.datasetId) return;
-    if (checkedDatasetIds.get(airportId) !== feeds.lights.datasetId) {
-      await requeueLostRecords(airport, feeds);
-      checkedDatasetIds.set(airportId, feeds.lights.datasetId);
-    }
-    const records = queue
-      .getRecords()
-      .filter((record) => record.isReplayed && isFromAirport(record, airport));
-    // A refused record may have needed a fault, or its resolution, that another device has replayed since.
-    for (const { id } of records.filter((record) => !isPending(record))) {
-      await queue.updateRecord(id, () => ({ syncState: 'pending', error: null }));
-    }
-    if (records.length > 0) uploadRecords(airport.systemUrl);
-  }
-
-  function handleCacheChange({ feedsByAirportId }, previousState) {
-    for (const [airportId, { faults }] of Object.entries(feedsByAirportId)) {
-      const previousFaults = previousState.feedsByAirportId[airportId]?.faults;
-      const isUnchanged = previousFaults?.isComplete && previousFaults.items === faults.items;
-      if (faults.isComplete && !isUnchanged)
-        scheduler.runTask(`replay/${airportId}`, () => replayRecords(airportId));
+  /** Checks the archive once for each combination of airport, dataset and user. */
+  function scheduleReplays() {
+    for (const airport of airportRegistry.getAirportIds().map(airportRegistry.getVisibleAirport)) {
+      const datasetId = airport && cache.getDatasetId(airport.id);
+      if (!datasetId) continue;
+      const replayKey = [airport.addedAt, datasetId, sessions.getSession(airport.systemUrl).user.id].join(
+        '/',
+      );
+      if (replayKeysByAirportId.get(airport.id) === replayKey) continue;
+      replayKeysByAirportId.set(airport.id, replayKey);
+      scheduler.runTask(`replay/${airport.id}`, () => replayRecords(airport, datasetId));
     }
   }
 
@@ -97,6 +79,7 @@ export function createArchive({
     });
   }
 
-  stores.cache.subscribe(handleCacheChange);
+  stores.cache.subscribe(scheduleReplays);
+  stores.session.subscribe(scheduleReplays);
   return { archiveRecords, removeExpiredRecords };
 }

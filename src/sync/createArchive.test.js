@@ -32,7 +32,7 @@ describe('after a restore', () => {
     await device.runtime.auth.signOut();
     restoreBackup();
     await device.signIn(server.addUser({ email: 'second@airport.example', displayName: 'Second Engineer' }));
-    expect(getStoredTorques(server)).toEqual([]);
+    expect([getStoredTorques(server), device.getQueuedRecords()]).toEqual([[], []]);
     await device.switchUser(user);
     expect(server.getRecords('action')).toMatchObject([{ userName: 'Demo Engineer' }]);
   });
@@ -47,6 +47,78 @@ describe('after a restore', () => {
     await otherDevice.reconnect();
     await device.reconnect();
     expect(server.getFault(faultId).status).toBe('resolved');
+  });
+
+  test("a void follows the colleague's record, although it arrives first", async () => {
+    user.isSupervisor = true;
+    const otherDevice = await createSyncedDevice();
+    restoreBackup = server.createBackup();
+    await otherDevice.saveTorque();
+    const [voidedRecord] = server.getRecords('action');
+    await device.saveRecord('record_void', {
+      recordKind: 'action',
+      recordId: voidedRecord.id,
+      reason: 'Wrong light',
+      voidedRecord,
+    });
+    restoreBackup();
+    await device.reconnect();
+    await otherDevice.reconnect();
+    await device.reconnect();
+    expect(server.getRecords('action')).toMatchObject([{ void: { reason: 'Wrong light' } }]);
+  });
+
+  test('an unsent reopen that overtakes the replayed resolution still takes effect', async () => {
+    const { id: faultId } = await device.saveRecord('fault');
+    restoreBackup = server.createBackup();
+    await device.saveTorque({ faultId, resolvesFault: true });
+    device.transport.setOffline(true);
+    await device.saveRecord('fault_reopen', { faultId });
+    restoreBackup();
+    await device.reconnect();
+    expect(server.getFault(faultId).events.map(({ type }) => type)).toEqual([
+      'reported',
+      'resolved',
+      'reopened',
+    ]);
+  });
+
+  test('an unsent repair that overtakes the replayed report still resolves it', async () => {
+    const { id: faultId } = await device.saveRecord('fault');
+    device.transport.setOffline(true);
+    await device.saveTorque({ faultId, resolvesFault: true });
+    restoreBackup();
+    await device.reconnect();
+    expect(server.getFault(faultId).status).toBe('resolved');
+  });
+
+  test.each(['2026-03-10T23:00:00Z', '2027-03-10T22:00:00Z'])(
+    'a record stamped %s keeps its corrected time',
+    async (deviceTime) => {
+      device.adapters.clock.setTime(deviceTime);
+      await device.saveTorque();
+      await advanceTime(DAY_MS);
+      device.adapters.clock.setTime('2026-03-11T22:00:00Z');
+      restoreBackup();
+      await device.restart();
+      expect(server.getRecords('action')).toMatchObject([{ occurredAt: '2026-03-10T22:00:00.000Z' }]);
+    },
+  );
+
+  test('a future-dated record that the backup holds is not reported as a conflict', async () => {
+    device.adapters.clock.setTime('2027-03-10T22:00:00Z');
+    await device.saveTorque();
+    server.createBackup()();
+    await device.restart();
+    expect(device.getState('queue')).toMatchObject({ records: [], conflicts: [] });
+  });
+
+  test('the photo of a fault that the backup holds is sent again', async () => {
+    const key = await device.addPhoto();
+    await device.saveRecord('fault', { photoKeys: [key] });
+    server.createBackup()();
+    await device.restart();
+    expect(device.getRequests(key)).toHaveLength(2);
   });
 
   test('a record whose photo file has been deleted since is sent without it', async () => {

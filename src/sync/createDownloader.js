@@ -48,7 +48,7 @@ export function createDownloader({ connections, clock, scheduler, airportRegistr
   }
 
   /** @returns {Promise<object | null>} The last page, or null when its dataset is not the cached one. */
-  async function downloadFeed(client, airportId, feedType) {
+  async function downloadFeed(client, airportId, feedType, lightPage) {
     const fetchPage = (options) => fetchFeedPage(client, { airportId, feedPath: feedType.path, ...options });
     let page = null;
     do {
@@ -58,6 +58,8 @@ export function createDownloader({ connections, clock, scheduler, airportRegistr
       page = await fetchPage({ since, isBulkDownload: !feed.isComplete || page !== null });
       if (!isSameDataset(feed, page)) return null;
       if (feed.isComplete) page = await appendRemainingPages(page, fetchPage);
+      // A first page that leaves out every row as too old has no cursor of its own.
+      if (page.datasetId === lightPage?.datasetId) page.cursor ??= lightPage.latestChanges[feedType.name];
       await cache.storePage(airportId, feedType, { page, since });
     } while (page.hasMore);
     return page;
@@ -93,7 +95,7 @@ export function createDownloader({ connections, clock, scheduler, airportRegistr
     let lightPage = null;
     for (const feedType of FEED_TYPES) {
       if (isFeedCurrent(cache.getFeeds(airportId), feedType.name, lightPage)) continue;
-      const page = await downloadFeed(client, airportId, feedType);
+      const page = await downloadFeed(client, airportId, feedType, lightPage);
       if (page === null) await replaceDataset(client, airportId);
       if (feedType.name === 'lights') lightPage = page;
     }

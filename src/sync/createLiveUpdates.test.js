@@ -112,3 +112,18 @@ test('the poll delivers a fault when the WebSocket is blocked', async () => {
   await advanceTime(10_000);
   expect(device.getView().openFaultCount).toBe(1);
 });
+
+test('an idle poll is one request when every round is too old for a first download', async () => {
+  const createdAt = '2025-01-01T00:00:00.000Z';
+  const coverage = [{ surfaceDesignator: null, lightingSystem: null, lightCount: 3, checkedAt: null }];
+  server.addRecord(device.getState('session').sessions[0].user, 'inspection_round', {
+    airportId: airport.id,
+    createdAt,
+    startedAt: createdAt,
+    coverage,
+  });
+  await advanceTime(10_000);
+  device.transport.requests.length = 0;
+  await advanceTime(10_000);
+  expect(device.transport.requests).toHaveLength(1);
+});

@@ -133,8 +133,8 @@ export function createQueue({ stores, repositories }) {
     });
   }
 
-  function markRecordFailed(id, { code, message }) {
-    return updateRecord(id, () => ({ syncState: 'failed', error: { code, message } }));
+  function markRecordFailed(id, { code, message }, subjectVersion) {
+    return updateRecord(id, () => ({ syncState: 'failed', error: { code, message }, subjectVersion }));
   }
 
   function markRecordsSynced(ids) {

@@ -91,6 +91,7 @@ export function createRecordCommands({
       assertEditable(record);
       return {
         body: { ...body, id, createdAt: record.body.createdAt },
+        isReplayed: false,
         previousPhotoKeys: [...new Set([...record.previousPhotoKeys, ...getPhotoKeys(record)])],
       };
     });

@@ -1,6 +1,7 @@
 import { AppError } from '@services/AppError';
 import { belongsToAirport, getPhotoKeys, isAuthoredBy, isAwaitingUpload } from '@stores/queueStore';
 
+import { getSubjectVersion } from './outdatedRefusals';
 import { RECORD_KINDS } from './recordKinds';
 import { isRejectionStatus } from './retryPolicy';
 import { selectNextBatch } from './selectNextBatch';
@@ -51,41 +52,55 @@ export function createUploader({
   }
 
   /** @returns {Promise<boolean>} Whether the record is finished, and can leave the queue. */
-  async function storeResult(record, result, datasetId) {
+  async function storeResult(record, result, { datasetId, subjectVersions }) {
     const reply = getReply(result);
     if (reply === null) {
-      if (isRejectionStatus(result.status)) await queue.markRecordFailed(record.id, result.error);
+      if (isRejectionStatus(result.status))
+        await queue.markRecordFailed(record.id, result.error, subjectVersions.get(record));
       return false;
     }
-    if (result.error) await queue.addConflict(record, result.error);
+    // A replayed record differs from the stored one only by its clamped time.
+    if (result.error && !record.isReplayed) await queue.addConflict(record, result.error);
     const body = result.error ? getStoredBody(record.body, reply) : record.body;
     const hasPhotos = getPhotoKeys({ body }).length > 0;
     if (hasPhotos || result.error)
-      await queue.updateRecord(record.id, () => ({ body, isAcknowledged: true, datasetId }));
+      await queue.updateRecord(record.id, () => ({
+        body,
+        isAcknowledged: true,
+        datasetId,
+        receivedAt: reply.receivedAt,
+      }));
     return !hasPhotos;
   }
 
   /** Replies are cached before their records are acknowledged, so a light never reverts in between. */
-  async function storeResults(batch, results, datasetId) {
+  async function storeResults(batch, results, cacheState) {
     const replies = results.flatMap((result) => getReply(result) ?? []);
     const airport = airportRegistry.getAirport(batch[0].airportId);
     if (belongsToAirport(batch[0], airport)) await cache.storeReplies(airport.id, replies);
 
     const syncedIds = [];
     for (const [index, record] of batch.entries()) {
-      if (await storeResult(record, results[index], datasetId)) syncedIds.push(record.id);
+      if (await storeResult(record, results[index], cacheState)) syncedIds.push(record.id);
     }
-    await archive.archiveRecords(syncedIds, datasetId);
+    await archive.archiveRecords(syncedIds, cacheState.datasetId);
+  }
+
+  /** Read before the request, so that a change during the request counts as later than its verdict. */
+  async function readCacheState(batch) {
+    const [{ airportId }] = batch;
+    await cache.loadAirport(airportId);
+    const subjectVersions = new Map(batch.map((record) => [record, getSubjectVersion(record, cache)]));
+    return { datasetId: cache.getDatasetId(airportId), subjectVersions };
   }
 
   /** @returns {Promise<Error | null>} A storage failure, which must not keep later records from the server. */
   async function uploadBatch(session, batch) {
     try {
-      await cache.loadAirport(batch[0].airportId);
-      const datasetId = cache.getDatasetId(batch[0].airportId);
+      const cacheState = await readCacheState(batch);
       const results = await sendBatch(connections.createClient(session), batch);
       const [{ reason: storageError = null }] = await Promise.allSettled([
-        storeResults(batch, results, datasetId),
+        storeResults(batch, results, cacheState),
       ]);
       if (queue.getRecords().some(({ isAcknowledged }) => isAcknowledged))
         photoUploader.uploadPhotos(session.serverUrl);

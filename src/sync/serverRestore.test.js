@@ -80,8 +80,10 @@ describe('a queued record', () => {
     expect(server.getRecords('action').map(({ userName }) => userName)).toEqual(expectedAuthors);
   });
 
-  test('whose fault was lost fails, and uploads once it is unlinked', async () => {
-    const record = await restoreWithQueuedTorque({ faultId: (await device.saveRecord('fault')).id });
+  test('whose fault no device replays fails, and uploads once it is unlinked', async () => {
+    const record = await restoreWithQueuedTorque({
+      faultId: server.addFault(user, { lightId: device.getLight().id }).id,
+    });
     expect(device.getQueuedRecords()).toMatchObject([{ error: { code: 'fault_not_found' } }]);
     await device.editRecord(record, { faultId: null });
     expect(server.getRecords('action')).toHaveLength(1);

@@ -47,12 +47,13 @@ async function createAirport(backend, tenantId) {
   };
 }
 
-/** Returns `takeSite()`, which gives an airport, its users, and lights that no other schedule has used. */
-export function createSiteProvider(backend) {
-  let site = null;
+/** Returns `takeFixture()`, which gives an airport, its users, and lights that no other schedule has used. */
+export function createFixtureProvider(backend) {
+  let fixture = null;
 
-  return async function takeSite() {
-    if (!site?.unusedLights.length) site = await createAirport(backend, `t${randomBytes(4).toString('hex')}`);
-    return { ...site, lights: site.unusedLights.splice(0, LIGHT_COUNT) };
+  return async function takeFixture() {
+    if (!fixture?.unusedLights.length)
+      fixture = await createAirport(backend, `t${randomBytes(4).toString('hex')}`);
+    return { ...fixture, lights: fixture.unusedLights.splice(0, LIGHT_COUNT) };
   };
 }
