@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressRadio } from '@dev/testing/formHelpers';
+import { installFixedClock } from '@dev/testing/installFixedClock';
 import { getPastDate } from '@dev/testing/mapHelpers';
 import { pressButton } from '@dev/testing/pressButton';
 import { createScenario, renderMap } from '@dev/testing/renderApp';
@@ -46,6 +47,8 @@ function waitForLightCodes(expectedCodes) {
   const getCodes = () => screen.queryAllByText(/^[A-Z]+-1$/).map((element) => element.props.children);
   return waitFor(() => expect(getCodes()).toEqual(expectedCodes));
 }
+
+installFixedClock();
 
 test('lists the last 7 days under day headings, newest first, with a total', async () => {
   await renderHistory();

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { installFixedClock } from '@dev/testing/installFixedClock';
 import { pressMapAtLight, pressRole } from '@dev/testing/mapHelpers';
 import { pressAfterGuard } from '@dev/testing/pressAfterGuard';
 import { pressButton } from '@dev/testing/pressButton';
@@ -51,8 +52,7 @@ async function finishRound({ server }) {
   return server.getRecords('inspection_round')[0];
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFixedClock();
 
 describe('setting up', () => {
   test('cannot start until a surface is chosen', async () => {
