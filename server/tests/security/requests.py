@@ -21,22 +21,22 @@ _REQUIRED_QUERY_VALUES = {"from": "2024-03-01", "to": "2024-03-31", "format": "x
 _BODY_BUILDERS = {
     "POST /auth/start": lambda _: {"email": "nobody@airport.example"},
     "POST /auth/verify": lambda _: {"email": "nobody@airport.example", "code": "wrong"},
-    "POST /actions": lambda resources: build_torque(resources.light),
-    "POST /actions/batch": lambda resources: {"items": [build_torque(resources.light)]},
+    "POST /actions": lambda entities: build_torque(entities.light),
+    "POST /actions/batch": lambda entities: {"items": [build_torque(entities.light)]},
     "POST /lights/{light_id}/torque-exemptions": lambda _: build_record(torqueNever=True, note="Bonded"),
-    "POST /faults": lambda resources: build_fault(resources.light),
+    "POST /faults": lambda entities: build_fault(entities.light),
     "POST /faults/{fault_id}/close": lambda _: build_record(),
     "POST /faults/{fault_id}/reopen": lambda _: build_record(),
-    "POST /inspections": lambda resources: build_inspection(resources.light),
-    "POST /inspection-rounds": lambda resources: build_record(
-        airportId=str(resources.light.airport_id),
+    "POST /inspections": lambda entities: build_inspection(entities.light),
+    "POST /inspection-rounds": lambda entities: build_record(
+        airportId=str(entities.light.airport_id),
         startedAt=format_hour(1),
         coverage=[
             {"surfaceDesignator": "A", "lightingSystem": "papi", "lightCount": 4, "checkedAt": format_hour(1)}
         ],
     ),
-    "POST /record-voids": lambda resources: build_record(
-        recordKind="action", recordId=resources.action_id, reason="Wrong light"
+    "POST /record-voids": lambda entities: build_record(
+        recordKind="action", recordId=entities.action_id, reason="Wrong light"
     ),
 }
 
@@ -52,14 +52,14 @@ class Request:
     files: dict | None = None
 
 
-def build_request(route, resources):
+def build_request(route, entities):
     """A route with a JSON body needs an entry in _BODY_BUILDERS."""
     operation = OPERATIONS[route]
     path_values = {
-        "airport_id": resources.light.airport_id,
-        "light_id": resources.light.id,
-        "fault_id": resources.resolved_fault_ids[route.endswith("/close")],
-        "key": resources.photo_key,
+        "airport_id": entities.light.airport_id,
+        "light_id": entities.light.id,
+        "fault_id": entities.resolved_fault_ids[route.endswith("/close")],
+        "key": entities.photo_key,
         **dict.fromkeys("zxy", 0),
     }
     names = [
@@ -68,7 +68,7 @@ def build_request(route, resources):
     request = Request(*route.split(), path_values, {name: _REQUIRED_QUERY_VALUES[name] for name in names})
     media_types = operation.get("requestBody", {}).get("content", {})
     if "application/json" in media_types:
-        request.body = _BODY_BUILDERS[route](resources)
+        request.body = _BODY_BUILDERS[route](entities)
     elif media_types:
         request.files = {"file": PHOTO}
     return request

@@ -31,18 +31,18 @@ def get_websocket_status(client, airport_id):
     return 200
 
 
-def get_route_status(client, route, resources):
-    response = send_request(client, build_request(route, resources))
+def get_route_status(client, route, entities):
+    response = send_request(client, build_request(route, entities))
     is_batch_reply = route == "POST /actions/batch" and response.is_success
     return response.json()["items"][0]["status"] if is_batch_reply else response.status_code
 
 
-def walk_routes(client, resources):
+def walk_routes(client, entities):
     """Return the set of routes that gave each status. Every success counts as 200."""
-    routes_by_status = {get_websocket_status(client, resources.light.airport_id): {WEBSOCKET_ROUTE}}
+    routes_by_status = {get_websocket_status(client, entities.light.airport_id): {WEBSOCKET_ROUTE}}
     for route in OPERATIONS:
         if route not in PUBLIC_ROUTES:
-            status = get_route_status(client, route, resources)
+            status = get_route_status(client, route, entities)
             routes_by_status.setdefault(200 if status < 300 else status, set()).add(route)
     return routes_by_status
 
@@ -52,58 +52,58 @@ def outsider_light(outsider, factory):
     return factory.create_light(factory.create_airport(Organization(id=outsider.user.organization_id)))
 
 
-def test_supervisor_is_admitted_everywhere(supervisor, resources):
-    assert walk_routes(supervisor, resources).keys() == {200}
+def test_supervisor_is_admitted_everywhere(supervisor, entities):
+    assert walk_routes(supervisor, entities).keys() == {200}
 
 
-def test_caller_without_a_token_is_refused_everywhere(client, resources):
-    assert walk_routes(client, resources).keys() == {401}
+def test_caller_without_a_token_is_refused_everywhere(client, entities):
+    assert walk_routes(client, entities).keys() == {401}
 
 
-def test_revoked_token_is_refused_everywhere(supervisor, resources):
+def test_revoked_token_is_refused_everywhere(supervisor, entities):
     supervisor.post("/auth/sign-out")
 
-    assert walk_routes(supervisor, resources).keys() == {401}
+    assert walk_routes(supervisor, entities).keys() == {401}
 
 
-def test_deactivated_user_is_refused_everywhere(supervisor, resources, run_command):
+def test_deactivated_user_is_refused_everywhere(supervisor, entities, run_command):
     run_command("user", "deactivate", supervisor.user.email)
 
-    assert walk_routes(supervisor, resources).keys() == {401}
+    assert walk_routes(supervisor, entities).keys() == {401}
 
 
-def test_other_organisation_finds_no_resource(outsider, resources):
-    routes_by_status = walk_routes(outsider, resources)
+def test_other_organisation_finds_no_resource(outsider, entities):
+    routes_by_status = walk_routes(outsider, entities)
 
     assert routes_by_status.keys() == {200, 404}
     assert routes_by_status[200] == OWN_DATA_ROUTES
 
 
-def test_other_organisation_lists_only_its_own_data(outsider, resources):
+def test_other_organisation_lists_only_its_own_data(outsider, entities):
     assert outsider.get("/airports", params={"tenantId": "t_123"}).json()["items"] == []
     assert [user["id"] for user in outsider.get("/users").json()["items"]] == [str(outsider.user.id)]
 
 
-def test_engineer_is_refused_supervisor_routes_and_a_colleagues_photo_upload(engineer, resources):
-    routes_by_status = walk_routes(engineer, resources)
+def test_engineer_is_refused_supervisor_routes_and_a_colleagues_photo_upload(engineer, entities):
+    routes_by_status = walk_routes(engineer, entities)
 
     assert routes_by_status.keys() == {200, 403}
     assert routes_by_status[403] == {*SUPERVISOR_ROUTES, "PUT /photos/{key}"}
 
 
-def test_naming_another_organisations_photo_grants_no_access(outsider, outsider_light, resources):
-    outsider.post("/inspections", json=build_inspection(outsider_light, photoKeys=[resources.photo_key]))
+def test_naming_another_organisations_photo_grants_no_access(outsider, outsider_light, entities):
+    outsider.post("/inspections", json=build_inspection(outsider_light, photoKeys=[entities.photo_key]))
 
-    assert outsider.get(f"/photos/{resources.photo_key}").status_code == 404
+    assert outsider.get(f"/photos/{entities.photo_key}").status_code == 404
 
 
-def test_another_organisations_fault_cannot_be_linked(outsider, outsider_light, resources):
-    repair = build_repair(outsider_light, faultId=resources.resolved_fault_ids[0])
+def test_another_organisations_fault_cannot_be_linked(outsider, outsider_light, entities):
+    repair = build_repair(outsider_light, faultId=entities.resolved_fault_ids[0])
 
     assert get_refusal(outsider.post("/actions", json=repair)) == (404, "fault_not_found")
 
 
-def test_reusing_another_organisations_record_id_reveals_no_record(outsider, outsider_light, resources):
-    response = post_torque(outsider, outsider_light, id=resources.action_id)
+def test_reusing_another_organisations_record_id_reveals_no_record(outsider, outsider_light, entities):
+    response = post_torque(outsider, outsider_light, id=entities.action_id)
 
     assert (response.status_code, response.json().get("record")) == (409, None)

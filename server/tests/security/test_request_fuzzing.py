@@ -1,6 +1,7 @@
 """Replaces parts of a valid request with hostile values."""
 
 from datetime import date
+from itertools import product
 from unittest.mock import AsyncMock
 from zoneinfo import ZoneInfo
 
@@ -10,7 +11,7 @@ from hypothesis import strategies as st
 
 from flarepath.reports.rendering import PackRenderer, render_pack
 from flarepath.reports.request import PackFormat, PackRequest, Period
-from tests.security.requests import OPERATIONS, PHOTO, build_request, send_request
+from tests.security.requests import DOCUMENT, OPERATIONS, PHOTO, build_request, send_request
 
 EDGE_TEXTS = [
     *("", " ", "\0", "a\x1b\x7f\u202e\uffff", "%_\\'\"", "<r>&", "=1+1", "𝕏" * 254, "x" * 2000, "x" * 2001),
@@ -37,6 +38,7 @@ STORABLE_VALUES = [
     "2999-12-31T23:59:59.999999-23:59",
     5e-324,
 ]
+UNSTORABLE_VALUES = ["\0", "\ud800", float("nan"), 10**400]
 JSON_VALUES = st.recursive(
     st.sampled_from(EDGE_VALUES) | st.text(st.characters()) | st.floats() | st.integers(),
     lambda values: (
@@ -50,20 +52,45 @@ JSON_ROUTES = [route for route in OPERATIONS if "application/json" in MEDIA_TYPE
 PARAMETER_ROUTES = [route for route, operation in OPERATIONS.items() if "parameters" in operation]
 
 
-def list_slots(container):
+def list_field_references(container):
     """Return (container, key) for every value nested in `container`."""
     if not isinstance(container, dict | list):
         return []
     keys = list(container) if isinstance(container, dict) else range(len(container))
-    return [slot for key in keys for slot in [(container, key), *list_slots(container[key])]]
+    return [slot for key in keys for slot in [(container, key), *list_field_references(container[key])]]
 
 
-def build_full_request(route, resources):
-    """Add the optional fields of the route's schema as null."""
-    request = build_request(route, resources)
-    field_names = MEDIA_TYPES[route]["application/json"]["schema"].get("properties", {})
-    request.body = dict.fromkeys(field_names) | request.body
+def add_optional_fields(value, schema):
+    """Set each field that `schema` allows and `value` lacks to None, at every level."""
+    if "$ref" in schema:
+        schema = DOCUMENT["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
+    for alternative in schema.get("anyOf", []):
+        add_optional_fields(value, alternative)
+    if isinstance(value, dict):
+        for name, field_schema in schema.get("properties", {}).items():
+            add_optional_fields(value.setdefault(name), field_schema)
+    elif isinstance(value, list):
+        for item in value:
+            add_optional_fields(item, schema.get("items", {}))
+
+
+def build_full_request(route, entities):
+    request = build_request(route, entities)
+    add_optional_fields(request.body, MEDIA_TYPES[route]["application/json"]["schema"])
+    if "{fault_id}" in route:
+        # A fault accepts one transition, after which no value would reach the database.
+        request.path["fault_id"] = entities.create_resolved_fault()
     return request
+
+
+def send_each_replacement(client, route, entities, values):
+    """Send the route's request once for each of its fields with each of `values`."""
+    field_count = len(list_field_references(build_full_request(route, entities).body))
+    for index, value in product(range(field_count), values):
+        request = build_full_request(route, entities)
+        container, key = list_field_references(request.body)[index]
+        container[key] = value
+        assert_no_server_error(send_request(client, request))
 
 
 def assert_no_server_error(response):
@@ -78,11 +105,11 @@ def skip_pack_process(monkeypatch):
 
 @pytest.mark.parametrize("route", JSON_ROUTES)
 @given(data=st.data())
-def test_no_body_causes_a_server_error(supervisor, resources, route, data):
-    request = build_full_request(route, resources)
-    slots = [*list_slots(request.body), (request.body, "\ud800"), (vars(request), "body")]
-    for index in data.draw(st.lists(st.integers(0, len(slots) - 1), min_size=1, max_size=2)):
-        container, key = slots[index]
+def test_no_body_causes_a_server_error(supervisor, entities, route, data):
+    request = build_full_request(route, entities)
+    references = [*list_field_references(request.body), (request.body, "\ud800"), (vars(request), "body")]
+    for index in data.draw(st.lists(st.integers(0, len(references) - 1), min_size=1, max_size=2)):
+        container, key = references[index]
         container[key] = data.draw(JSON_VALUES, label=repr(key))
 
     assert_no_server_error(send_request(supervisor, request))
@@ -90,8 +117,8 @@ def test_no_body_causes_a_server_error(supervisor, resources, route, data):
 
 @pytest.mark.parametrize("route", PARAMETER_ROUTES)
 @given(data=st.data(), text=TEXTS)
-def test_no_parameter_causes_a_server_error(supervisor, resources, route, data, text):
-    request = build_request(route, resources)
+def test_no_parameter_causes_a_server_error(supervisor, entities, route, data, text):
+    request = build_request(route, entities)
     parameter = data.draw(st.sampled_from(OPERATIONS[route]["parameters"]))
     getattr(request, parameter["in"])[parameter["name"]] = (
         text.encode() if parameter["in"] == "header" else text
@@ -106,26 +133,25 @@ def test_no_token_causes_a_server_error(client, token):
 
 
 @given(offset=st.integers(0, len(PHOTO)), patch=st.binary(min_size=1, max_size=4))
-def test_no_damaged_photo_causes_a_server_error(supervisor, resources, offset, patch):
+def test_no_damaged_photo_causes_a_server_error(supervisor, entities, offset, patch):
     content = PHOTO[:offset] + patch + PHOTO[offset + len(patch) :]
 
-    assert_no_server_error(supervisor.put(f"/photos/{resources.photo_key}", files={"file": content}))
+    assert_no_server_error(supervisor.put(f"/photos/{entities.photo_key}", files={"file": content}))
 
 
-def test_edge_values_that_are_stored_can_be_read_and_reported(supervisor, resources, database_url):
+@pytest.mark.parametrize("route", JSON_ROUTES)
+def test_unstorable_value_in_any_field_causes_no_server_error(supervisor, entities, route):
+    send_each_replacement(supervisor, route, entities, UNSTORABLE_VALUES)
+
+
+def test_edge_values_that_are_stored_can_be_read_and_reported(supervisor, entities, database_url):
     for route in JSON_ROUTES:
-        for index in range(len(list_slots(build_full_request(route, resources).body))):
-            for value in STORABLE_VALUES:
-                request = build_full_request(route, resources)
-                container, key = list_slots(request.body)[index]
-                container[key] = value
-                assert_no_server_error(send_request(supervisor, request))
+        send_each_replacement(supervisor, route, entities, STORABLE_VALUES)
 
     read_routes = [route for route in OPERATIONS if route.startswith("GET")]
-    assert all(send_request(supervisor, build_request(route, resources)).is_success for route in read_routes)
+    assert all(send_request(supervisor, build_request(route, entities)).is_success for route in read_routes)
     period = Period(date(1900, 1, 1), date(2999, 12, 31), ZoneInfo("Pacific/Auckland"))
     files = [
-        render_pack(database_url, PackRequest(resources.light.airport_id, period, item))
-        for item in PackFormat
+        render_pack(database_url, PackRequest(entities.light.airport_id, period, item)) for item in PackFormat
     ]
     assert [content[:2] for content in files] == [b"%P", b"PK"]

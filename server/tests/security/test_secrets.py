@@ -19,7 +19,7 @@ def test_no_route_takes_a_token_or_code_in_its_url():
 
 
 def test_server_output_has_no_token_or_code(
-    supervisor, resources, airport, smtp_server, server_variables, terminate_connections, tmp_path
+    supervisor, entities, airport, smtp_server, server_variables, terminate_connections, tmp_path
 ):
     log_path = tmp_path / "server.log"
     client = create_live_client(supervisor.headers)
@@ -36,7 +36,7 @@ def test_server_output_has_no_token_or_code(
             websocket.recv()
             terminate_connections()
             for route in OPERATIONS:
-                send_request(client, build_request(route, resources))
+                send_request(client, build_request(route, entities))
 
     output = log_path.read_text()
     secrets = [token, supervisor.token, server_variables["FLAREPATH_SECRET_KEY"]]

@@ -51,7 +51,7 @@ def run_server(client, *, worker_count=2, output=None):
 @contextmanager
 def open_live_socket(client, airport, token):
     with connect(
-        f"ws://127.0.0.1:{client.base_url.port}/airports/{airport.id}/changes", proxy=None
+        f"ws://127.0.0.1:{client.base_url.port}/airports/{airport.id}/changes", proxy=None, max_queue=None
     ) as websocket:
         websocket.send(json.dumps({"token": token}))
         yield websocket
@@ -88,5 +88,5 @@ def wait_until_healthy(client, process):
 def wait_until(is_satisfied):
     deadline = time.monotonic() + REQUEST_TIMEOUT_SECONDS
     while not is_satisfied():
-        assert time.monotonic() < deadline, "the condition was not met in time"
+        assert time.monotonic() < deadline, f"{is_satisfied} was false for {REQUEST_TIMEOUT_SECONDS} s"
         time.sleep(0.02)
