@@ -78,7 +78,7 @@ export function createQueue({ stores, repositories }) {
         recordsById.set(fields.id, { ...fields, ...INITIAL_UPLOAD_STATE, isReplayed: true });
         await repositories.queue.writeEntity(recordsById.get(fields.id));
       }
-      if (archivedRecords.length > 0) setState({ records: sortBySequence([...recordsById.values()]) });
+      setState({ records: sortBySequence([...recordsById.values()]) });
     });
   }
 
